@@ -1,0 +1,165 @@
+export const REGIONS = ['africa', 'asia', 'europe', 'latin-america', 'middle-east', 'north-america', 'oceania'] as const
+export const CATEGORIES = ['World', 'Business', 'Tech', 'Sports', 'Entertainment', 'Science', 'Health'] as const
+export const SCOPES = ['global', 'region', 'country'] as const
+export const REFRESH_MINUTES = [2, 5, 15] as const
+
+export type Region = (typeof REGIONS)[number]
+export type Category = (typeof CATEGORIES)[number]
+export type CategoryFilter = Category | 'All'
+export type Scope = (typeof SCOPES)[number]
+
+/** Milliseconds since the epoch, so that a change of time zone alters nothing. */
+export type Time = number
+
+/** What a feed is. `region` and `country` say what it covers, not where its publisher sits. */
+export interface Feed {
+  id: string
+  name: string
+  url: string
+  /** Feeds that share this id count as one source in a story. */
+  publisher: string
+  region: Region | 'global'
+  country: string | null
+  /** ISO 639-1, or null for a custom feed that does not say. */
+  language: string | null
+  defaultCategory: Category | null
+  /** 1 is the highest, 3 the lowest. */
+  priority: 1 | 2 | 3
+}
+
+export interface CatalogueEntry extends Feed {
+  publisherCountry: string
+}
+
+export type FeedFault = { reason: 'unreachable' | 'invalid' | 'too-large' } | { reason: 'http'; status: number }
+
+export interface FeedStatus {
+  kind: 'rss' | 'atom'
+  /** The last success. */
+  lastFetchedAt: Time | null
+  lastStatus: 'ok' | 'error' | 'never'
+  /** A value, not words, so that it shows in the reader's language. */
+  lastError: FeedFault | null
+  consecutiveFailures: number
+  retryAt: Time | null
+}
+
+export interface Source extends Feed, FeedStatus {
+  builtIn: boolean
+  enabled: boolean
+}
+
+/** What the reader did by hand, which the default set never overrides. */
+export interface SourceChoices {
+  custom: Feed[]
+  switches: Record<string, boolean>
+}
+
+export interface FeedItem {
+  title: string
+  /** Canonical, and always http or https. */
+  link: string
+  /** Plain text of at most 300 characters. */
+  summary: string
+  /** The feed's own time. */
+  publishedAt: Time | null
+  categories: string[]
+}
+
+export interface Article {
+  /** SHA-256 of the canonical link, in hex. */
+  id: string
+  /** The feed that the article is credited to; the first of `sourceIds`. */
+  sourceId: string
+  /** Every feed that carried the link. */
+  sourceIds: string[]
+  title: string
+  summary: string
+  link: string
+  publishedAt: Time
+  /** Undated and already in the feed at its first fetch, so not known to be fresh. */
+  timeUnknown: boolean
+  category: Category
+  /** No tag or source named a category, so `category` is the "World" fallback. */
+  uncategorised: boolean
+  country: string | null
+  region: Region | 'global'
+  fetchedAt: Time
+  clusterId: string
+}
+
+export interface StoryCluster {
+  id: string
+  headline: string
+  /** The article that the headline comes from. */
+  leadArticleId: string
+  articleIds: string[]
+  sourceCount: number
+  firstSeenAt: Time
+  latestAt: Time
+  category: Category
+  regions: (Region | 'global')[]
+  countries: string[]
+}
+
+/** An immutable snapshot. An article or cluster that did not change keeps its identity from one snapshot to the next. */
+export interface News {
+  articles: ReadonlyMap<string, Article>
+  clusters: ReadonlyMap<string, StoryCluster>
+  /** Expired articles that their feed cannot date, by id, with when a feed last listed them. They must not return as new. */
+  retired: ReadonlyMap<string, Time>
+}
+
+/** Score and radius depend on the moment and the view, so they are worked out and never stored. */
+export interface RankedStory extends StoryCluster {
+  score: number
+  radius: number
+}
+
+/** `x` and `y` are the centre, in points from the canvas's top left. */
+export interface Circle {
+  id: string
+  x: number
+  y: number
+  radius: number
+}
+
+export interface ViewLayout {
+  width: number
+  circles: Circle[]
+}
+
+export interface SavedArticle {
+  articleId: string
+  title: string
+  summary: string
+  link: string
+  sourceName: string
+  category: Category
+  publishedAt: Time
+  savedAt: Time
+}
+
+export interface Home {
+  country: string
+  region: Region
+}
+
+export interface BoardView extends Home {
+  scope: Scope
+  category: CategoryFilter
+  liveOnly: boolean
+}
+
+export interface Preferences extends BoardView {
+  refreshMinutes: (typeof REFRESH_MINUTES)[number]
+  /** Null until the reader chooses: the system's setting applies. */
+  reduceMotion: boolean | null
+}
+
+/** How the last refresh went. */
+export interface RefreshRecord {
+  /** When a feed last answered. */
+  updatedAt: Time | null
+  offline: boolean
+}

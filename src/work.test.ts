@@ -1,0 +1,26 @@
+import { finish, finishInSlices } from './work'
+
+function* countTo(limit, onStep = () => {}) {
+  for (let step = 0; step < limit; step++) {
+    onStep()
+    yield
+  }
+  return limit
+}
+
+test('finish returns the result at once', () => {
+  expect(finish(countTo(3))).toBe(3)
+})
+
+test('finishInSlices lets other timers run during slow work', async () => {
+  let clock = 0
+  let clockAtTimer
+  const now = jest.spyOn(performance, 'now').mockImplementation(() => clock)
+  const slowStep = () => {
+    if (clock === 0) setTimeout(() => (clockAtTimer = clock))
+    clock += 5
+  }
+  expect(await finishInSlices(countTo(20, slowStep))).toBe(20)
+  expect(clockAtTimer).toBe(10)
+  now.mockRestore()
+})
