@@ -161,5 +161,7 @@ export interface Preferences extends BoardView {
 export interface RefreshRecord {
   /** When a feed last answered. */
   updatedAt: Time | null
+  /** The moment that scores are worked out for, so that a view comes back exactly as it was left. */
+  rankedAt: Time | null
   offline: boolean
 }
