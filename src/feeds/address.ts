@@ -1,0 +1,25 @@
+import { canonicalLink, splitLink } from './links'
+
+export type CleanedAddress = { url: string } | { problem: 'empty' | 'not-https' | 'malformed' }
+
+// Invisible marks come along when an address is copied from a page or a chat.
+const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g
+// A colon before digits starts a port, not a path.
+const SCHEME = /^([a-z][a-z\d+-]*):(?!\d)/i
+const HOST = /^(?:(?:[\w\u00a1-\uffff-]+\.)+[\w\u00a1-\uffff-]+\.?|localhost|\[.+\])(?::\d+)?$/
+
+/** The address to fetch and store for what the reader typed. Its query stays whole, since it may choose the feed. */
+export function cleanAddress(typed: string): CleanedAddress {
+  const address = typed.replace(INVISIBLE, '').trim()
+  if (!address) return { problem: 'empty' }
+  const scheme = SCHEME.exec(address)?.[1].toLowerCase()
+  if (scheme && scheme !== 'https') return { problem: 'not-https' }
+  const parts = splitLink(scheme ? address : `https://${address.replace(/^\/\//, '')}`)
+  if (!parts || !HOST.test(parts.host)) return { problem: 'malformed' }
+  return { url: `https://${parts.host}${parts.path}${parts.query}` }
+}
+
+const identityOf = (url: string): string => (canonicalLink(url) ?? url).replace(/^https?:\/\/(?:www\.)?|\/(?=\?|#|$)|#.*/g, '')
+
+/** Scheme, "www.", a final slash and tracking parameters do not make another feed. */
+export const isSameFeed = (urlA: string, urlB: string): boolean => identityOf(urlA) === identityOf(urlB)
