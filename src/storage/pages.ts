@@ -1,0 +1,134 @@
+import { is, type GenericSchema } from 'valibot'
+import type { Work, WorkRunner } from '@/src/work'
+import type { OpenShelf } from './shelf'
+
+/** How a collection is stored: as pages, each a JSON array of rows. A row starts with its item's id. */
+export interface Table<Item, Row extends [string, ...unknown[]]> {
+  name: string
+  rowsPerPage: number
+  row: GenericSchema<Row>
+  toRow(item: Item, id: string): Row
+  fromRow(row: Row): Item
+}
+
+export interface Pages<Item> {
+  /** In the order that the items were first stored. */
+  load(): Promise<Map<string, Item>>
+  /** Writes the pages that differ. It rejects if any fails, and the next call tries those again. One call at a time. */
+  save(items: ReadonlyMap<string, Item>): Promise<void>
+  /** Frees room by removing the oldest pages, which the next save puts back. */
+  evict(pageCount: number): Promise<void>
+}
+
+interface Page<Item> {
+  number: number
+  items: Map<string, Item>
+  unsaved: boolean
+}
+
+/** Lets the compiler take a table's row type from its schema. */
+export function defineTable<Item, Row extends [string, ...unknown[]]>(table: Table<Item, Row>): Table<Item, Row> {
+  return table
+}
+
+/** An item stays on its page for life and new ones join the last, so every change to an item is one atomic write. */
+export function openPages<Item, Row extends [string, ...unknown[]]>(
+  table: Table<Item, Row>,
+  openShelf: OpenShelf,
+  run: WorkRunner
+): Pages<Item> {
+  const shelf = openShelf(table.name, parsePage)
+  let pages: Page<Item>[] = []
+  let storedIds: Set<string> | undefined
+
+  function parsePage(text: string | null): Map<string, Item> | null {
+    try {
+      const items = new Map<string, Item>()
+      for (const row of JSON.parse(text ?? '')) {
+        if (!is(table.row, row)) return null
+        items.set(row[0], table.fromRow(row))
+      }
+      return items.size > 0 ? items : null
+    } catch {
+      return null
+    }
+  }
+
+  async function load(): Promise<Map<string, Item>> {
+    const numbers = await shelf.list()
+    const contents = await Promise.all(numbers.map(shelf.read))
+    pages = contents.map((items, index) => ({ number: numbers[index], items: items ?? new Map(), unsaved: !items }))
+    const all = new Map<string, Item>()
+    for (const page of pages) page.items.forEach((item, id) => all.set(id, item))
+    storedIds = new Set(all.keys())
+    return all
+  }
+
+  function revise(page: Page<Item>, items: ReadonlyMap<string, Item>, ids: Set<string>): void {
+    page.items.forEach((stored, id) => {
+      const item = items.get(id)
+      if (item === stored) return
+      if (item === undefined) {
+        page.items.delete(id)
+        ids.delete(id)
+        page.unsaved = true
+      } else {
+        page.items.set(id, item)
+        page.unsaved ||= JSON.stringify(table.toRow(item, id)) !== JSON.stringify(table.toRow(stored, id))
+      }
+    })
+  }
+
+  function append(id: string, item: Item): void {
+    let last = pages[pages.length - 1]
+    if (!last || last.items.size >= table.rowsPerPage) {
+      last = { number: last ? last.number + 1 : 0, items: new Map(), unsaved: true }
+      pages.push(last)
+    }
+    last.items.set(id, item)
+    last.unsaved = true
+  }
+
+  async function flush(page: Page<Item>): Promise<void> {
+    const rows = Array.from(page.items, ([id, item]) => table.toRow(item, id))
+    await (rows.length > 0 ? shelf.write(page.number, JSON.stringify(rows)) : shelf.remove(page.number))
+    page.unsaved = false
+  }
+
+  function* startSaving(items: ReadonlyMap<string, Item>, ids: Set<string>, failures: unknown[]): Work<Promise<unknown>[]> {
+    for (const page of pages) {
+      revise(page, items, ids)
+      yield
+    }
+    let seen = 0
+    for (const [id, item] of items) {
+      if (!ids.has(id)) append(id, item)
+      ids.add(id)
+      if (++seen % 500 === 0) yield
+    }
+    const writes: Promise<unknown>[] = []
+    // On a full disk, removals make room and the newest pages take it.
+    const unsaved = pages.filter((page) => page.unsaved).reverse()
+    for (const page of [...unsaved.filter((page) => page.items.size === 0), ...unsaved.filter((page) => page.items.size > 0)]) {
+      writes.push(flush(page).catch((error) => failures.push(error)))
+      yield
+    }
+    return writes
+  }
+
+  return {
+    load,
+    async save(items) {
+      const failures: unknown[] = []
+      if (!storedIds) await load()
+      await Promise.all(await run(startSaving(items, storedIds!, failures)))
+      pages = pages.filter((page) => page.items.size > 0 || page.unsaved)
+      if (failures.length > 0) throw failures[0]
+    },
+    async evict(pageCount) {
+      const oldest = (await shelf.list()).slice(0, pageCount)
+      await Promise.all(oldest.map(shelf.remove))
+      for (const page of pages) page.unsaved ||= oldest.includes(page.number)
+    }
+  }
+}

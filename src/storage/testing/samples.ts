@@ -1,0 +1,96 @@
+import { createHash } from 'node:crypto'
+
+const START = Date.UTC(2026, 2, 10)
+
+export const idOf = (text) => createHash('sha256').update(text).digest('hex')
+
+/** Invented text of the lengths that real feeds average, unless `fields` says otherwise. */
+export function article(number, fields = {}) {
+  const link = `https://news.example/world/2026/03/10/${'harbour-council-'.repeat(4)}${number}`
+  const id = idOf(link)
+  const sourceId = `example-gazette-${number % 50}`
+  return {
+    id,
+    sourceId,
+    sourceIds: [sourceId],
+    title: `Harbour council votes on plan ${number} `.padEnd(75, 'for the old quay '),
+    summary: ''.padEnd(200, 'The vote follows a year of talks. '),
+    link,
+    publishedAt: START + number * 25_000,
+    timeUnknown: number % 7 === 0,
+    category: 'World',
+    uncategorised: number % 2 === 0,
+    country: number % 3 === 0 ? null : 'FR',
+    region: 'europe',
+    fetchedAt: START + number * 25_000 + 90_000,
+    clusterId: id,
+    ...fields
+  }
+}
+
+export function newsOf(articles, retired = []) {
+  const clusters = new Map()
+  for (const { id, clusterId, title, fetchedAt, publishedAt, category, region } of articles) {
+    const first = {
+      id: clusterId,
+      headline: title,
+      leadArticleId: id,
+      articleIds: [],
+      firstSeenAt: fetchedAt,
+      category,
+      regions: [region],
+      countries: ['FR']
+    }
+    const cluster = clusters.get(clusterId) ?? first
+    clusters.set(clusterId, {
+      ...cluster,
+      articleIds: [...cluster.articleIds, id],
+      sourceCount: cluster.articleIds.length + 1,
+      latestAt: publishedAt
+    })
+  }
+  return { articles: new Map(articles.map((each) => [each.id, each])), clusters, retired: new Map(retired) }
+}
+
+export const range = (from, to) => Array.from({ length: to - from }, (_, index) => from + index)
+
+/** Of every five articles, three are one story. */
+export const articles = (from, to, fields = {}) =>
+  range(from, to).map((number) => article(number, { clusterId: article(number % 5 < 3 ? number - (number % 5) : number).id, ...fields }))
+
+export function savedArticle(number, fields = {}) {
+  const { id, title, summary, link, category, publishedAt, fetchedAt } = article(number, fields)
+  return { articleId: id, title, summary, link, sourceName: 'Example Gazette', category, publishedAt, savedAt: fetchedAt }
+}
+
+export const savedList = (count, fields) =>
+  range(0, count)
+    .map((number) => savedArticle(number, fields))
+    .reverse()
+
+export const PREFERENCES = {
+  scope: 'country',
+  country: 'FR',
+  region: 'europe',
+  category: 'Tech',
+  liveOnly: true,
+  refreshMinutes: 15,
+  reduceMotion: null
+}
+
+export const CHOICES = {
+  custom: [
+    {
+      id: 'custom-1',
+      name: 'Quay Notes',
+      url: 'https://quay.example/feed',
+      publisher: 'custom-1',
+      region: 'europe',
+      country: 'FR',
+      language: null,
+      defaultCategory: null,
+      priority: 3
+    }
+  ],
+  switches: { 'custom-1': true, 'example-gazette-1': false }
+}
