@@ -1,11 +1,19 @@
-import fc from 'fast-check'
-import { finish } from '@/src/work'
+import * as fc from 'fast-check'
 import { createMemoryStore } from './memory'
 import { openStorage } from './storage'
 import { createFaultyStore } from './testing/faultyStore'
-import { article, articles, CHOICES, newsOf, PREFERENCES, range, savedArticle, savedList } from './testing/samples'
+import {
+  article,
+  articles,
+  CHOICES,
+  newsOf,
+  openWithoutPauses as open,
+  PREFERENCES,
+  range,
+  savedArticle,
+  savedList
+} from './testing/samples'
 
-const open = (store) => openStorage(store, async (work) => finish(work))
 const keysWritten = (store) => store.writes.splice(0).map(({ key }) => key.replace('bubble/1/', ''))
 const largestWrite = (store) => Math.max(...store.writes.map(({ bytes }) => bytes))
 

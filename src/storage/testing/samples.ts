@@ -1,8 +1,12 @@
 import { createHash } from 'node:crypto'
+import { finish } from '@/src/work'
+import { openStorage } from '../storage'
 
 const START = Date.UTC(2026, 2, 10)
 
-export const idOf = (text) => createHash('sha256').update(text).digest('hex')
+export const openWithoutPauses = (store) => openStorage(store, async (work) => finish(work))
+
+const idOf = (text) => createHash('sha256').update(text).digest('hex')
 
 /** Invented text of the lengths that real feeds average, unless `fields` says otherwise. */
 export function article(number, fields = {}) {
