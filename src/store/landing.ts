@@ -1,0 +1,64 @@
+import pLimit from 'p-limit'
+
+import { createDesk, NO_NEWS, type Delivery, type Desk } from '@/src/stories/desk'
+import { isExpired } from '@/src/stories/retention'
+import type { FeedItem, RefreshRecord } from '@/src/types'
+
+import type { BoardActions } from './board'
+import { enabledSources } from './sourceList'
+import type { AppStore, RefreshResult, Services } from './state'
+
+export interface Landing {
+  deliveries: Delivery[]
+  record?: Partial<RefreshRecord>
+  /** Group `deliveries` from nothing, in place of the news so far. */
+  afresh?: boolean
+}
+
+/** The way from parsed items to the board and to storage. */
+export interface Lander {
+  load(stored: RefreshResult): void
+  identify(items: FeedItem[]): Promise<Delivery['items']>
+  land(landing: Landing): Promise<void>
+}
+
+/** Each hash is a native call, so a huge feed must not ask for all of them at once. */
+const HASHES_AT_ONCE = 50
+
+export function createLander(store: AppStore, { storage, now, hash, run }: Services, board: BoardActions): Lander {
+  let desk: Desk = createDesk(NO_NEWS)
+  let lastRefresh = store.getState().lastRefresh
+  const inTurn = pLimit(1)
+
+  async function land({ deliveries, record, afresh }: Landing): Promise<void> {
+    if (afresh) desk = createDesk(NO_NEWS)
+    const feeds = enabledSources(store.getState().sources)
+    const stillOn = deliveries.filter(({ feedId }) => feeds.some(({ id }) => id === feedId))
+    const rankedAt = now()
+    const news = await run(desk.update({ deliveries: stillOn, feeds, now: rankedAt }))
+    lastRefresh = { ...lastRefresh, ...record, rankedAt }
+    board.show({ news, lastRefresh })
+    void storage.news.write(news)
+    void storage.lastRefresh.write(lastRefresh)
+  }
+
+  return {
+    load(stored) {
+      desk = createDesk(stored.news)
+      lastRefresh = stored.lastRefresh
+    },
+    async identify(items) {
+      const recent = items.filter(({ publishedAt }) => publishedAt === null || !isExpired(publishedAt, now()))
+      const withId = async (item: FeedItem): Promise<Delivery['items'][number]> => ({
+        ...item,
+        id: desk.idOfLink(item.link) ?? (await hash(item.link))
+      })
+      const identified: Delivery['items'] = []
+      for (let start = 0; start < recent.length; start += HASHES_AT_ONCE) {
+        identified.push(...(await Promise.all(recent.slice(start, start + HASHES_AT_ONCE).map(withId))))
+      }
+      return identified
+    },
+    land: (landing) => inTurn(land, landing)
+  }
+}
