@@ -1,0 +1,54 @@
+import { regionOf } from '@/src/feeds/countries'
+import { parseFeed } from '@/src/feeds/parser'
+import { createDesk, NO_NEWS } from '@/src/stories/desk'
+import { rankStories } from '@/src/stories/ranking'
+import { CATEGORIES, SCOPES } from '@/src/types'
+import { finish } from '@/src/work'
+import { sampleMode } from './sampleMode'
+import { sampleSources } from './sampleSources'
+import { openPage, serve } from './testing/preview'
+
+const NOW = Date.parse('2026-03-01T12:00Z')
+const HOUR = 3_600_000
+const FRANCE = { country: 'FR', region: 'europe' }
+
+async function boardsOf(home, mode = sampleMode(), now = NOW) {
+  const feeds = sampleSources(home)
+  const deliveries = []
+  for (const { id, url } of feeds) {
+    const { items } = finish(parseFeed(await (await mode.answer(new Request(url), now)).text(), url))
+    deliveries.push({ feedId: id, firstFetch: true, items: items.map((item) => ({ ...item, id: item.link })) })
+  }
+  const news = finish(createDesk(NO_NEWS).update({ deliveries, feeds, now }))
+  return (filters) => rankStories(news, { ...home, scope: 'global', category: 'All', liveOnly: false, ...filters }, now)
+}
+
+test('Global is full', async () => {
+  expect((await boardsOf(FRANCE))()).toHaveLength(40)
+})
+
+test.each([FRANCE, { country: 'MN', region: 'asia' }, { country: 'BR', region: 'africa' }])(
+  'a reader at %j has every category and Live in every scope',
+  async (home) => {
+    const board = await boardsOf(home)
+    const views = SCOPES.flatMap((scope) => [{ scope, liveOnly: true }, ...CATEGORIES.map((category) => ({ scope, category }))])
+    expect(views.filter((view) => board(view).length === 0)).toEqual([])
+  }
+)
+
+test('a demo left running for days still has Live stories', async () => {
+  const mode = sampleMode()
+  await boardsOf(FRANCE, mode)
+  expect((await boardsOf(FRANCE, mode, NOW + 72 * HOUR))({ liveOnly: true })).not.toEqual([])
+})
+
+test('the page is marked as a sample, and its invented sources follow the reader', async () => {
+  const { bubblePreview, fetch } = await openPage(await serve(sampleMode()))
+  expect(bubblePreview.notice).toBe('Sample news')
+  const sources = bubblePreview.sources({ country: 'JP', region: 'africa' })
+  expect(new Set(sources.map(({ region }) => region))).toEqual(new Set(['global', 'africa', regionOf('JP')]))
+  for (const { url } of sources) {
+    expect(new URL(url).hostname).toMatch(/\.example$/)
+    expect(await (await fetch(url)).text()).toContain('<item>')
+  }
+})
