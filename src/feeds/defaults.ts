@@ -1,4 +1,4 @@
-import { CATEGORIES, type CatalogueEntry, type Category, type Home } from '@/src/types'
+import { CATEGORIES, type CatalogueEntry, type Home } from '@/src/types'
 
 /** Of the 50 sources that may be on, five are left for the reader's own. */
 const MOST_SOURCES = 45
@@ -7,93 +7,86 @@ const MOST_HOME_PUBLISHERS = 8
 const MOST_ENGLISH_DESKS_PER_COUNTRY = 2
 const TOPICS = CATEGORIES.filter((category) => category !== 'World')
 
-/** Phones name the written standard, where feeds name the language. */
-const FEED_LANGUAGE: Record<string, string> = { nb: 'no', nn: 'no', in: 'id' }
+/** Phones name a written standard, or use a retired code, where the catalogue names the language. */
+const CATALOGUE_LANGUAGE: Record<string, string> = { nb: 'no', nn: 'no', in: 'id' }
 
-/** A share of the default set: up to `count` feeds that `fit`, no two of them alike in `varied`. */
-interface Quota {
-  count: number
-  fits: (entry: CatalogueEntry) => boolean
-  varied: (entry: CatalogueEntry) => string | null
-}
+type Test = (entry: CatalogueEntry) => boolean
 
-const isGeneral = (entry: CatalogueEntry): boolean => entry.defaultCategory === null
-const isIndependent = (entry: CatalogueEntry): boolean => entry.priority < 3
-const isWorldDesk = (entry: CatalogueEntry): boolean => entry.region === 'global' && isGeneral(entry) && isIndependent(entry)
-const isEnglishDesk = (entry: CatalogueEntry): boolean => isWorldDesk(entry) && entry.language === 'en'
+/** A share of the default set: feeds that pass every test, from up to `count` different publishers or countries. */
+type Quota = [count: number, of: 'publisher' | 'country', ...tests: Test[]]
 
-/** In order of need. Feeds that an earlier quota took count towards a later one, which therefore states a total. */
+const general: Test = (entry) => entry.defaultCategory === null
+const independent: Test = (entry) => entry.priority < 3
+const english: Test = (entry) => entry.language === 'en'
+const worldDesk: Test = (entry) => entry.region === 'global' && general(entry) && independent(entry)
+
+/** In order of need. Each count is a total, which includes what earlier quotas took. */
 function quotasFor(home: Home, language: string): Quota[] {
-  const quota =
-    (fits: Quota['fits'], varied: Quota['varied'] = (entry) => entry.publisher) =>
-    (count: number): Quota => ({ count, fits, varied })
-  const isNeighbour = (entry: CatalogueEntry): boolean =>
-    entry.region === home.region && entry.country !== null && entry.country !== home.country
-  const isReadable = (entry: CatalogueEntry): boolean => entry.language === language || entry.language === 'en'
-  const suitsTopic = (entry: CatalogueEntry): boolean =>
-    isReadable(entry) && isIndependent(entry) && (entry.region === 'global' || (isNeighbour(entry) && entry.language !== 'en'))
-  const perTopic = (count: number, fits: Quota['fits']): Quota[] =>
-    TOPICS.map((topic: Category) => quota((entry) => entry.defaultCategory === topic && fits(entry))(count))
-
-  // Stories merge only within a language, and only English has world desks enough to size Global's bubbles.
-  const englishDesks = quota(isEnglishDesk)
-  const ownLanguageDesks = quota((entry) => isWorldDesk(entry) && entry.language === language)
-  const homePress = quota((entry) => isGeneral(entry) && entry.country === home.country)
-  const regionalDesks = quota((entry) => isGeneral(entry) && isIndependent(entry) && entry.region === home.region && entry.country === null)
-  const neighbours = quota(
-    (entry) => isGeneral(entry) && isNeighbour(entry),
-    (entry) => entry.country
-  )
-  const neighboursPress = quota((entry) => isGeneral(entry) && isIndependent(entry) && isReadable(entry) && isNeighbour(entry))
-  const isHomeOrSuits = (entry: CatalogueEntry): boolean => entry.country === home.country || suitsTopic(entry)
+  const ownLanguage: Test = (entry) => entry.language === language
+  const readable: Test = (entry) => ownLanguage(entry) || english(entry)
+  const domestic: Test = (entry) => entry.country === home.country
+  const regionalDesk: Test = (entry) => entry.region === home.region && entry.country === null && general(entry) && independent(entry)
+  const neighbour: Test = (entry) => entry.region === home.region && entry.country !== null && !domestic(entry)
+  // A neighbour's sports pages serve a reader who shares their language; English has international feeds enough.
+  const international: Test = (entry) => readable(entry) && (entry.region === 'global' || (neighbour(entry) && !english(entry)))
+  const fromAnywhere: Test = (entry) => domestic(entry) || international(entry)
+  const perTopic = (count: number, test: Test): Quota[] =>
+    TOPICS.map((topic) => [count, 'publisher', (entry) => entry.defaultCategory === topic, independent, test])
 
   return [
-    ownLanguageDesks(4),
-    homePress(3),
-    englishDesks(8),
-    homePress(7),
-    regionalDesks(2),
-    neighbours(4),
-    ...perTopic(1, (entry) => entry.country === home.country),
-    ...perTopic(1, suitsTopic),
-    ...perTopic(2, isHomeOrSuits),
-    homePress(MOST_HOME_PUBLISHERS),
-    neighbours(7),
-    englishDesks(12),
-    regionalDesks(3),
-    neighboursPress(10),
-    englishDesks(14),
-    ...perTopic(3, isHomeOrSuits)
+    [4, 'publisher', worldDesk, ownLanguage],
+    [3, 'publisher', domestic, general],
+    // Stories merge only within a language, and only English has world desks enough to size Global's bubbles.
+    [8, 'publisher', worldDesk, english],
+    [7, 'publisher', domestic, general, independent, readable],
+    [5, 'publisher', domestic, general, independent],
+    [2, 'publisher', regionalDesk],
+    [4, 'country', neighbour, general],
+    ...perTopic(1, domestic),
+    ...perTopic(1, international),
+    ...perTopic(2, fromAnywhere),
+    [MOST_HOME_PUBLISHERS, 'publisher', domestic, general, independent, readable],
+    [4, 'publisher', neighbour, general, independent, ownLanguage],
+    [10, 'publisher', worldDesk, english],
+    [7, 'country', neighbour, general, independent],
+    [12, 'publisher', worldDesk, english],
+    [3, 'publisher', regionalDesk],
+    [12, 'country', neighbour, general, independent, readable],
+    [14, 'publisher', worldDesk, english],
+    ...perTopic(3, fromAnywhere)
   ]
 }
 
-function breaksLimit(chosen: CatalogueEntry[], entry: CatalogueEntry, home: Home): boolean {
-  if (chosen.length >= MOST_SOURCES) return true
-  if (isEnglishDesk(entry)) {
-    const compatriots = chosen.filter((other) => isEnglishDesk(other) && other.publisherCountry === entry.publisherCountry)
-    return compatriots.length >= MOST_ENGLISH_DESKS_PER_COUNTRY
-  }
-  if (entry.country !== home.country) return false
-  const homeFeeds = [...chosen, entry].filter((other) => other.country === home.country)
-  return new Set(homeFeeds.map((other) => other.publisher)).size > MOST_HOME_PUBLISHERS
+function breaksLimit(feeds: CatalogueEntry[], added: CatalogueEntry, home: Home): boolean {
+  const homePublishers = new Set(feeds.filter((entry) => entry.country === home.country).map((entry) => entry.publisher))
+  const compatriotDesks = feeds.filter((entry) => worldDesk(entry) && english(entry) && entry.publisherCountry === added.publisherCountry)
+  return homePublishers.size > MOST_HOME_PUBLISHERS || compatriotDesks.length > MOST_ENGLISH_DESKS_PER_COUNTRY
+}
+
+/** Independent before state-run; then the reader's language, English and the rest; then the catalogue's order. */
+function bestFirst(catalogue: CatalogueEntry[], language: string): CatalogueEntry[] {
+  const tiers: CatalogueEntry[][] = [[], [], [], [], [], []]
+  for (const entry of catalogue)
+    tiers[(independent(entry) ? 0 : 3) + (entry.language === language ? 0 : english(entry) ? 1 : 2)].push(entry)
+  return tiers.flat()
 }
 
 /** The sources that are on for a reader who has switched nothing, most needed first. */
 export function defaultSources(catalogue: CatalogueEntry[], home: Home, deviceLanguage: string): CatalogueEntry[] {
-  const language = FEED_LANGUAGE[deviceLanguage] ?? deviceLanguage
-  const tiers = [true, false].flatMap((independent) => {
-    const entries = catalogue.filter((entry) => isIndependent(entry) === independent)
-    return [language, 'en', null].map((wanted) => entries.filter((entry) => wanted === null || entry.language === wanted))
-  })
-  const bestFirst = [...new Set(tiers.flat())]
-
+  const language = CATALOGUE_LANGUAGE[deviceLanguage] ?? deviceLanguage
+  const candidates = bestFirst(
+    catalogue.filter((entry) => entry.region === 'global' || entry.region === home.region || entry.country === home.country),
+    language
+  )
   const chosen: CatalogueEntry[] = []
-  for (const { count, fits, varied } of quotasFor(home, language)) {
-    const taken = new Set(chosen.filter(fits).map(varied))
-    for (const entry of bestFirst) {
+  for (const [count, of, ...tests] of quotasFor(home, language)) {
+    const passing = (entries: CatalogueEntry[]): CatalogueEntry[] => tests.reduce((left, test) => left.filter(test), entries)
+    const taken = new Set(passing(chosen).map((entry) => entry[of]))
+    for (const entry of passing(candidates)) {
+      if (chosen.length === MOST_SOURCES) return chosen
       if (taken.size >= count) break
-      if (!fits(entry) || taken.has(varied(entry)) || breaksLimit(chosen, entry, home)) continue
-      taken.add(varied(entry))
+      if (taken.has(entry[of]) || breaksLimit([...chosen, entry], entry, home)) continue
+      taken.add(entry[of])
       chosen.push(entry)
     }
   }
