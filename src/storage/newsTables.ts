@@ -1,9 +1,32 @@
-import { array, nullable, number, picklist, strictTuple, string } from 'valibot'
-import { CATEGORIES, REGIONS, type Article, type StoryCluster, type Time } from '@/src/types'
-import { defineTable } from './pages'
+import type { Article, Category, StoryCluster, Time } from '@/src/types'
+import { areRegions, areTexts, isCategory, isNumber, isRegion, isText } from './cells'
+import type { Table } from './pages'
 
-export const category = picklist(CATEGORIES)
-export const coveredRegion = picklist([...REGIONS, 'global'])
+type ArticleRow = [
+  id: string,
+  clusterId: string,
+  sourceIds: string[],
+  title: string,
+  summary: string,
+  link: string,
+  publishedAt: Time,
+  fetchedAfter: number,
+  category: Category,
+  country: string | null,
+  region: Article['region'],
+  flags: number
+]
+
+type ClusterRow = [
+  id: string,
+  leadArticleId: string,
+  sourceCount: number,
+  firstSeenAt: Time,
+  latestAfter: number,
+  category: Category,
+  regions: StoryCluster['regions'],
+  countries: string[]
+]
 
 const TIME_UNKNOWN = 1
 const UNCATEGORISED = 2
@@ -11,24 +34,24 @@ const UNCATEGORISED = 2
 /** Most stories are one article, whose id they share. */
 const unlessSame = (id: string, ownId: string): string => (id === ownId ? '' : id)
 
-export const ARTICLES = defineTable({
+export const ARTICLES: Table<Article, ArticleRow> = {
   name: 'articles',
   rowsPerPage: 25,
-  row: strictTuple([
-    string(),
-    string(),
-    array(string()),
-    string(),
-    string(),
-    string(),
-    number(),
-    number(),
-    category,
-    nullable(string()),
-    coveredRegion,
-    number()
-  ]),
-  toRow: (article: Article) => [
+  isRow: (row): row is ArticleRow =>
+    isText(row[0]) &&
+    isText(row[1]) &&
+    areTexts(row[2]) &&
+    row[2].length > 0 &&
+    isText(row[3]) &&
+    isText(row[4]) &&
+    isText(row[5]) &&
+    isNumber(row[6]) &&
+    isNumber(row[7]) &&
+    isCategory(row[8]) &&
+    (row[9] === null || isText(row[9])) &&
+    isRegion(row[10]) &&
+    isNumber(row[11]),
+  toRow: (article) => [
     article.id,
     unlessSame(article.clusterId, article.id),
     article.sourceIds,
@@ -58,14 +81,22 @@ export const ARTICLES = defineTable({
     fetchedAt: publishedAt + fetchedAfter,
     clusterId: clusterId || id
   })
-})
+}
 
 /** A cluster's headline and members are not stored: its articles have them. */
-export const CLUSTERS = defineTable({
+export const CLUSTERS: Table<StoryCluster, ClusterRow> = {
   name: 'clusters',
   rowsPerPage: 50,
-  row: strictTuple([string(), string(), number(), number(), number(), category, array(coveredRegion), array(string())]),
-  toRow: (cluster: StoryCluster) => [
+  isRow: (row): row is ClusterRow =>
+    isText(row[0]) &&
+    isText(row[1]) &&
+    isNumber(row[2]) &&
+    isNumber(row[3]) &&
+    isNumber(row[4]) &&
+    isCategory(row[5]) &&
+    areRegions(row[6]) &&
+    areTexts(row[7]),
+  toRow: (cluster) => [
     cluster.id,
     unlessSame(cluster.leadArticleId, cluster.id),
     cluster.sourceCount,
@@ -87,12 +118,12 @@ export const CLUSTERS = defineTable({
     regions,
     countries
   })
-})
+}
 
-export const RETIRED = defineTable({
+export const RETIRED: Table<Time, [id: string, listedAt: Time]> = {
   name: 'retired',
   rowsPerPage: 100,
-  row: strictTuple([string(), number()]),
-  toRow: (listedAt: Time, id) => [id, listedAt],
+  isRow: (row): row is [string, Time] => isText(row[0]) && isNumber(row[1]),
+  toRow: (listedAt, id) => [id, listedAt],
   fromRow: ([, listedAt]) => listedAt
-})
+}

@@ -1,4 +1,3 @@
-import { is, type GenericSchema } from 'valibot'
 import type { Work, WorkRunner } from '@/src/work'
 import type { OpenShelf } from './shelf'
 
@@ -6,7 +5,7 @@ import type { OpenShelf } from './shelf'
 export interface Table<Item, Row extends [string, ...unknown[]]> {
   name: string
   rowsPerPage: number
-  row: GenericSchema<Row>
+  isRow(row: unknown[]): row is Row
   toRow(item: Item, id: string): Row
   fromRow(row: Row): Item
 }
@@ -26,10 +25,7 @@ interface Page<Item> {
   unsaved: boolean
 }
 
-/** Lets the compiler take a table's row type from its schema. */
-export function defineTable<Item, Row extends [string, ...unknown[]]>(table: Table<Item, Row>): Table<Item, Row> {
-  return table
-}
+const ITEMS_PER_STEP = 500
 
 /** An item stays on its page for life and new ones join the last, so every change to an item is one atomic write. */
 export function openPages<Item, Row extends [string, ...unknown[]]>(
@@ -39,13 +35,13 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
 ): Pages<Item> {
   const shelf = openShelf(table.name, parsePage)
   let pages: Page<Item>[] = []
-  let storedIds: Set<string> | undefined
+  let loaded = false
 
   function parsePage(text: string | null): Map<string, Item> | null {
     try {
       const items = new Map<string, Item>()
       for (const row of JSON.parse(text ?? '')) {
-        if (!is(table.row, row)) return null
+        if (!Array.isArray(row) || !table.isRow(row)) return null
         items.set(row[0], table.fromRow(row))
       }
       return items.size > 0 ? items : null
@@ -60,17 +56,17 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
     pages = contents.map((items, index) => ({ number: numbers[index], items: items ?? new Map(), unsaved: !items }))
     const all = new Map<string, Item>()
     for (const page of pages) page.items.forEach((item, id) => all.set(id, item))
-    storedIds = new Set(all.keys())
+    loaded = true
     return all
   }
 
-  function revise(page: Page<Item>, items: ReadonlyMap<string, Item>, ids: Set<string>): void {
+  function revise(page: Page<Item>, items: ReadonlyMap<string, Item>, placed: Set<string>): void {
     page.items.forEach((stored, id) => {
       const item = items.get(id)
+      placed.add(id)
       if (item === stored) return
       if (item === undefined) {
         page.items.delete(id)
-        ids.delete(id)
         page.unsaved = true
       } else {
         page.items.set(id, item)
@@ -95,16 +91,16 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
     page.unsaved = false
   }
 
-  function* startSaving(items: ReadonlyMap<string, Item>, ids: Set<string>, failures: unknown[]): Work<Promise<unknown>[]> {
+  function* startSaving(items: ReadonlyMap<string, Item>, failures: unknown[]): Work<Promise<unknown>[]> {
+    const placed = new Set<string>()
     for (const page of pages) {
-      revise(page, items, ids)
+      revise(page, items, placed)
       yield
     }
     let seen = 0
     for (const [id, item] of items) {
-      if (!ids.has(id)) append(id, item)
-      ids.add(id)
-      if (++seen % 500 === 0) yield
+      if (!placed.has(id)) append(id, item)
+      if (++seen % ITEMS_PER_STEP === 0) yield
     }
     const writes: Promise<unknown>[] = []
     // On a full disk, removals make room and the newest pages take it.
@@ -120,8 +116,8 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
     load,
     async save(items) {
       const failures: unknown[] = []
-      if (!storedIds) await load()
-      await Promise.all(await run(startSaving(items, storedIds!, failures)))
+      if (!loaded) await load()
+      await Promise.all(await run(startSaving(items, failures)))
       pages = pages.filter((page) => page.items.size > 0 || page.unsaved)
       if (failures.length > 0) throw failures[0]
     },

@@ -1,8 +1,19 @@
-import { number, strictTuple, string } from 'valibot'
-import type { SavedArticle } from '@/src/types'
+import type { Category, SavedArticle, Time } from '@/src/types'
 import type { Stored } from './access'
-import { category } from './newsTables'
-import { defineTable, type Pages } from './pages'
+import { isCategory, isNumber, isText } from './cells'
+import type { Pages, Table } from './pages'
+
+type SavedRow = [
+  articleId: string,
+  rank: number,
+  title: string,
+  summary: string,
+  link: string,
+  sourceName: string,
+  category: Category,
+  publishedAt: Time,
+  savedAt: Time
+]
 
 /** The highest rank is the top of the list. `savedAt` cannot give the order, because the clock can be set back. */
 interface RankedArticle {
@@ -10,11 +21,20 @@ interface RankedArticle {
   article: SavedArticle
 }
 
-export const SAVED = defineTable({
+export const SAVED: Table<RankedArticle, SavedRow> = {
   name: 'saved',
   rowsPerPage: 25,
-  row: strictTuple([string(), number(), string(), string(), string(), string(), category, number(), number()]),
-  toRow: ({ rank, article }: RankedArticle) => [
+  isRow: (row): row is SavedRow =>
+    isText(row[0]) &&
+    isNumber(row[1]) &&
+    isText(row[2]) &&
+    isText(row[3]) &&
+    isText(row[4]) &&
+    isText(row[5]) &&
+    isCategory(row[6]) &&
+    isNumber(row[7]) &&
+    isNumber(row[8]),
+  toRow: ({ rank, article }) => [
     article.articleId,
     rank,
     article.title,
@@ -29,7 +49,7 @@ export const SAVED = defineTable({
     rank,
     article: { articleId, title, summary, link, sourceName, category, publishedAt, savedAt }
   })
-})
+}
 
 function rankBetween(below: number, above: number | undefined): number {
   const middle = (below + (above ?? below)) / 2

@@ -30,6 +30,7 @@ export function plainShelves(store: KeyValueStore): OpenShelf {
         (await store.getAllKeys())
           .filter((key) => key.startsWith(prefix))
           .map((key) => Number(key.slice(prefix.length)))
+          .filter(Number.isInteger)
           .sort((a, b) => a - b),
       read: async (page) => parse(await store.getItem(prefix + page)),
       write: async (page, text) => {

@@ -1,6 +1,7 @@
 import {
   array,
   boolean,
+  is,
   literal,
   nullable,
   number,
@@ -10,16 +11,23 @@ import {
   strictTuple,
   string,
   variant,
-  type GenericSchema
+  type GenericSchema,
+  type InferOutput
 } from 'valibot'
 import { CATEGORIES, REFRESH_MINUTES, REGIONS, SCOPES } from '@/src/types'
 import type { FeedStatus, Preferences, RefreshRecord, SourceChoices, ViewLayout } from '@/src/types'
-import { category, coveredRegion } from './newsTables'
-import { defineTable, type Table } from './pages'
+import type { Table } from './pages'
 
 /** For small collections, whose items are stored as they are. */
 function plainTable<Item>(name: string, rowsPerPage: number, item: GenericSchema<Item>): Table<Item, [string, Item]> {
-  return { name, rowsPerPage, row: strictTuple([string(), item]), toRow: (value, id) => [id, value], fromRow: ([, value]) => value }
+  const schema = strictTuple([string(), item])
+  return {
+    name,
+    rowsPerPage,
+    isRow: (row) => is(schema, row),
+    toRow: (value, id) => [id, value],
+    fromRow: ([, value]) => value
+  }
 }
 
 export const PREFERENCES = plainTable<Preferences>(
@@ -41,10 +49,10 @@ const feed = object({
   name: string(),
   url: string(),
   publisher: string(),
-  region: coveredRegion,
+  region: picklist([...REGIONS, 'global']),
   country: nullable(string()),
   language: nullable(string()),
-  defaultCategory: nullable(category),
+  defaultCategory: nullable(picklist(CATEGORIES)),
   priority: picklist([1, 2, 3])
 })
 
@@ -74,18 +82,20 @@ export const STATUSES = plainTable<FeedStatus>(
 
 const toHundredths = (points: number): number => Math.round(points * 100) / 100
 
-export const LAYOUTS = defineTable({
+const layoutRow = strictTuple([string(), number(), array(strictTuple([string(), number(), number(), number()]))])
+
+export const LAYOUTS: Table<ViewLayout, InferOutput<typeof layoutRow>> = {
   name: 'layouts',
   rowsPerPage: 1,
-  row: strictTuple([string(), number(), array(strictTuple([string(), number(), number(), number()]))]),
+  isRow: (row) => is(layoutRow, row),
   // The width stays exact: one that differs from the screen's would lay the view out afresh.
-  toRow: ({ width, circles }: ViewLayout, view) => [
+  toRow: ({ width, circles }, view) => [
     view,
     width,
-    circles.map(({ id, x, y, radius }): [string, number, number, number] => [id, toHundredths(x), toHundredths(y), toHundredths(radius)])
+    circles.map(({ id, x, y, radius }) => [id, toHundredths(x), toHundredths(y), toHundredths(radius)])
   ],
   fromRow: ([, width, circles]) => ({ width, circles: circles.map(([id, x, y, radius]) => ({ id, x, y, radius })) })
-})
+}
 
 export const LAST_REFRESH = plainTable<RefreshRecord>(
   'refresh',
