@@ -1,0 +1,1 @@
+export { BottomTabs as default } from '@/src/navigation/BottomTabs'

@@ -1,0 +1,1 @@
+export { PlacePickerScreen as default } from '@/src/screens/PlacePicker'

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Appbar } from 'react-native-paper'
+import { SafeAreaView } from 'react-native-safe-area-context'
+
+import { t } from '@/src/locales/translate'
+import { goBack } from '@/src/navigation/actions'
+import { READING_WIDTH } from '@/src/theme'
+
+import { NoticeBar } from './NoticeBar'
+
+interface Props {
+  title: string
+  /** Opened over the tabs, so it has a way back and reaches the bottom of the screen. */
+  pushed?: boolean
+  children: ReactNode
+}
+
+export function Page({ title, pushed = false, children }: Props): ReactElement {
+  return (
+    <SafeAreaView edges={pushed ? undefined : ['top', 'left', 'right']} style={styles.page}>
+      <View style={styles.column}>
+        <Appbar.Header mode="small" statusBarHeight={0}>
+          {pushed && <Appbar.BackAction accessibilityLabel={t('common.back')} onPress={goBack} />}
+          <Appbar.Content title={title} />
+        </Appbar.Header>
+        {children}
+      </View>
+      <NoticeBar />
+    </SafeAreaView>
+  )
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, alignItems: 'center' },
+  column: { flex: 1, width: '100%', maxWidth: READING_WIDTH }
+})

@@ -1,0 +1,71 @@
+import { useIsFocused } from 'expo-router'
+import { useLayoutEffect, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Text } from 'react-native-paper'
+import Animated, { useAnimatedRef, useSharedValue } from 'react-native-reanimated'
+
+import { useForeground } from '@/src/hooks/useForeground'
+import { useReduceMotion } from '@/src/hooks/useReduceMotion'
+import { useScene } from '@/src/hooks/useScene'
+import { useScreenReader } from '@/src/hooks/useScreenReader'
+import { t } from '@/src/locales/translate'
+import { isHeld } from '@/src/store/board'
+import { useApp } from '@/src/store/instance'
+import type { Board } from '@/src/store/state'
+import { useAppTheme } from '@/src/theme'
+
+import { BubbleCanvas } from './BubbleCanvas'
+import { LeadMarker } from './LeadMarker'
+import { PullScroller } from './PullScroller'
+import { RankedList } from './RankedList'
+
+interface Props {
+  board: Board
+  viewportHeight: number
+}
+
+const offsetOfView = new Map<string, number>()
+
+/** One view's bubbles. It is mounted anew for each view, and returns to where that view was scrolled. */
+export function BubbleBoard({ board, viewportHeight }: Props): ReactElement {
+  const { viewKey, stories } = board
+  const { colors } = useAppTheme()
+  const reduceMotion = useReduceMotion()
+  const held = useApp(isHeld)
+  const focused = useIsFocused()
+  const foreground = useForeground()
+  const screenReader = useScreenReader()
+  const stage = useScene(board, viewportHeight, focused && foreground && !held && !reduceMotion && !screenReader)
+  const scroller = useAnimatedRef<Animated.ScrollView>()
+  const scrollY = useSharedValue(0)
+
+  useLayoutEffect(() => {
+    const y = offsetOfView.get(viewKey)
+    if (y) scroller.current?.scrollTo({ y, animated: false })
+    return () => void offsetOfView.set(viewKey, scrollY.get())
+  }, [viewKey, scroller, scrollY])
+
+  return (
+    <>
+      <PullScroller scroller={scroller} scrollY={scrollY}>
+        {screenReader ? <RankedList stories={stories} /> : <BubbleCanvas board={board} {...stage} />}
+        <Text variant="bodyMedium" style={[styles.end, { color: colors.onSurfaceVariant }]}>
+          {t('board.end', { count: stories.length })}
+        </Text>
+      </PullScroller>
+      {!screenReader && (
+        <LeadMarker
+          lead={stories[0]}
+          {...stage}
+          scrollY={scrollY}
+          viewportHeight={viewportHeight}
+          onScrollTo={(y) => scroller.current?.scrollTo({ y, animated: !reduceMotion })}
+        />
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  end: { textAlign: 'center', paddingTop: 12, paddingBottom: 28 }
+})

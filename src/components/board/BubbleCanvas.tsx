@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react'
+import { useWindowDimensions, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
+import { useSharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+
+import { useCast } from '@/src/hooks/useCast'
+import { centreOf, type Stage } from '@/src/hooks/useScene'
+import { canvasHeight } from '@/src/layout/arrange'
+import { DRIFT_ROOM } from '@/src/layout/drift'
+import { openStory } from '@/src/navigation/actions'
+import type { Board } from '@/src/store/state'
+
+import { Bubble } from './Bubble'
+
+const TAP_SLOP_PT = 10
+/** A slow press is still a tap: the board has no long press. */
+const LONGEST_TAP_MS = 5000
+
+export function BubbleCanvas({ board, scene, progress }: { board: Board } & Stage): ReactElement {
+  const { fontScale } = useWindowDimensions()
+  const cast = useCast(board)
+  const pressedId = useSharedValue<string | null>(null)
+  const { circles } = board.layout
+
+  // One gesture for the whole canvas, so that the target is the circle and not its box.
+  const tap = Gesture.Tap()
+    .maxDistance(TAP_SLOP_PT)
+    .maxDuration(LONGEST_TAP_MS)
+    .onBegin(({ x, y }) => {
+      const hit = circles.find((circle) => {
+        const centre = centreOf(scene.get(), progress.get(), circle.id) ?? circle
+        return Math.hypot(x - centre.x, y - centre.y) <= circle.radius
+      })
+      pressedId.set(hit?.id ?? null)
+    })
+    .onFinalize((_event, tapped) => {
+      const id = pressedId.get()
+      if (tapped && id) scheduleOnRN(openStory, id)
+      pressedId.set(null)
+    })
+
+  return (
+    <GestureDetector gesture={tap} touchAction="manipulation">
+      <View collapsable={false} style={{ height: canvasHeight(circles) + DRIFT_ROOM }}>
+        {cast.map((member, rank) => (
+          <Bubble
+            key={member.story.id}
+            {...member}
+            scene={scene}
+            progress={progress}
+            isLead={rank === 0}
+            fontScale={fontScale}
+            pressedId={pressedId}
+          />
+        ))}
+      </View>
+    </GestureDetector>
+  )
+}

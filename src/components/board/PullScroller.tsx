@@ -1,0 +1,62 @@
+import { useState, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
+import { Divider } from 'react-native-paper'
+import Animated, { useAnimatedReaction, useAnimatedScrollHandler, type AnimatedRef, type SharedValue } from 'react-native-reanimated'
+import { scheduleOnRN } from 'react-native-worklets'
+
+import { usePullGesture } from '@/src/hooks/usePullGesture'
+
+import { PullIndicator } from './PullIndicator'
+
+interface Props {
+  scroller?: AnimatedRef<Animated.ScrollView>
+  scrollY: SharedValue<number>
+  children: ReactNode
+}
+
+export function PullScroller({ scroller, scrollY, children }: Props): ReactElement {
+  const { gesture, scrolling, distance, waiting } = usePullGesture(scrollY)
+  const [atTop, setAtTop] = useState(true)
+  const [height, setHeight] = useState(0)
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y))
+
+  useAnimatedReaction(
+    () => scrollY.get() <= 0,
+    (top, before) => top !== before && scheduleOnRN(setAtTop, top)
+  )
+
+  // `touchAction` is for browsers, which keep a drag for themselves in every direction that it names.
+  return (
+    <View style={styles.frame}>
+      <GestureDetector gesture={scrolling} touchAction="pan-y">
+        <Animated.ScrollView
+          ref={scroller}
+          testID="board"
+          bounces={false}
+          overScrollMode="never"
+          scrollEventThrottle={16}
+          onScroll={onScroll}
+          contentContainerStyle={styles.grow}>
+          <GestureDetector gesture={gesture} touchAction={atTop ? 'pan-down' : 'pan-y'}>
+            {/* While scrolled it never gets shorter, which would drag the reader along. */}
+            <View
+              collapsable={false}
+              onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+              style={[styles.grow, !atTop && { minHeight: height }]}>
+              {children}
+            </View>
+          </GestureDetector>
+        </Animated.ScrollView>
+      </GestureDetector>
+      {!atTop && <Divider style={styles.edge} />}
+      <PullIndicator distance={distance} waiting={waiting} />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  edge: { position: 'absolute', left: 0, right: 0 },
+  grow: { flexGrow: 1 }
+})

@@ -1,0 +1,54 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Icon, Text, TouchableRipple } from 'react-native-paper'
+
+import { placeName, t } from '@/src/locales/translate'
+import { openPlacePicker } from '@/src/navigation/actions'
+import { app, useApp } from '@/src/store/instance'
+import { TOUCH_SIZE, useAppTheme } from '@/src/theme'
+import { SCOPES, type Scope } from '@/src/types'
+
+/** Segments as wide as their names: Paper's are all equal, which cuts "North America" short on a phone. */
+export function ScopeSelector(): ReactElement {
+  const { colors } = useAppTheme()
+  const view = useApp((state) => state.preferences)
+
+  function press(scope: Scope): void {
+    if (scope !== view.scope) void app.preferences.set({ scope })
+    else if (scope !== 'global') openPlacePicker(scope)
+  }
+
+  return (
+    <View role="radiogroup" style={[styles.track, { backgroundColor: colors.elevation.level2 }]}>
+      {SCOPES.map((scope) => {
+        const chosen = scope === view.scope
+        const place = placeName(scope, view)
+        const color = chosen ? colors.onPrimary : colors.onSurfaceVariant
+        return (
+          <TouchableRipple
+            key={scope}
+            borderless
+            role="radio"
+            aria-checked={chosen}
+            aria-label={scope === 'global' ? place : t(`board.scope.${scope}`, { place })}
+            onPress={() => press(scope)}
+            style={[styles.segment, scope !== 'global' && styles.shrinking, chosen && { backgroundColor: colors.primary }]}>
+            <View style={styles.name}>
+              <Text variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={1.4} style={[styles.shrinking, { color }]}>
+                {place}
+              </Text>
+              {chosen && scope !== 'global' && <Icon source="menu-down" size={18} color={color} />}
+            </View>
+          </TouchableRipple>
+        )
+      })}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  track: { flexDirection: 'row', marginHorizontal: 16, borderRadius: TOUCH_SIZE / 2 },
+  segment: { flexGrow: 1, minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 10, borderRadius: TOUCH_SIZE / 2 },
+  shrinking: { flexShrink: 1 },
+  name: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' }
+})

@@ -1,0 +1,25 @@
+import { getLocales } from 'expo-localization'
+import { I18n, type TranslateOptions } from 'i18n-js'
+
+import type { Home, Scope, StoryCluster } from '@/src/types'
+
+import { countryName } from './countryNames'
+import en from './en.json'
+import fr from './fr.json'
+
+export const LANGUAGE: 'en' | 'fr' =
+  getLocales()
+    .map(({ languageCode }) => languageCode)
+    .find((code) => code === 'en' || code === 'fr') ?? 'en'
+
+const phrases = new I18n({ en, fr: fr satisfies typeof en }, { locale: LANGUAGE })
+
+/** Never pass feed text as a value: a headline that holds "%{…}" would be filled in. */
+export const t = (key: string, values?: TranslateOptions): string => phrases.t(key, values)
+
+export const placeName = (scope: Scope, home: Home): string =>
+  scope === 'country' ? countryName(home.country, LANGUAGE) : t(`regions.${scope === 'region' ? home.region : 'global'}`)
+
+/** What a screen reader says for a story. */
+export const describeStory = ({ headline, sourceCount, category }: StoryCluster): string =>
+  [headline, t('board.sourceCount', { count: sourceCount }), t(`categories.${category}`)].join(', ')

@@ -1,0 +1,24 @@
+import { router } from 'expo-router'
+import { openBrowserAsync } from 'expo-web-browser'
+
+import { isWebLink } from '@/src/feeds/links'
+import { app } from '@/src/store/instance'
+
+export type PlaceKind = 'region' | 'country'
+
+export const goBack = (): void => (router.canGoBack() ? router.back() : router.replace('/'))
+export const openSources = (): void => router.navigate('/sources')
+export const openPlacePicker = (kind: PlaceKind): void => router.navigate(`/place/${kind}`)
+
+export function openStory(id: string): void {
+  if (app.store.getState().holds.sheet) return
+  // Held from the tap, since the sheet mounts a moment later.
+  app.board.setHold('sheet', true)
+  router.push(`/story/${id}`)
+}
+
+export function openArticle(link: string): void {
+  const fail = (): void => app.store.setState({ notice: { kind: 'linkFailed' } })
+  if (isWebLink(link)) openBrowserAsync(link).catch(fail)
+  else fail()
+}

@@ -1,0 +1,61 @@
+import { FlashList } from '@shopify/flash-list'
+import { useLocalSearchParams } from 'expo-router'
+import { useState, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Searchbar } from 'react-native-paper'
+
+import { ChoiceRow } from '@/src/components/ChoiceRow'
+import { EmptyState } from '@/src/components/EmptyState'
+import { Page } from '@/src/components/Page'
+import { COUNTRIES } from '@/src/feeds/countries'
+import { countryName } from '@/src/locales/countryNames'
+import { searchPlaces, type Place } from '@/src/locales/placeSearch'
+import { LANGUAGE, t } from '@/src/locales/translate'
+import { goBack, type PlaceKind } from '@/src/navigation/actions'
+import { app, useApp } from '@/src/store/instance'
+import { REGIONS, type Region } from '@/src/types'
+
+const placesOf = (kind: PlaceKind): Place[] =>
+  kind === 'region'
+    ? REGIONS.map((code) => ({ code, name: t(`regions.${code}`) }))
+    : COUNTRIES.map((code) => ({ code, name: countryName(code, LANGUAGE) }))
+
+export function PlacePickerScreen(): ReactElement {
+  const kind: PlaceKind = useLocalSearchParams().kind === 'region' ? 'region' : 'country'
+  const chosen = useApp((state) => state.preferences[kind])
+  const [query, setQuery] = useState('')
+  const places = searchPlaces(placesOf(kind), query, chosen)
+
+  function choose(code: string): void {
+    if (code !== chosen) void (kind === 'region' ? app.preferences.set({ region: code as Region }) : app.preferences.setCountry(code))
+    goBack()
+  }
+
+  return (
+    <Page pushed title={t(`settings.${kind}`)}>
+      <Searchbar
+        value={query}
+        onChangeText={setQuery}
+        placeholder={t('place.search')}
+        aria-label={t('place.search')}
+        searchAccessibilityLabel={t('place.search')}
+        clearAccessibilityLabel={t('place.clear')}
+        autoCorrect={false}
+        style={styles.search}
+      />
+      <FlashList
+        key={query}
+        data={places}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        keyExtractor={({ code }) => code}
+        ListEmptyComponent={<EmptyState icon="map-search-outline" message={t('place.noMatch')} />}
+        renderItem={({ item }) => <ChoiceRow label={item.name} chosen={item.code === chosen} onPress={() => choose(item.code)} />}
+      />
+    </Page>
+  )
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: 16, marginBottom: 8 }
+})

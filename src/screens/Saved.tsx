@@ -1,0 +1,47 @@
+import { FlashList } from '@shopify/flash-list'
+import { useState, type ReactElement } from 'react'
+
+import { CategoryChips } from '@/src/components/CategoryChips'
+import { EmptyState } from '@/src/components/EmptyState'
+import { Page } from '@/src/components/Page'
+import { SavedRow } from '@/src/components/SavedRow'
+import { t } from '@/src/locales/translate'
+import { useApp } from '@/src/store/instance'
+import type { CategoryFilter } from '@/src/types'
+
+export function SavedScreen(): ReactElement {
+  const loaded = useApp((state) => state.loaded)
+  const saved = useApp((state) => state.saved)
+  const [category, setCategory] = useState<CategoryFilter>('All')
+  const shown = saved.filter((item) => category === 'All' || item.category === category)
+
+  const empty =
+    saved.length === 0 ? (
+      <EmptyState icon="bookmark-outline" message={t('saved.empty')} />
+    ) : (
+      <EmptyState
+        icon="filter-off-outline"
+        message={t('saved.noMatch')}
+        steps={[{ label: t('saved.showAll'), onPress: () => setCategory('All') }]}
+      />
+    )
+
+  return (
+    <Page title={t('tabs.saved')}>
+      {saved.length > 0 && <CategoryChips chosen={category} onChoose={setCategory} />}
+      {shown.length > 0 ? (
+        <FlashList
+          key={category}
+          testID="saved-list"
+          data={shown}
+          // Anchored, the list would keep a new or restored first item out of sight above the top.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyExtractor={({ articleId }) => articleId}
+          renderItem={({ item }) => <SavedRow item={item} />}
+        />
+      ) : (
+        loaded && empty
+      )}
+    </Page>
+  )
+}

@@ -1,0 +1,34 @@
+import { useMaterial3Theme } from '@pchmn/expo-material3-theme'
+import { useColorScheme } from 'react-native'
+import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper'
+
+import { CATEGORY_TINTS, FALLBACK_SOURCE_COLOUR, type Tint } from './palette'
+import type { Category } from './types'
+
+export interface AppTheme extends MD3Theme {
+  tints: Record<Category, Tint>
+}
+
+/** Shown wherever a category's colour is, so that colour never stands alone. */
+export const CATEGORY_ICONS = {
+  World: 'earth',
+  Business: 'chart-line',
+  Tech: 'chip',
+  Sports: 'soccer',
+  Entertainment: 'movie-open-outline',
+  Science: 'flask-outline',
+  Health: 'heart-pulse'
+} as const satisfies Record<Category, string>
+
+/** Lists and text stop widening here, so that lines stay readable on a tablet. */
+export const READING_WIDTH = 640
+export const TOUCH_SIZE = 44
+
+export function useSystemTheme(): AppTheme {
+  const mode = useColorScheme() === 'dark' ? 'dark' : 'light'
+  const colors = useMaterial3Theme({ fallbackSourceColor: FALLBACK_SOURCE_COLOUR }).theme[mode]
+  const World = { soft: colors.secondaryContainer, ink: colors.onSecondaryContainer, bold: colors.primary }
+  return { ...(mode === 'dark' ? MD3DarkTheme : MD3LightTheme), colors, tints: { World, ...CATEGORY_TINTS[mode] } }
+}
+
+export const useAppTheme = (): AppTheme => useTheme<AppTheme>()
