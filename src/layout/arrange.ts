@@ -1,22 +1,57 @@
 import type { Circle, ViewLayout } from '@/src/types'
 import { nearestFreeSpot } from './freeSpot'
-import { focusOf, type Viewport } from './geometry'
+import { type Bubble, focusOf, type Point, type Viewport } from './geometry'
+import { pack } from './pack'
 import { separate } from './separate'
 
 export { canvasHeight } from './geometry'
 
-const GAP = 4
+const STORED_ROUNDING = 0.01
+const NEWCOMER_GAP = 2
+/** A hole counts as free space when it is short of a newcomer's radius by no more than this share. */
+const SQUEEZE = 0.06
+const TOP_STORY_SQUEEZE = 0.2
+const TOP_STORIES = 5
+/** As a share of the viewport's height. */
+const TALLEST_BLANK = 0.75
 
-/** Places `stories`, best first, keeping those of `previous` where they are as far as their new radii allow. */
-export function arrange(stories: Pick<Circle, 'id' | 'radius'>[], previous: ViewLayout | undefined, viewport: Viewport): ViewLayout {
+function spotFor({ radius }: Circle, rank: number, placed: Circle[], focus: Point, width: number): Point {
+  const roomy = nearestFreeSpot(focus, radius + NEWCOMER_GAP, placed, width)
+  const tight = nearestFreeSpot(focus, radius * (1 - (rank < TOP_STORIES ? TOP_STORY_SQUEEZE : SQUEEZE)), placed, width)
+  return tight.y < roomy.y - radius ? tight : roomy
+}
+
+function makeRoom(circles: Circle[], before: Map<string, Circle>, viewport: Viewport): void {
+  const placed = circles.filter(({ id }) => before.has(id))
+  const focus = focusOf(circles, viewport)
+  separate(placed, viewport.width)
+  circles.forEach((circle, rank) => {
+    if (!before.has(circle.id)) placed.push(Object.assign(circle, spotFor(circle, rank, placed, focus, viewport.width)))
+  })
+  separate(circles, viewport.width)
+}
+
+/** When most of a view's stories have gone, the rest must not be left behind a blank screen. */
+function closeBlanks(circles: Circle[], viewport: Viewport): void {
+  let bottom = 0
+  let rise = 0
+  for (const circle of [...circles].sort((a, b) => a.y - a.radius - (b.y - b.radius))) {
+    const blank = circle.y - rise - circle.radius - bottom
+    if (blank > viewport.height * TALLEST_BLANK) rise += blank - NEWCOMER_GAP
+    circle.y -= rise
+    bottom = Math.max(bottom, circle.y + circle.radius)
+  }
+}
+
+/** Places `stories`, given best first. Those in `previous` stay where they are as far as the new radii allow. */
+export function arrange(stories: Bubble[], previous: ViewLayout | undefined, viewport: Viewport): ViewLayout {
   const { width } = viewport
   const before = new Map(previous?.width === width ? previous.circles.map((circle) => [circle.id, circle]) : [])
+  if (!stories.some(({ id }) => before.has(id))) return { width, circles: pack(stories, viewport) }
+
   const circles = stories.map(({ id, radius }) => ({ id, x: before.get(id)?.x ?? 0, y: before.get(id)?.y ?? 0, radius }))
-  const placed = circles.filter(({ id }) => before.has(id))
-  separate(placed, width)
-  const focus = focusOf(circles, viewport)
-  for (const circle of circles) {
-    if (!before.has(circle.id)) placed.push(Object.assign(circle, nearestFreeSpot(focus, circle.radius + GAP, placed, width)))
-  }
+  if (circles.some(({ id, radius }) => !before.has(id) || radius > before.get(id)!.radius + STORED_ROUNDING))
+    makeRoom(circles, before, viewport)
+  closeBlanks(circles, viewport)
   return { width, circles }
 }

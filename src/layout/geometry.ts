@@ -1,5 +1,7 @@
 import type { Circle } from '@/src/types'
 
+export type Bubble = Pick<Circle, 'id' | 'radius'>
+
 export interface Point {
   x: number
   y: number
@@ -17,11 +19,14 @@ export function canvasHeight(circles: Circle[]): number {
   return circles.reduce((height, { y, radius }) => Math.max(height, y + radius), 0)
 }
 
+/** The height of a canvas of which the bubbles would cover the share `fill`. */
+export function heightToFill(bubbles: Bubble[], width: number, fill: number): number {
+  return bubbles.reduce((area, { radius }) => area + Math.PI * radius * radius, 0) / fill / width
+}
+
 /** Where bubbles gather: mid-screen for a few, rising as they fill the screen, and far above it for a long column. */
-export function focusOf(bubbles: { radius: number }[], viewport: Viewport): Point {
-  const area = bubbles.reduce((sum, { radius }) => sum + Math.PI * radius * radius, 0)
-  const neededHeight = area / USUAL_FILL / viewport.width
-  return { x: viewport.width / 2, y: Math.min(viewport.height / 2, viewport.height - neededHeight) }
+export function focusOf(bubbles: Bubble[], { width, height }: Viewport): Point {
+  return { x: width / 2, y: Math.min(height / 2, height - heightToFill(bubbles, width, USUAL_FILL)) }
 }
 
 /** The nearest x at which a circle is between the walls, or the middle if it is wider than the canvas. */
