@@ -157,11 +157,9 @@ export interface Preferences extends BoardView {
   reduceMotion: boolean | null
 }
 
-/** How the last refresh went. */
 export interface RefreshRecord {
   /** When a feed last answered. */
   updatedAt: Time | null
   /** The moment that scores are worked out for, so that a view comes back exactly as it was left. */
   rankedAt: Time | null
-  offline: boolean
 }

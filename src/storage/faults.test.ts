@@ -13,7 +13,7 @@ const cacheWith = (news) => ({
   news,
   statuses: { gazette: { ...STATUS, lastFetchedAt: news.articles.size } },
   layouts: { all: { width: 390, circles: [{ id: 'a', x: news.articles.size, y: 2, radius: 30 }] } },
-  lastRefresh: { updatedAt: news.articles.size, rankedAt: 1, offline: false }
+  lastRefresh: { updatedAt: news.articles.size, rankedAt: 1 }
 })
 
 const refresh = (storage, news) => Promise.all(Object.entries(cacheWith(news)).map(([name, value]) => storage[name].write(value)))

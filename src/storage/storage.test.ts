@@ -26,7 +26,7 @@ test('a fresh install reads as empty and writes nothing', async () => {
     newsOf([]),
     {},
     {},
-    { updatedAt: null, rankedAt: null, offline: false }
+    { updatedAt: null, rankedAt: null }
   ])
   expect(store.contents).toEqual({})
 })
@@ -89,9 +89,9 @@ describe('the cache', () => {
   test('of writes that pile up, the latest wins and the others are skipped', async () => {
     const store = createFaultyStore()
     const { lastRefresh } = open(store)
-    await Promise.all(range(0, 20).map((updatedAt) => lastRefresh.write({ updatedAt, rankedAt: 1, offline: true })))
+    await Promise.all(range(0, 20).map((updatedAt) => lastRefresh.write({ updatedAt, rankedAt: 1 })))
     expect(store.writes).toHaveLength(1)
-    expect(await open(store).lastRefresh.read()).toEqual({ updatedAt: 19, rankedAt: 1, offline: true })
+    expect(await open(store).lastRefresh.read()).toEqual({ updatedAt: 19, rankedAt: 1 })
   })
 
   test('positions are kept to 0.01 pt, a view to a page, without waiting for the work runner', async () => {

@@ -27,7 +27,7 @@ export interface Storage {
 /** Room for several pages of Saved, yet little of the board is lost if the disk was not full after all. */
 const PAGES_TO_EVICT = 10
 const ONLY_ID = 'value'
-const NEVER_REFRESHED: RefreshRecord = { updatedAt: null, rankedAt: null, offline: false }
+const NEVER_REFRESHED: RefreshRecord = { updatedAt: null, rankedAt: null }
 
 /** Small writes wait for no timer, since a phone stops timers when the app leaves the screen. */
 const atOnce: WorkRunner = async (work) => finish(work)

@@ -97,8 +97,4 @@ export const LAYOUTS: Table<ViewLayout, InferOutput<typeof layoutRow>> = {
   fromRow: ([, width, circles]) => ({ width, circles: circles.map(([id, x, y, radius]) => ({ id, x, y, radius })) })
 }
 
-export const LAST_REFRESH = plainTable<RefreshRecord>(
-  'refresh',
-  1,
-  object({ updatedAt: nullable(number()), rankedAt: nullable(number()), offline: boolean() })
-)
+export const LAST_REFRESH = plainTable<RefreshRecord>('refresh', 1, object({ updatedAt: nullable(number()), rankedAt: nullable(number()) }))

@@ -84,7 +84,7 @@ export function createApp(services: Services): App {
     ])
     // The board comes back exactly as it was left, unless that moment is too old, or by today's clock yet to come.
     const resumable = stored.rankedAt !== null && stored.rankedAt <= now() && !isExpired(stored.rankedAt, now())
-    const lastRefresh = resumable ? stored : { ...stored, rankedAt: now() }
+    const lastRefresh = { updatedAt: stored.updatedAt, rankedAt: resumable ? stored.rankedAt : now(), offline: false }
     lander.load({ news, lastRefresh })
     board.load(layouts)
     store.setState({ news, lastRefresh, statuses })

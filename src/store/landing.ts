@@ -2,15 +2,15 @@ import pLimit from 'p-limit'
 
 import { createDesk, NO_NEWS, type Delivery, type Desk } from '@/src/stories/desk'
 import { isExpired } from '@/src/stories/retention'
-import type { FeedItem, RefreshRecord } from '@/src/types'
+import type { FeedItem } from '@/src/types'
 
 import type { BoardActions } from './board'
 import { enabledSources } from './sourceList'
-import type { AppStore, RefreshResult, Services } from './state'
+import type { AppStore, RefreshReport, RefreshResult, Services } from './state'
 
 export interface Landing {
   deliveries: Delivery[]
-  record?: Partial<RefreshRecord>
+  record?: Partial<RefreshReport>
   /** Group `deliveries` from nothing, in place of the news so far. */
   afresh?: boolean
 }
@@ -39,7 +39,7 @@ export function createLander(store: AppStore, { storage, now, hash, run }: Servi
     lastRefresh = { ...lastRefresh, ...record, rankedAt }
     board.show({ news, lastRefresh })
     void storage.news.write(news)
-    void storage.lastRefresh.write(lastRefresh)
+    void storage.lastRefresh.write({ updatedAt: lastRefresh.updatedAt, rankedAt })
   }
 
   return {

@@ -3,12 +3,12 @@ import { millisecondsInHour } from 'date-fns/constants'
 import type { FeedOutcome, FeedReader } from '@/src/feeds/reader'
 import { isDue, isOffline, NEVER_FETCHED, statusAfter } from '@/src/feeds/status'
 import type { Delivery } from '@/src/stories/desk'
-import type { RefreshRecord, Source, Time } from '@/src/types'
+import type { Source, Time } from '@/src/types'
 
 import type { BoardActions } from './board'
 import type { Lander } from './landing'
 import { enabledSources } from './sourceList'
-import type { AppStore, Services } from './state'
+import type { AppStore, RefreshReport, Services } from './state'
 
 export type Trigger = Parameters<typeof isDue>[1]
 
@@ -43,6 +43,8 @@ export function createRefresher(store: AppStore, services: Services, reader: Fee
   const dueSources = (trigger: Trigger): Source[] => enabledSources(store.getState().sources).filter((one) => isDue(one, trigger, now()))
 
   async function read(round: Round, { id, url, lastFetchedAt }: Source, justOn: boolean): Promise<void> {
+    // A clock that ran ahead has swept articles away, and only a whole download brings them back.
+    if (lastFetchedAt !== null && lastFetchedAt > now()) reader.forget(url)
     const outcome = supplied.get(id) ?? (await reader.read(url))
     supplied.delete(id)
     round.outcomes.set(id, outcome)
@@ -85,7 +87,7 @@ export function createRefresher(store: AppStore, services: Services, reader: Fee
     void lander.land({ deliveries, record: { updatedAt: now(), offline: false } })
   }
 
-  function recordOutcomes(outcomes: Round['outcomes']): Partial<RefreshRecord> {
+  function recordOutcomes(outcomes: Round['outcomes']): Partial<RefreshReport> {
     const all = [...outcomes.values()]
     if (all.length === 0) return {}
     if (isOffline(all)) return { offline: true }

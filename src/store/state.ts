@@ -37,9 +37,14 @@ export interface Board {
   layout: ViewLayout
 }
 
+/** Being offline is not stored: the last start says nothing of this one. */
+export interface RefreshReport extends RefreshRecord {
+  offline: boolean
+}
+
 export interface RefreshResult {
   news: News
-  lastRefresh: RefreshRecord
+  lastRefresh: RefreshReport
 }
 
 export type Notice =
