@@ -1,66 +1,44 @@
 import type { Time } from '@/src/types'
-import { monthOf } from './months'
+import { readLooseDate, type WrittenDate } from './looseDates'
 import { minutesEastOf } from './zones'
 
 // Date.parse is never used: engines disagree on everything but ISO dates.
 const MAX_LENGTH = 80
-const CLOCK = /t?(\d\d?)[:h](\d\d)(?::(\d\d?)([.,]\d+)?)?\s*(?:([ap])\.?m\b\.?)?\s*\(?([a-z]{1,4}\b)?\s*(?:([+-])(\d\d?):?(\d\d)?)?/
-const WORD = /[^\s\d,./()-]+/g
-const NUMBER = /\d+/g
+const ENGLISH_MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'
+const RFC_822 = /^[A-Za-z]{3}, \d\d (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d{4} \d\d:\d\d:\d\d (?:UTC|[A-Z]{2,3}T|[+-]\d{4})$/
+const ISO_8601 = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:Z|[+-]\d\d:\d\d)$/
+const ZERO = 48
+const FURTHEST_ZONE_MINUTES = 14 * 60
 
-type Day = [year: number, month: number, day: number]
+const pairAt = (text: string, at: number): number => (text.charCodeAt(at) - ZERO) * 10 + text.charCodeAt(at + 1) - ZERO
 
-function fullYear(year: string): number {
-  const value = Number(year)
-  return year.length > 2 ? value : value + (value < 70 ? 2000 : 1900)
-}
-
-/** The last month name counts, since a weekday before it can look like one: "mar." is also Tuesday. */
-function namedMonth(text: string): number | undefined {
-  const words = text.match(WORD) ?? []
-  for (let index = words.length - 1; index >= 0; index--) {
-    const month = monthOf(words[index])
-    if (month) return month
+/** The two standard forms, nearly all that feeds write, have every field in a fixed place. */
+function readFixed(text: string, year: number, month: number, day: number, clock: number, zone: number): WrittenDate {
+  const sign = text[zone] === '+' ? 1 : text[zone] === '-' ? -1 : 0
+  return {
+    year: pairAt(text, year) * 100 + pairAt(text, year + 2),
+    month,
+    day: pairAt(text, day),
+    hour: pairAt(text, clock),
+    minute: pairAt(text, clock + 3),
+    second: pairAt(text, clock + 6),
+    minutesEast: sign ? sign * (pairAt(text, zone + 1) * 60 + pairAt(text, text.length - 2)) : minutesEastOf(text.slice(zone))
   }
 }
 
-function readDay(text: string): Day | null {
-  const [first, second, third] = text.match(NUMBER) ?? []
-  if (!first || !second) return null
-  const yearFirst = first.length === 4
-  if (!third) {
-    const month = namedMonth(text)
-    if (!month) return null
-    return yearFirst ? [Number(first), month, Number(second)] : [fullYear(second), month, Number(first)]
-  }
-  const [a, b] = [Number(first), Number(second)]
-  if (yearFirst) return [a, b, Number(third)]
-  if (b > 12) return [fullYear(third), a, b]
-  // Dots always put the day first. Otherwise 02/03 could be either way round, and no date is better than a wrong one.
-  return a > 12 || a === b || text.includes(`${first}.`) ? [fullYear(third), b, a] : null
-}
-
-function startOf([year, month, day]: Day): Time | null {
-  const start = Date.UTC(year, month - 1, day)
-  return year >= 1970 && year < 2200 && month >= 1 && month <= 12 && day >= 1 && start < Date.UTC(year, month) ? start : null
-}
-
-/** Milliseconds after the day's start in UTC. */
-function readClock([, hour, minute, second = '0', fraction, half, zone, sign, zoneHours, zoneMinutes = '0']: string[]): number | null {
-  const hours = half && Number(hour) <= 12 ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : Number(hour)
-  const east = sign ? (sign === '-' ? -1 : 1) * (Number(zoneHours) * 60 + Number(zoneMinutes)) : minutesEastOf(zone)
-  if (hours > 24 || Number(minute) > 59 || Number(second) > 60 || Math.abs(east) > 14 * 60) return null
-  const milliseconds = fraction ? Number(fraction.slice(1, 4).padEnd(3, '0')) : 0
-  return ((hours * 60 + Number(minute) - east) * 60 + Number(second)) * 1000 + milliseconds
+function read(text: string): WrittenDate | null {
+  if (RFC_822.test(text)) return readFixed(text, 12, ENGLISH_MONTHS.indexOf(text.slice(8, 11)) / 4 + 1, 5, 17, 26)
+  if (ISO_8601.test(text)) return readFixed(text, 0, pairAt(text, 5), 8, 11, 19)
+  return text.length > MAX_LENGTH ? null : readLooseDate(text)
 }
 
 /** Reads RFC 822 and ISO 8601 dates and what feeds write in their place. No zone means UTC. Null if it names no real moment. */
-export function parseDate(written: string): Time | null {
-  if (written.length > MAX_LENGTH) return null
-  const text = written.toLowerCase()
-  const clock = CLOCK.exec(text)
-  const day = readDay(clock ? `${text.slice(0, clock.index)} ${text.slice(clock.index + clock[0].length)}` : text)
-  const start = day && startOf(day)
-  const elapsed = clock ? readClock(clock) : 0
-  return start === null || elapsed === null ? null : start + elapsed
+export function parseDate(text: string): Time | null {
+  const date = read(text)
+  if (!date) return null
+  const { year, month, day, hour, minute, second, minutesEast } = date
+  const midnight = Date.UTC(year, month - 1, day)
+  const isDay = year >= 1970 && year < 2200 && month >= 1 && month <= 12 && day >= 1 && (day <= 28 || midnight < Date.UTC(year, month))
+  const isTime = hour <= 24 && minute < 60 && second <= 60 && Math.abs(minutesEast) <= FURTHEST_ZONE_MINUTES
+  return isDay && isTime ? midnight + (hour * 60 + minute - minutesEast) * 60_000 + Math.round(second * 1000) : null
 }

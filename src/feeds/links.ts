@@ -3,6 +3,8 @@ import { withoutTracking } from './tracking'
 // Written without URL, which on the phone is a slow polyfill.
 const MAX_LINK_LENGTH = 2048
 const WEB_LINK = /^(https?):\/\/([^\s/?#\\<>"@:]+|\[[\da-f:]+\])(?::(\d{0,5}))?(\/[^?#]*)?(\?[^#]*)?(#.*)?$/i
+/** What `tidy` would leave as it is, as nearly every link is. */
+const TIDY_LINK = /^https?:\/\/[a-z\d.-]+(?:\/(?!\.)[!#-.0-;=?-~]*)+$/
 const SCHEME = /^[a-z][a-z\d+.-]*:/i
 const UNSAFE = /[^!#-;=?-~]+/g
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' }
@@ -47,9 +49,12 @@ function withoutDotSegments(path: string): string {
   return kept.join('/')
 }
 
-function percentEncode(text: string): string | null {
+function tidy(link: string): string | null {
+  const parts = splitLink(link.replace(/[\t\n\r]/g, ''))
+  if (!parts) return null
+  const page = withoutDotSegments(parts.path) + parts.query + parts.fragment
   try {
-    return text.replace(UNSAFE, (run) => encodeURI(run.replace(/[\t\n\r]/g, '')))
+    return `${parts.scheme}://${parts.host}${page.replace(UNSAFE, (run) => encodeURI(run))}`
   } catch {
     // Half a surrogate pair has no encoding.
     return null
@@ -58,9 +63,6 @@ function percentEncode(text: string): string | null {
 
 /** One spelling per page, without tracking parameters. Null unless it is an http or https link. */
 export function canonicalLink(link: string): string | null {
-  const parts = splitLink(link)
-  if (!parts) return null
-  const page = percentEncode(withoutDotSegments(parts.path) + withoutTracking(parts.query) + withoutTracking(parts.fragment))
-  const canonical = `${parts.scheme}://${parts.host}${page}`
-  return page && canonical.length <= MAX_LINK_LENGTH ? canonical : null
+  const canonical = link.length <= MAX_LINK_LENGTH && TIDY_LINK.test(link) ? link : tidy(link)
+  return canonical && canonical.length <= MAX_LINK_LENGTH ? withoutTracking(canonical) : null
 }

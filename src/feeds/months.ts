@@ -1,6 +1,6 @@
 // How each month's name starts, over the languages that feeds write dates in. The longest start that fits a word wins.
 const STARTS = [
-  'jan jän ene gen xan ian sty led tammi oca янв січ яну јан ιαν يناير كانون2 ינו जन জানু جنوری ژانویه มค มกร',
+  'jan jän ene gen xan ian sty led tammi oca янв січ яну јан ιαν يناير كانونث ינו जन জানু جنوری ژانویه มค มกร',
   'feb fév fev lut úno helmi şub pebr фев лют феб φεβ فبراير شباط פבר फ़र फर ফেব فروری فوریه กพ กุม',
   'mar mär mrz mrt maar maa bře már maalis mac мар бер μαρ μάρ مارس آذار מרץ मार মার্চ مارچ มีค มีน',
   'apr avr abr ápr kwi dub huhti nis апр кві απρ أبريل ابريل إبريل أفريل نيسان אפר अप्र এপ্র اپریل آوریل เมย เมษ',
@@ -9,9 +9,9 @@ const STARTS = [
   'jul juil lug júl xul iul lip čvc červenc červenec heinä tem июл лип юли јул ιουλ ιούλ يوليو جويلية تموز יול जुल জুল جولائی ژوئیه กค กรก',
   'aug aoû aou ago agu agt ogo sie srp elo ağu авг сер αυγ αύγ أغسطس اغسطس أوت آب אוג अग আগ اگست اوت สค สิง',
   'sep set sze wrz zář syys eyl сен вер сеп σεπ سبتمبر أيلول ספט सित সেপ ستمبر سپتامبر กย กัน',
-  'oct okt ott out paź říj loka eki окт жов οκτ أكتوبر اكتوبر تشرين1 אוק अक्ट अक्त অক্ট اکتوبر اکتبر ตค ตุล',
-  'nov noi nop lis marras kas ноя ное нов лис νοε νοέ نوفمبر تشرين2 נוב नव নভ نومبر نوامبر พย พฤศ',
-  'dec déc dez dic des dis gru pro joulu ara дек гру дец δεκ ديسمبر كانون1 דצמ दिस ডিস دسمبر دسامبر ธค ธัน'
+  'oct okt ott out paź říj loka eki окт жов οκτ أكتوبر اكتوبر تشرينأ אוק अक्ट अक्त অক্ট اکتوبر اکتبر ตค ตุล',
+  'nov noi nop lis marras kas ноя ное нов лис νοε νοέ نوفمبر تشرينث נוב नव নভ نومبر نوامبر พย พฤศ',
+  'dec déc dez dic des dis gru pro joulu ara дек гру дец δεκ ديسمبر كانونأ דצמ दिस ডিস دسمبر دسامبر ธค ธัน'
 ]
 const LONGEST_START = 8
 const MONTH_OF_START = new Map(STARTS.flatMap((starts, index) => starts.split(' ').map((start) => [start, index + 1] as const)))

@@ -1,56 +1,95 @@
-import { decode } from 'html-entities'
+import { decode, decodeEntity } from 'html-entities'
+import { markupAt } from './markup'
 
-const FIRST_WINDOW = 600
-const LAST_WINDOW = 64_000
-/** Room for an entity that the window's edge cut in half. */
-const MARGIN = 40
-const STRICT = { scope: 'strict' } as const
+const MAX_READ = 64_000
+/** A cut falls between words unless that would lose more than this. */
+const LONGEST_WORD = 40
+const SHORTEST_SLICE = 13
+const AMPERSAND = 38
+const LESS = 60
+const BRACKET = 93
 
+const CDATA_START = '<![CDATA['
+const CDATA_END = ']]>'
 const CDATA_MARKS = /<!\[CDATA\[|\]\]>/g
-// "<Interview>" and "<18s" are words of a headline. Real markup gives itself away by one of these.
-const MARKUP_SIGN = /<(?:\/[a-z]|!--|(?:br|p|hr|img|style|script)[\s/>]|[a-z][\w:-]*\s+[\w:-]+=)/i
-// Every form may also run to the end of the text, where the window cut it.
-const MARKUP =
-  /<(?:(script|style|figcaption)\b[^<]*(?:<(?!\/\1)[^<]*)*(?:<[^>]*>?)?|!--[^-]*(?:-(?!->)[^-]*)*(?:-->)?|[/!?]?([a-z][\w:-]*)(?![\w:-])[^<>=]*(?:=(?:"[^"]*"|'[^']*')?[^<>=]*)*(?:>|$))/gi
-const INLINE_TAGS = new Set('a abbr b bdi bdo cite code em font i mark q s small span strong sub sup time u wbr'.split(' '))
-const UNTIDY_SPACE = /[\s\0-\x1f\x7f-\x9f\u200b]{2,}|[^\S ]|[\0-\x1f\x7f-\x9f\u200b]/g
+/** Words with single spaces between them, and no more of them than a summary takes. */
+const WORDS = /[^\0- &<\]\x7f-\xa0]+(?: [^\0- &<\]\x7f-\xa0]+){0,55}/y
+const SPACES = /\s+/y
+/** Many feeds escape their entities a second time. */
+const ENTITY = /&(?:amp;|#0?38;)?(#?\w{1,32};)?/y
 
-const unwrap = (xml: string): string => (xml.includes('<![') ? xml.replace(CDATA_MARKS, '') : xml)
-const decodeEntities = (text: string): string => (text.includes('&') ? decode(text, STRICT) : text)
+const isBlank = (code: number): boolean => code <= 32 || (code >= 0x7f && code <= 0xa0)
+const isSpace = (code: number): boolean => code === 32 || (code >= 9 && code <= 13) || code === 0xa0
 
-function withoutMarkup(text: string): string {
-  if (!text.includes('<') || !MARKUP_SIGN.test(text)) return text
-  return text.replace(MARKUP, (_, _hidden, name?: string) => (name && INLINE_TAGS.has(name.toLowerCase()) ? '' : ' '))
-}
-
-/** Two rounds, because feeds hold HTML both as it is and escaped once more. */
-function toPlain(xml: string, literal: boolean): string {
-  const once = decodeEntities(literal ? unwrap(xml) : withoutMarkup(unwrap(xml)))
-  return decodeEntities(literal ? once : withoutMarkup(once))
-    .replace(UNTIDY_SPACE, ' ')
-    .trim()
-}
+/** V8 makes a slice point into its parent, so one kept headline would hold its whole feed in memory. This copies trimmed text. */
+export const detach = (text: string): string => (text.length < SHORTEST_SLICE ? text : `${text} `.trim())
 
 function shorten(text: string, limit: number): string {
   if (text.length <= limit) return text
   const space = text.lastIndexOf(' ', limit - 1)
   const splitsPair = text.codePointAt(limit - 2)! > 0xffff
-  return `${text.slice(0, space > limit - MARGIN ? space : limit - (splitsPair ? 2 : 1))}…`
+  return `${text.slice(0, space > limit - LONGEST_WORD ? space : limit - (splitsPair ? 2 : 1))}…`
 }
 
-/** V8 makes a slice point into its parent, so one kept headline would hold its whole feed in memory. */
-export const detach = (text: string): string => ` ${text}`.slice(1)
+function endOfMatch(pattern: RegExp, xml: string, at: number): number {
+  pattern.lastIndex = at
+  pattern.test(xml)
+  return pattern.lastIndex
+}
 
 /**
  * An element's content as one line of plain text of at most `limit` characters. A `literal` one keeps what looks like tags.
- * Only as much is read as the limit needs, since many feeds carry whole articles.
+ * It is read in one pass that stops at the limit, since many feeds carry whole articles.
  */
-export function plainText(xml: string, limit: number, literal = false): string {
-  for (let window = FIRST_WINDOW; ; window *= 3) {
-    const text = toPlain(xml.slice(0, Math.min(window, LAST_WINDOW)), literal)
-    if (window >= xml.length || window >= LAST_WINDOW || text.length > limit + MARGIN) return detach(shorten(text, limit))
+export function plainText(content: string, limit: number, literal = false): string {
+  const xml = content.length > MAX_READ ? content.slice(0, MAX_READ) : content
+  let closesTags: Map<string, boolean> | undefined
+  let text = ''
+  let spaced = false
+  for (let at = 0, end = 0; at < xml.length && text.length <= limit; at = end) {
+    const code = xml.charCodeAt(at)
+    let piece = ''
+    end = at + 1
+    if (isBlank(code)) {
+      if (!isSpace(code)) continue
+      spaced = true
+      if (end < xml.length && isSpace(xml.charCodeAt(end))) end = endOfMatch(SPACES, xml, at)
+    } else if (code === BRACKET) {
+      if (xml.startsWith(CDATA_END, at)) end = at + CDATA_END.length
+      else piece = ']'
+    } else if (code === LESS && xml.startsWith(CDATA_START, at)) end = at + CDATA_START.length
+    else if (code === LESS || code === AMPERSAND) {
+      const markup = !literal && markupAt(xml, at, (closesTags ??= new Map()))
+      if (markup) {
+        end = markup.end
+        spaced ||= markup.separates
+      } else if (code === LESS) piece = '<'
+      else {
+        ENTITY.lastIndex = at
+        const name = ENTITY.exec(xml)![1]
+        end = ENTITY.lastIndex
+        piece = name ? decodeEntity(`&${name}`) : '&'
+        if (isBlank(piece.charCodeAt(0))) {
+          spaced ||= isSpace(piece.charCodeAt(0))
+          continue
+        }
+      }
+    } else {
+      end = endOfMatch(WORDS, xml, at)
+      piece = xml.slice(at, end)
+    }
+    if (!piece) continue
+    text = spaced && text ? `${text} ${piece}` : text + piece
+    spaced = false
   }
+  return detach(shorten(text, limit))
 }
 
 /** An address, date or attribute: content that holds no markup. */
-export const bareValue = (xml: string): string => decodeEntities(decodeEntities(unwrap(xml.slice(0, LAST_WINDOW)))).trim()
+export function bareValue(content: string): string {
+  let value = content.length > MAX_READ ? '' : content
+  if (value.includes('<')) value = value.replace(CDATA_MARKS, '')
+  // Strictly, or "&copy=1" in a link would become a sign.
+  for (let round = 0; round < 2 && value.includes('&'); round++) value = decode(value, { scope: 'strict' })
+  return value.trim()
+}

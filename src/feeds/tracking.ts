@@ -15,11 +15,23 @@ function isTracking(parameter: string): boolean {
 }
 
 /** Takes a query or a fragment with its leading ? or #, and keeps the other parameters in their order. */
-export function withoutTracking(part: string): string {
-  if (!part) return ''
+function cleanPart(part: string): string {
   const kept = part
     .slice(1)
     .split('&')
     .filter((parameter) => parameter && !isTracking(parameter))
   return kept.length ? part[0] + kept.join('&') : ''
+}
+
+// A feed puts the same parameters on all its links.
+let last = { ending: '', cleaned: '' }
+
+export function withoutTracking(link: string): string {
+  const query = link.indexOf('?')
+  const fragment = link.indexOf('#')
+  const pageEnd = query < 0 || (fragment >= 0 && fragment < query) ? fragment : query
+  if (pageEnd < 0) return link
+  const ending = link.slice(pageEnd)
+  if (ending !== last.ending) last = { ending, cleaned: ending.replace(/#.*|\?[^#]*/g, cleanPart) }
+  return link.slice(0, pageEnd) + last.cleaned
 }

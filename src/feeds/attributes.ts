@@ -1,0 +1,17 @@
+import { bareValue } from './text'
+
+/** By lower-case name. */
+export type Attributes = ReadonlyMap<string, string>
+
+const MAX_LENGTH = 8000
+const ATTRIBUTE = /\s([\w:.-]+)\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/g
+const NONE: Attributes = new Map()
+
+/** Takes where the tag's name ends and where the tag does. */
+export function attributesOf(text: string, { nameEnd, tagEnd }: { nameEnd: number; tagEnd: number }): Attributes {
+  if (tagEnd - nameEnd < ' a=b'.length) return NONE
+  const written = text.slice(nameEnd, Math.min(tagEnd, nameEnd + MAX_LENGTH))
+  const values = new Map<string, string>()
+  for (let match; (match = ATTRIBUTE.exec(written));) values.set(match[1].toLowerCase(), bareValue(match[2] ?? match[3] ?? match[4]))
+  return values
+}

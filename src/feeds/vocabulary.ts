@@ -1,0 +1,55 @@
+import type { Attributes } from './attributes'
+import { keyOf } from './tags'
+
+/** The elements that are read, in lower case and under their usual prefixes. Each list is in order of preference. */
+const NAMES = {
+  channel: ['channel'],
+  item: ['item', 'entry', 'atom:entry'],
+  language: ['language', 'dc:language'],
+  title: ['title', 'atom:title', 'dc:title'],
+  link: ['feedburner:origlink', 'link', 'atom:link'],
+  id: ['guid', 'id', 'atom:id'],
+  summary: ['description', 'summary', 'atom:summary', 'dc:description', 'content:encoded', 'content', 'atom:content'],
+  published: ['pubdate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date', 'date', 'dcterms:created'],
+  updated: ['updated', 'atom:updated', 'modified', 'dcterms:modified'],
+  category: ['category', 'atom:category', 'dc:subject']
+}
+
+/** A feed may give these namespaces any other prefix. */
+const USUAL_PREFIXES: [RegExp, string][] = [
+  [/purl\.org\/rss\/1\.0\/?$/, ''],
+  [/w3\.org\/2005\/atom|purl\.org\/atom/i, 'atom:'],
+  [/purl\.org\/dc\/elements/, 'dc:'],
+  [/purl\.org\/dc\/terms/, 'dcterms:'],
+  [/modules\/content/, 'content:'],
+  [/feedburner|pheedo/, 'feedburner:']
+]
+
+export type Field = keyof typeof NAMES
+
+export interface Meaning {
+  field: Field
+  /** 0 for the field's preferred element. */
+  rank: number
+}
+
+/** By tag key. */
+export type Vocabulary = ReadonlyMap<number, Meaning>
+
+const KNOWN = Object.entries(NAMES).flatMap(([field, names]) =>
+  names.map((name, rank) => ({ name, prefix: name.slice(0, name.indexOf(':') + 1), meaning: { field: field as Field, rank } }))
+)
+
+export const USUAL_VOCABULARY: Vocabulary = new Map(KNOWN.map(({ name, meaning }) => [keyOf(name), meaning]))
+
+/** Adds the prefixes that an element's xmlns attributes declare. */
+export function withPrefixes(vocabulary: Vocabulary, attributes: Attributes): Vocabulary {
+  const added: [number, Meaning][] = []
+  attributes.forEach((value, attribute) => {
+    const usual = attribute.startsWith('xmlns:') ? USUAL_PREFIXES.find(([namespace]) => namespace.test(value))?.[1] : undefined
+    const declared = `${attribute.slice('xmlns:'.length)}:`
+    if (usual === undefined || usual === declared) return
+    for (const { name, prefix, meaning } of KNOWN) if (prefix === usual) added.push([keyOf(declared + name.slice(usual.length)), meaning])
+  })
+  return added.length ? new Map([...vocabulary, ...added]) : vocabulary
+}
