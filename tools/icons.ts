@@ -1,4 +1,5 @@
 import { chromium } from '@playwright/test'
+import { CHROMIUM } from './chromium'
 
 // Draws the images in assets/. Run it with `npx tsx tools/icons.ts`.
 
@@ -54,10 +55,7 @@ function draw({ fill, colours, ground }: Picture): string {
 }
 
 async function main(): Promise<void> {
-  const browser = await chromium.launch({
-    executablePath: process.env.CHROMIUM_PATH ?? '/usr/bin/chromium',
-    args: ['--disable-background-networking']
-  })
+  const browser = await chromium.launch(CHROMIUM)
   for (const picture of PICTURES) {
     const page = await browser.newPage({ viewport: { width: picture.pixels, height: picture.pixels } })
     await page.setContent(draw(picture))

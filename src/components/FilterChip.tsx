@@ -13,18 +13,13 @@ interface Props {
   onPress: () => void
 }
 
-/** Paper's chip is too low for a thumb and can only be a button, so it is drawn inside a control of our own. */
+/** Paper's chip is too low for a thumb and cannot say that it is checked, so a control of our own lies over it. */
 export function FilterChip({ label, icon, colour, role, chosen, onPress }: Props): ReactElement {
-  const { onPrimary } = useAppTheme().colors
+  const { onPrimary, background } = useAppTheme().colors
   const colors = chosen ? { primary: onPrimary, onSecondaryContainer: onPrimary } : { primary: colour }
   return (
-    <Pressable
-      role={role}
-      aria-checked={chosen}
-      aria-label={label}
-      onPress={onPress}
-      style={({ pressed }) => [styles.target, pressed && styles.pressed]}>
-      <View aria-hidden style={styles.drawing}>
+    <View style={styles.target}>
+      <View aria-hidden>
         <Chip
           compact
           mode={chosen ? 'flat' : 'outlined'}
@@ -34,14 +29,20 @@ export function FilterChip({ label, icon, colour, role, chosen, onPress }: Props
           {label}
         </Chip>
       </View>
-    </Pressable>
+      <Pressable
+        role={role}
+        aria-checked={chosen}
+        aria-label={label}
+        onPress={onPress}
+        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && [styles.veil, { backgroundColor: background }]]}
+      />
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
-  pressed: { opacity: 0.6 },
-  drawing: { pointerEvents: 'none' },
+  veil: { opacity: 0.4 },
   // The same size as an outlined chip, so that choosing one shifts no other.
   filled: { borderWidth: 1 }
 })

@@ -1,7 +1,7 @@
 import { useRecyclingState } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
-import { Gesture, GestureDetector, Pressable } from 'react-native-gesture-handler'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import { Button, Icon, Text } from 'react-native-paper'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
@@ -44,8 +44,8 @@ export function SavedRow({ item }: { item: SavedArticle }): ReactElement {
         <Animated.View style={[styles.front, { backgroundColor: colors.background, borderColor: colors.outlineVariant }, slide]}>
           <Pressable
             role="link"
-            accessibilityActions={[{ name: 'activate' }, { name: 'remove', label: t('saved.remove') }]}
-            onAccessibilityAction={({ nativeEvent }) => (nativeEvent.actionName === 'remove' ? remove() : openArticle(item.link))}
+            accessibilityActions={[{ name: 'remove', label: t('saved.remove') }]}
+            onAccessibilityAction={remove}
             onPress={() => openArticle(item.link)}
             onLongPress={() => setOffering(!offering)}
             style={({ pressed }) => [styles.lines, pressed && { backgroundColor: colors.elevation.level3 }]}>

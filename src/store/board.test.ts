@@ -1,6 +1,7 @@
 import { advanceDrift, driftedLayout, startDrift } from '@/src/layout/drift'
 
-import { createPhone, feed, headline, MINUTE, stepTimeByHand, VIEWPORT, wait } from './testing/phone'
+import { createPhone, stepTimeByHand, VIEWPORT, wait } from './testing/phone'
+import { feed, headline, MINUTE } from './testing/press'
 
 stepTimeByHand()
 

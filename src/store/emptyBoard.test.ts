@@ -1,4 +1,5 @@
-import { createPhone, feed, headline, stepTimeByHand, wait } from './testing/phone'
+import { createPhone, stepTimeByHand, wait } from './testing/phone'
+import { feed, headline } from './testing/press'
 
 stepTimeByHand()
 

@@ -2,7 +2,8 @@ import fc from 'fast-check'
 
 import { FeedRejection } from '@/src/feeds/client'
 
-import { createPhone, feed, headline, HOUR, MINUTE, START, stepTimeByHand, urlOf, wait } from './testing/phone'
+import { createPhone, stepTimeByHand, wait } from './testing/phone'
+import { feed, headline, HOUR, MINUTE, START, urlOf } from './testing/press'
 
 stepTimeByHand()
 
@@ -12,8 +13,8 @@ const BRIDGE = 'Old bridge reopens after repairs'
 
 async function twoFeeds() {
   const phone = await createPhone([feed('a'), feed('b')]).start()
-  phone.publish('a', FERRY)
-  phone.publish('b', COMET)
+  phone.publish('a', { title: FERRY, age: MINUTE })
+  phone.publish('b', { title: COMET, age: MINUTE })
   await phone.refresh()
   phone.client.requests.length = 0
   return phone

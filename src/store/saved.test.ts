@@ -1,4 +1,5 @@
-import { createPhone, feed, headline, START, stepTimeByHand, urlOf, wait } from './testing/phone'
+import { createPhone, stepTimeByHand, wait } from './testing/phone'
+import { feed, headline, START, urlOf } from './testing/press'
 
 stepTimeByHand()
 

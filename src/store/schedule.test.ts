@@ -1,4 +1,5 @@
-import { createPhone, feed, HOUR, MINUTE, START, stepTimeByHand, wait } from './testing/phone'
+import { createPhone, stepTimeByHand, wait } from './testing/phone'
+import { feed, HOUR, MINUTE, START } from './testing/press'
 
 stepTimeByHand()
 

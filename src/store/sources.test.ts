@@ -1,6 +1,7 @@
 import { toRss } from '@/tools/rss'
 
-import { createPhone, feed, headline, stepTimeByHand, urlOf, wait } from './testing/phone'
+import { createPhone, stepTimeByHand, wait } from './testing/phone'
+import { feed, headline, urlOf } from './testing/press'
 
 stepTimeByHand()
 

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { Divider } from 'react-native-paper'
 import Animated, { useAnimatedReaction, useAnimatedScrollHandler, type AnimatedRef, type SharedValue } from 'react-native-reanimated'
@@ -15,6 +15,9 @@ interface Props {
   children: ReactNode
 }
 
+/** A browser keeps for itself a drag in any direction that `touchAction` names, so at the top it is left only one. */
+const LEAVES_PULLS = Platform.select({ web: { touchAction: 'pan-down' } as ViewStyle })
+
 export function PullScroller({ scroller, scrollY, children }: Props): ReactElement {
   const { gesture, scrolling, distance, waiting } = usePullGesture(scrollY)
   const [atTop, setAtTop] = useState(true)
@@ -26,7 +29,6 @@ export function PullScroller({ scroller, scrollY, children }: Props): ReactEleme
     (top, before) => top !== before && scheduleOnRN(setAtTop, top)
   )
 
-  // `touchAction` is for browsers, which keep a drag for themselves in every direction that it names.
   return (
     <View style={styles.frame}>
       <GestureDetector gesture={scrolling} touchAction="pan-y">
@@ -37,8 +39,8 @@ export function PullScroller({ scroller, scrollY, children }: Props): ReactEleme
           overScrollMode="never"
           scrollEventThrottle={16}
           onScroll={onScroll}
-          contentContainerStyle={styles.grow}>
-          <GestureDetector gesture={gesture} touchAction={atTop ? 'pan-down' : 'pan-y'}>
+          contentContainerStyle={[styles.grow, atTop && LEAVES_PULLS]}>
+          <GestureDetector gesture={gesture} touchAction="pan-y">
             {/* While scrolled it never gets shorter, which would drag the reader along. */}
             <View
               collapsable={false}

@@ -1,0 +1,81 @@
+import { createMemoryStore } from '@/src/storage/memory'
+import { openStorage } from '@/src/storage/storage'
+import { START } from '@/src/store/testing/press'
+
+import { expect, test } from './support/test'
+
+async function installWithSaved(page, reader, count) {
+  const store = createMemoryStore()
+  const items = Array.from({ length: count }, (_, index) => ({
+    articleId: `a${index}`,
+    title: `Story ${index}.`,
+    summary: 'Boats sail again.',
+    link: `https://courier.example/${index}`,
+    sourceName: 'Courier',
+    category: index === 1 ? 'Tech' : 'World',
+    publishedAt: START,
+    savedAt: START - index
+  }))
+  await openStorage(store).saved.update(() => items)
+  const entries = await Promise.all((await store.getAllKeys()).map(async (key) => [key, await store.getItem(key)]))
+  await page.addInitScript(
+    (all) => location.hostname === '127.0.0.1' && all.forEach(([key, value]) => localStorage.setItem(key, value)),
+    entries
+  )
+  await reader.install([], '/saved')
+  await expect(page.getByText('Story 0.')).toBeVisible()
+}
+
+const titlesDownTheScreen = (page) =>
+  page
+    .getByText(/^Story \d+\.$/)
+    .evaluateAll((titles) =>
+      titles.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map((title) => title.textContent)
+    )
+
+test('items read offline, filter by category and open their link', async ({ page, reader, network }) => {
+  await installWithSaved(page, reader, 3)
+  await reader.choose('Tech')
+  await expect(page.getByTestId('saved')).toContainText(['Story 1.Courier · Saved 12 May 2026Boats sail again.'])
+  await expect(page.getByTestId('saved')).toHaveCount(1)
+  await page.getByText('Story 1.').tap()
+  await expect.poll(() => network.requests.map(({ url }) => url)).toEqual(['https://courier.example/1'])
+})
+
+test('a long press offers Remove, and Undo puts the item back where it was', async ({ page, reader, network }) => {
+  await installWithSaved(page, reader, 3)
+  await reader.touch(
+    'touchStart',
+    await page
+      .getByText('Story 1.')
+      .boundingBox()
+      .then(({ x, y }) => ({ x: x + 20, y: y + 10 }))
+  )
+  const remove = page.getByRole('button', { name: 'Remove' })
+  await expect(remove).toBeVisible()
+  await reader.touch('touchEnd')
+  await remove.tap()
+  await expect.poll(() => titlesDownTheScreen(page)).toEqual(['Story 0.', 'Story 2.'])
+  await page.getByRole('button', { name: 'Undo' }).tap()
+  await expect.poll(() => titlesDownTheScreen(page)).toEqual(['Story 0.', 'Story 1.', 'Story 2.'])
+  const { y } = await page.getByText('Story 2.').boundingBox()
+  await page.mouse.move(330, y)
+  await page.mouse.down()
+  await page.mouse.move(100, y, { steps: 10 })
+  await page.mouse.up()
+  await expect.poll(() => titlesDownTheScreen(page)).toEqual(['Story 0.', 'Story 1.'])
+  await reader.settle()
+  expect(network.requests).toEqual([])
+})
+
+test('of 5,000 items, only those near the screen are drawn', async ({ page, reader }) => {
+  await installWithSaved(page, reader, 5000)
+  await reader.drag({ x: 195, y: 700 }, { y: -400 })
+  await expect(page.getByText('Story 0.')).not.toBeInViewport()
+  await expect(async () => {
+    await page.mouse.move(195, 400)
+    await page.mouse.wheel(0, 1_000_000)
+    await expect(page.getByText('Story 4999.')).toBeInViewport({ timeout: 500 })
+  }).toPass()
+  expect(await page.getByTestId('saved').count()).toBeLessThan(60)
+})

@@ -1,0 +1,81 @@
+import { feed, MINUTE, urlOf } from '@/src/store/testing/press'
+
+import { version } from '../package.json'
+import { COMET, FERRY, outlets } from './support/news'
+import { expect, test } from './support/test'
+
+test.describe('with one source', () => {
+  test.beforeEach(async ({ reader, network }) => {
+    network.publish('courier', FERRY)
+    await reader.install([feed('courier')])
+    await expect(reader.bubbles).toHaveCount(1)
+  })
+
+  test('each setting takes effect at once and survives a restart', async ({ page, reader, network }) => {
+    await reader.openTab('Settings')
+    await page.getByRole('button', { name: 'Home country' }).tap()
+    await page.getByPlaceholder('Search').fill('jap')
+    await reader.choose('Japan')
+    await page.getByRole('button', { name: 'Region Asia' }).tap()
+    await reader.choose('Oceania')
+    await page.getByRole('switch', { name: 'Reduce motion' }).tap()
+    await page.getByRole('button', { name: 'Refresh interval 5 minutes' }).tap()
+    await reader.choose('2 minutes')
+    await reader.pass(2 * MINUTE)
+    await expect.poll(() => network.requests.length).toBe(2)
+
+    await reader.restart()
+    await reader.openTab('Settings')
+    for (const name of ['Home country Japan', 'Region Oceania', 'Refresh interval 2 minutes']) {
+      await expect(page.getByRole('button', { name })).toBeVisible()
+    }
+    await expect(page.getByRole('switch', { name: 'Reduce motion' })).toBeChecked()
+  })
+
+  test('a feed is added as people type it, reaches the board, and can be deleted', async ({ page, reader, network }) => {
+    network.publish('blog', COMET)
+    await reader.openSources()
+    for (const [typed, message] of [
+      ['http://blog.example/feed', 'must start with https://'],
+      ['courier.example/feed', 'This feed is already listed'],
+      [urlOf('nowhere'), 'Feed unreachable']
+    ]) {
+      await reader.addFeed(typed)
+      await expect(page.getByRole('alert')).toContainText(message)
+      await expect(page.getByRole('textbox')).toHaveValue(typed)
+    }
+    await reader.addFeed('  Blog.Example/feed ')
+    await expect(page.getByRole('switch', { name: 'The blog' })).toContainText(/Europe · France.*OK/)
+    await reader.restart()
+    await expect(reader.bubbles).toHaveCount(2)
+
+    await reader.openSources()
+    await page.getByRole('button', { name: 'Delete' }).tap()
+    await page.getByRole('button', { name: 'Delete', exact: true }).tap()
+    await expect(page.getByRole('switch', { name: 'The blog' })).toHaveCount(0)
+    await page.getByRole('button', { name: 'Back' }).tap()
+    await reader.openTab('Board')
+    await expect(reader.bubbles).toHaveCount(1)
+  })
+
+  test('About gives the version, the sources in use and what leaves the device', async ({ page, reader }) => {
+    await reader.openTab('Settings')
+    await page.getByRole('link', { name: 'About' }).tap()
+    for (const text of [`Version ${version}`, urlOf('courier'), 'and nothing else']) await expect(page.getByText(text)).toBeVisible()
+  })
+})
+
+test('the 51st source is refused with the reason', async ({ page, reader, network }) => {
+  network.publish('outlet0', FERRY)
+  await reader.install(outlets(51), '/sources')
+  await expect(page.getByText('50 of 50 on')).toBeVisible()
+  const last = page.getByRole('switch', { name: 'outlet50' })
+  await expect(async () => {
+    await page.getByTestId('source-list').hover()
+    await page.mouse.wheel(0, 5000)
+    await expect(last).toBeInViewport({ timeout: 500 })
+  }).toPass()
+  await last.tap()
+  await expect(page.getByText('At most 50 sources can be on at once.')).toBeVisible()
+  await expect(last).not.toBeChecked()
+})

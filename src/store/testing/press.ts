@@ -1,0 +1,39 @@
+import { toRss } from '@/tools/rss'
+
+export const MINUTE = 60_000
+export const HOUR = 60 * MINUTE
+export const START = Date.UTC(2026, 4, 12, 12)
+
+export const urlOf = (id) => `https://${id}.example/feed`
+
+export const feed = (id, fields = {}) => ({
+  id,
+  name: id,
+  url: urlOf(id),
+  publisher: id,
+  publisherCountry: 'FR',
+  region: 'global',
+  country: null,
+  language: 'en',
+  defaultCategory: null,
+  priority: 2,
+  ...fields
+})
+
+/** A headline that shares no word with that of another number. */
+export const headline = (number) =>
+  [0, 1, 2, 3].map((word) => `${'bdfg'[word]}${[...String(number)].map((digit) => 'klmnprstvz'[digit] + 'o').join('')}x`).join(' ')
+
+/** Items are headlines, or `{ title, age }` with any other field. */
+export function rssOf(id, items, now) {
+  const toItem = ({ title, age = 0, ...fields }) => ({
+    title,
+    link: `https://${id}.example/${encodeURIComponent(title)}`,
+    publishedAt: now - age,
+    ...fields
+  })
+  return toRss(
+    `The ${id}`,
+    items.map((item) => toItem(typeof item === 'string' ? { title: item } : item))
+  )
+}
