@@ -1,4 +1,4 @@
-import { canonicalLink, splitLink } from './links'
+import { splitLink } from './links'
 
 export type CleanedAddress = { url: string } | { problem: 'empty' | 'not-https' | 'malformed' }
 
@@ -6,7 +6,7 @@ export type CleanedAddress = { url: string } | { problem: 'empty' | 'not-https' 
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g
 // A colon before digits starts a port, not a path.
 const SCHEME = /^([a-z][a-z\d+-]*):(?!\d)/i
-const HOST = /^(?:(?:[\w\u00a1-\uffff-]+\.)+[\w\u00a1-\uffff-]+\.?|localhost|\[.+\])(?::\d+)?$/
+const HOST = /^(?:(?:[^.:]+\.)+[^.:]+\.?|localhost|\[.+\])(?::\d+)?$/
 
 /** The address to fetch and store for what the reader typed. Its query stays whole, since it may choose the feed. */
 export function cleanAddress(typed: string): CleanedAddress {
@@ -19,7 +19,10 @@ export function cleanAddress(typed: string): CleanedAddress {
   return { url: `https://${parts.host}${parts.path}${parts.query}` }
 }
 
-const identityOf = (url: string): string => (canonicalLink(url) ?? url).replace(/^https?:\/\/(?:www\.)?|\/(?=\?|#|$)|#.*/g, '')
+function identityOf(url: string): string {
+  const parts = splitLink(url)
+  return parts ? parts.host.replace(/^www\./, '') + parts.path.replace(/\/$/, '') + parts.query : url
+}
 
-/** Scheme, "www.", a final slash and tracking parameters do not make another feed. */
+/** The scheme, "www.", a final slash and a fragment do not make another feed. */
 export const isSameFeed = (urlA: string, urlB: string): boolean => identityOf(urlA) === identityOf(urlB)

@@ -26,11 +26,15 @@ export class Children {
 
   constructor(private readonly text: string) {}
 
-  /** Call with every tag, and last with the one that ends the parent. */
-  add(tag: TagScanner, meaning: Meaning | undefined): void {
-    const { list, open } = this
+  /** Ends an element that was left open, if this is the tag after it. */
+  stopAt(tag: TagScanner): void {
     if (this.latest) this.latest.contentEnd = tag.start
     this.latest = null
+  }
+
+  add(tag: TagScanner, meaning: Meaning | undefined): void {
+    const { list, open } = this
+    this.stopAt(tag)
     if (tag.kind === 'close') return this.close(tag)
     if (tag.kind === 'leaf' && !meaning) return
     const child = { meaning, key: tag.key, nameEnd: tag.nameEnd, tagEnd: tag.tagEnd, contentEnd: tag.contentEnd, kept: list.length }

@@ -26,19 +26,20 @@ function readFixed(text: string, year: number, month: number, day: number, clock
   }
 }
 
-function read(text: string): WrittenDate | null {
+function read(text: string, language: string | null): WrittenDate | null {
   if (RFC_822.test(text)) return readFixed(text, 12, ENGLISH_MONTHS.indexOf(text.slice(8, 11)) / 4 + 1, 5, 17, 26)
   if (ISO_8601.test(text)) return readFixed(text, 0, pairAt(text, 5), 8, 11, 19)
-  return text.length > MAX_LENGTH ? null : readLooseDate(text)
+  return text.length > MAX_LENGTH ? null : readLooseDate(text, language)
 }
 
 /** Reads RFC 822 and ISO 8601 dates and what feeds write in their place. No zone means UTC. Null if it names no real moment. */
-export function parseDate(text: string): Time | null {
-  const date = read(text)
+export function parseDate(text: string, language: string | null = null): Time | null {
+  const date = read(text, language)
   if (!date) return null
   const { year, month, day, hour, minute, second, minutesEast } = date
   const midnight = Date.UTC(year, month - 1, day)
-  const isDay = year >= 1970 && year < 2200 && month >= 1 && month <= 12 && day >= 1 && (day <= 28 || midnight < Date.UTC(year, month))
+  // Servers write the start of 1970 for a date that they lack.
+  const isDay = year > 1970 && year < 2200 && month >= 1 && month <= 12 && day >= 1 && (day <= 28 || midnight < Date.UTC(year, month))
   const isTime = hour <= 24 && minute < 60 && second <= 60 && Math.abs(minutesEast) <= FURTHEST_ZONE_MINUTES
   return isDay && isTime ? midnight + (hour * 60 + minute - minutesEast) * 60_000 + Math.round(second * 1000) : null
 }

@@ -10,6 +10,12 @@ const MAX_SUMMARY_LENGTH = 300
 const MAX_CATEGORY_LENGTH = 100
 const MAX_CATEGORIES = 50
 
+/** What an item inherits from its feed. */
+export interface Scope {
+  base: string
+  language: string | null
+}
+
 /** The address that relative links start from inside an element with these attributes. */
 export function baseWithin(attributes: Attributes, outerBase: string): string {
   const base = attributes.get('xml:base')
@@ -20,8 +26,6 @@ const readTitle = (parent: Children, child: Child): string =>
   plainText(parent.contentOf(child), MAX_TITLE_LENGTH, parent.attributesOf(child).get('type') === 'text')
 
 const readSummary = (parent: Children, child: Child): string => plainText(parent.contentOf(child), MAX_SUMMARY_LENGTH)
-
-const readDate = (parent: Children, child: Child): Time | null => parseDate(bareValue(parent.contentOf(child)))
 
 const readCategory = (parent: Children, child: Child): string =>
   plainText(parent.contentOf(child), MAX_CATEGORY_LENGTH) || plainText(parent.attributesOf(child).get('term') ?? '', MAX_CATEGORY_LENGTH)
@@ -41,8 +45,9 @@ function readLink(parent: Children, child: Child, base: string, anyType: boolean
 }
 
 /** Null for an item without a title or a web link. */
-export function readItem(children: Children, attributes: Attributes, feedBase: string): FeedItem | null {
-  const base = baseWithin(attributes, feedBase)
+export function readItem(children: Children, attributes: Attributes, feed: Scope): FeedItem | null {
+  const base = baseWithin(attributes, feed.base)
+  const readDate = (parent: Children, child: Child): Time | null => parseDate(bareValue(parent.contentOf(child)), feed.language)
   const title = children.first('title', readTitle)
   const link =
     children.first('link', (parent, child) => readLink(parent, child, base, false)) ??
@@ -64,9 +69,7 @@ export function readItem(children: Children, attributes: Attributes, feedBase: s
   }
 }
 
-const languageOf = (tag: string): string | null => /^[a-z]{2}(?![a-z])/.exec(tag.toLowerCase())?.[0] ?? null
+/** The ISO 639-1 code that a language tag starts with. */
+export const languageOf = (tag: string): string | null => /^[a-z]{2}(?![a-z])/.exec(tag.toLowerCase())?.[0] ?? null
 
-export function readHeader(children: Children, xmlLanguage: string): { title: string; language: string | null } {
-  const declared = children.first('language', (parent, child) => languageOf(bareValue(parent.contentOf(child))))
-  return { title: children.first('title', readTitle) ?? '', language: declared ?? languageOf(xmlLanguage) }
-}
+export const readFeedTitle = (header: Children): string => header.first('title', readTitle) ?? ''

@@ -2,7 +2,7 @@ import { withoutTracking } from './tracking'
 
 // Written without URL, which on the phone is a slow polyfill.
 const MAX_LINK_LENGTH = 2048
-const WEB_LINK = /^(https?):\/\/([^\s/?#\\<>"@:]+|\[[\da-f:]+\])(?::(\d{0,5}))?(\/[^?#]*)?(\?[^#]*)?(#.*)?$/i
+const WEB_LINK = /^(https?):\/\/([\w.\u00c0-\u1fff\u3040-\ud7a3-]+|\[[\da-f:]+\])(?::(\d{0,5}))?(\/[^?#]*)?(\?[^#]*)?(#.*)?$/i
 /** What `tidy` would leave as it is, as nearly every link is. */
 const TIDY_LINK = /^https?:\/\/[a-z\d.-]+(?:\/(?!\.)[!#-.0-;=?-~]*)+$/
 const SCHEME = /^[a-z][a-z\d+.-]*:/i

@@ -1,25 +1,46 @@
 // How each month's name starts, over the languages that feeds write dates in. The longest start that fits a word wins.
-const STARTS = [
-  'jan jän ene gen xan ian sty led tammi oca янв січ яну јан ιαν يناير كانونث ינו जन জানু جنوری ژانویه มค มกร',
-  'feb fév fev lut úno helmi şub pebr фев лют феб φεβ فبراير شباط פבר फ़र फर ফেব فروری فوریه กพ กุม',
-  'mar mär mrz mrt maar maa bře már maalis mac мар бер μαρ μάρ مارس آذار מרץ मार মার্চ مارچ มีค มีน',
-  'apr avr abr ápr kwi dub huhti nis апр кві απρ أبريل ابريل إبريل أفريل نيسان אפר अप्र এপ্র اپریل آوریل เมย เมษ',
-  'may mai mag mei maj máj kvě touko май мая мај тра μαΐ μαϊ μάι μαι مايو ماي أيار מאי मई মে مئی พค พฤษ',
-  'jun juin giu jún xuñ iun cze čvn červn červen kesä haz июн чер юни јун ιουν ιούν يونيو جوان حزيران יונ जून জুন جون ژوئن มิย มิถ',
-  'jul juil lug júl xul iul lip čvc červenc červenec heinä tem июл лип юли јул ιουλ ιούλ يوليو جويلية تموز יול जुल জুল جولائی ژوئیه กค กรก',
-  'aug aoû aou ago agu agt ogo sie srp elo ağu авг сер αυγ αύγ أغسطس اغسطس أوت آب אוג अग আগ اگست اوت สค สิง',
-  'sep set sze wrz zář syys eyl сен вер сеп σεπ سبتمبر أيلول ספט सित সেপ ستمبر سپتامبر กย กัน',
-  'oct okt ott out paź říj loka eki окт жов οκτ أكتوبر اكتوبر تشرينأ אוק अक्ट अक्त অক্ট اکتوبر اکتبر ตค ตุล',
-  'nov noi nop lis marras kas ноя ное нов лис νοε νοέ نوفمبر تشرينث נוב नव নভ نومبر نوامبر พย พฤศ',
-  'dec déc dez dic des dis gru pro joulu ara дек гру дец δεκ ديسمبر كانونأ דצמ दिस ডিস دسمبر دسامبر ธค ธัน'
+const LATIN_STARTS = [
+  'jan jän ene gen xan ian sty led tammi oca sij saus jaan',
+  'feb fév fev lut úno helmi şub pebr velj vasar veebr shk fra',
+  'mar mär mrz mrt maa bře már mac ožu kov',
+  'apr avr abr ápr kwi dub huhti nis tra bal pri',
+  'may mai mag mei maj máj kvě touko svi geg maí mej',
+  'jun juin giu jún iun cze čvn čer kesä haz lipn lipa birž jūn juun qer ġun',
+  'jul juil lug júl iul lip čvc červenc červenec heinä tem srpnj srpa liep jūl juul kor lul',
+  'aug aoû aou ago agu agt ogo sie srp elo ağu avg kol rugp gush ágú aww',
+  'sep set sze wrz zář syys eyl ruj rugs sht',
+  'oct okt ott out paź říj loka eki spal tet',
+  'nov noi nop lis marras kas stu lapk nën nóv',
+  'dec déc dez dic des dis gru pro joulu ara det dhj diċ'
 ]
+const OTHER_STARTS = [
+  'янв січ яну јан ιαν يناير جانف كانونث جنوری ژانویه ינו जन জানু มค มกร იან ጃን ဇန်',
+  'фев лют феб φεβ فبراير فيفر شباط فروری فوریه פבר फ़र फर ফেব กพ กุม თებ ፌብ ဖေ',
+  'мар бер μαρ μάρ مارس آذار مارچ מרץ मार মার্চ มีค มีน მარ ማር မတ်',
+  'апр кві απρ أبريل ابريل إبريل أفريل نيسان اپریل آوریل אפר अप्र এপ্র เมย เมษ აპრ ኤፕ ဧ',
+  'май мая мај тра μαΐ μαϊ μάι μαι ماي أيار مئی مه מאי मई মে พค พฤษ მაი ሜይ မေ',
+  'июн чер юни јун ιουν ιούν يونيو جوان حزيران جون ژوئن יונ जून জুন มิย มิถ ივნ ጁን ဇွန်',
+  'июл лип юли јул ιουλ ιούλ يوليو جويلية تموز جولائی ژوئیه יול जुल জুল กค กรก ივლ ጁላ ဇူ',
+  'авг сер αυγ αύγ أغسطس اغسطس أوت غشت آب اگست اوت אוג अग আগ สค สิง აგვ ኦገ ဩ',
+  'сен вер сеп σεπ سبتمبر شتنبر أيلول ستمبر سپتامبر ספט सित সেপ กย กัน სექ ሴፕ စက်',
+  'окт жов οκτ أكتوبر اكتوبر تشرينأ اکتوبر اکتبر אוק अक्ट अक्त অক্ট ตค ตุล ოქტ ኦክ အောက်',
+  'ноя ное нов лис νοε νοέ نوفمبر نونبر تشرينث نومبر نوامبر נוב नव নভ พย พฤศ ნოე ኖቬ နို',
+  'дек гру дец δεκ ديسمبر دجنبر كانونأ دسمبر دسامبر דצמ दिस ডিস ธค ธัน დეკ ዲሴ ဒီ'
+]
+/** These are a month later in Polish and Czech. */
+const CROATIAN = new Map(Object.entries({ lip: 6, srp: 7, lis: 10 }))
 const LONGEST_START = 8
-const MONTH_OF_START = new Map(STARTS.flatMap((starts, index) => starts.split(' ').map((start) => [start, index + 1] as const)))
+
+const MONTH_OF_START = new Map<string, number>()
+LATIN_STARTS.forEach((starts, index) =>
+  `${starts} ${OTHER_STARTS[index]}`.split(' ').forEach((start) => MONTH_OF_START.set(start, index + 1))
+)
 
 /** 1 to 12 for a lower-case month name or its abbreviation. */
-export function monthOf(word: string): number | undefined {
-  for (let length = Math.min(word.length, LONGEST_START); length >= 2; length--) {
-    const month = MONTH_OF_START.get(word.slice(0, length))
+export function monthOf(word: string, language: string | null): number | undefined {
+  for (let length = Math.min(word.length, LONGEST_START); length > 0; length--) {
+    const start = word.slice(0, length)
+    const month = (language === 'hr' && CROATIAN.get(start)) || MONTH_OF_START.get(start)
     if (month) return month
   }
 }

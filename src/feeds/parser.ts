@@ -2,8 +2,9 @@ import type { FeedItem } from '@/src/types'
 import type { Work } from '@/src/work'
 import { attributesOf, type Attributes } from './attributes'
 import { Children } from './children'
-import { baseWithin, readHeader, readItem } from './fields'
+import { baseWithin, languageOf, readFeedTitle, readItem, type Scope } from './fields'
 import { TagScanner } from './tags'
+import { bareValue } from './text'
 import { USUAL_VOCABULARY, withPrefixes } from './vocabulary'
 
 export interface ParsedFeed {
@@ -18,6 +19,7 @@ export interface ParsedFeed {
 const TAGS_PER_STEP = 200
 /** Servers print warnings before the feed, so the root need not be the first element. */
 const TAGS_BEFORE_ROOT = 200
+const ROOT_AND_CHANNEL = 2
 const ROOT = /^<(?:[\w.-]+:)?(rss|rdf|feed|html)$/i
 
 function findRoot(text: string, tag: TagScanner): string | null {
@@ -32,20 +34,21 @@ function findRoot(text: string, tag: TagScanner): string | null {
 class FeedBuilder {
   private readonly items: FeedItem[] = []
   private readonly header: Children
+  private readonly scope: Scope
   private readonly rootKey: number
   /** The header, or the children of the item that is open. */
   private children: Children
   private itemAttributes: Attributes | null = null
   private vocabulary = USUAL_VOCABULARY
-  private language = ''
   private closed = false
-  private hasChannel = false
+  private containers = 0
 
   constructor(
     private readonly text: string,
     private readonly tag: TagScanner,
-    private base: string
+    feedUrl: string
   ) {
+    this.scope = { base: feedUrl, language: null }
     this.children = this.header = new Children(text)
     this.rootKey = tag.key
     this.takeContainerTag()
@@ -61,6 +64,7 @@ class FeedBuilder {
       const meaning = this.vocabulary.get(tag.key)
       if (meaning?.field === 'item') this.takeItemTag()
       else if (meaning?.field === 'channel' || tag.key === this.rootKey) this.takeContainerTag()
+      else if (meaning?.field === 'language' && this.children === this.header) this.takeLanguage()
       else this.children.add(tag, meaning)
     }
     return true
@@ -68,19 +72,26 @@ class FeedBuilder {
 
   /** An item that the document ends in the middle of is left out, since its link may be cut short. */
   result(kind: ParsedFeed['kind']): ParsedFeed | null {
-    const isWhole = this.closed && (this.hasChannel || kind === 'atom')
-    return this.items.length > 0 || isWhole ? { kind, ...readHeader(this.header, this.language), items: this.items } : null
+    const isWhole = this.closed && (this.containers >= ROOT_AND_CHANNEL || kind === 'atom')
+    return this.items.length > 0 || isWhole
+      ? { kind, title: readFeedTitle(this.header), language: this.scope.language, items: this.items }
+      : null
   }
 
   private takeContainerTag(): void {
     const { tag } = this
     this.endItem()
-    this.hasChannel ||= tag.key !== this.rootKey
     this.closed = tag.kind !== 'open'
+    // A feed has one root and one channel. Heeding more would let a document pile up prefixes without end.
+    if (tag.kind === 'close' || this.containers++ >= ROOT_AND_CHANNEL) return
     const attributes = attributesOf(this.text, tag)
     this.vocabulary = withPrefixes(this.vocabulary, attributes)
-    this.base = baseWithin(attributes, this.base)
-    this.language = attributes.get('xml:lang') ?? this.language
+    this.scope.base = baseWithin(attributes, this.scope.base)
+    this.scope.language ??= languageOf(attributes.get('xml:lang') ?? '')
+  }
+
+  private takeLanguage(): void {
+    this.scope.language = languageOf(bareValue(this.text.slice(this.tag.tagEnd, this.tag.contentEnd))) ?? this.scope.language
   }
 
   private takeItemTag(): void {
@@ -91,8 +102,8 @@ class FeedBuilder {
   }
 
   private endItem(): void {
-    this.children.add(this.tag, undefined)
-    const item = this.itemAttributes && readItem(this.children, this.itemAttributes, this.base)
+    this.children.stopAt(this.tag)
+    const item = this.itemAttributes && readItem(this.children, this.itemAttributes, this.scope)
     if (item) this.items.push(item)
     this.children = this.header
     this.itemAttributes = null

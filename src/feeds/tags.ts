@@ -3,6 +3,7 @@ const LESS = 60
 const GREATER = 62
 const BANG = 33
 const BRACKET = 91
+const CAPITAL_C = 67
 const SPACE = 32
 const QUOTE = 34
 const APOSTROPHE = 39
@@ -70,7 +71,12 @@ export class TagScanner {
   /** Passes a CDATA section, a comment or a declaration. */
   private skipSection(): void {
     const { text, following } = this
-    const closer = text.charCodeAt(following + 2) === BRACKET ? ']]>' : text.startsWith('--', following + 2) ? '-->' : '!'
+    const closer =
+      text.charCodeAt(following + 3) === CAPITAL_C && text.charCodeAt(following + 2) === BRACKET
+        ? ']]>'
+        : text.startsWith('--', following + 2)
+          ? '-->'
+          : '!'
     this.following = this.nextLess(this.find(closer, following) + closer.length)
   }
 

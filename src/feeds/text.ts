@@ -13,16 +13,16 @@ const CDATA_START = '<![CDATA['
 const CDATA_END = ']]>'
 const CDATA_MARKS = /<!\[CDATA\[|\]\]>/g
 /** Words with single spaces between them, and no more of them than a summary takes. */
-const WORDS = /[^\0- &<\]\x7f-\xa0]+(?: [^\0- &<\]\x7f-\xa0]+){0,55}/y
+const WORDS = /[^\0- &<\]\x7f-\xa0\u2028\u2029]+(?: [^\0- &<\]\x7f-\xa0\u2028\u2029]+){0,55}/y
 const SPACES = /\s+/y
 /** Many feeds escape their entities a second time. */
 const ENTITY = /&(?:amp;|#0?38;)?(#?\w{1,32};)?/y
 
-const isBlank = (code: number): boolean => code <= 32 || (code >= 0x7f && code <= 0xa0)
-const isSpace = (code: number): boolean => code === 32 || (code >= 9 && code <= 13) || code === 0xa0
+const isSpace = (code: number): boolean => code === 32 || (code >= 9 && code <= 13) || code === 0xa0 || code === 0x2028 || code === 0x2029
+const isBlank = (code: number): boolean => code <= 32 || (code >= 0x7f && (code < 0xa0 || isSpace(code)))
 
-/** V8 makes a slice point into its parent, so one kept headline would hold its whole feed in memory. This copies trimmed text. */
-export const detach = (text: string): string => (text.length < SHORTEST_SLICE ? text : `${text} `.trim())
+/** V8 makes a slice point into its parent, so one kept headline would hold its whole feed in memory. This trims and copies. */
+export const detach = (text: string): string => (text.length < SHORTEST_SLICE ? text : `${text} `).trim()
 
 function shorten(text: string, limit: number): string {
   if (text.length <= limit) return text

@@ -1,16 +1,23 @@
+import { detach } from './text'
+
 // Names that only ever say where a click came from: analytics suites, ad networks, mailers, and publishers' own.
 const TRACKING_FAMILY = /^(?:utm|at|ns|wt|mc|pk|mtm|itm|hsa|ga|_hs|oly|vero|sfmc|syn)[_.-]/
 const TRACKING_NAMES = new Set(
   `fbclid gclid gclsrc dclid gbraid wbraid msclkid yclid twclid ttclid igshid srsltid _ga _gl _hsenc _hsmi mkt_tok xtor xtref xtcr
-  cmp cmpid campaign campaign_id ocid icid ncid mbid intcmp intcid smid smtyp emc partner ito ftag maca traffic_source ref_src referrer
+  cmp cmpid ex_cid fsrc eref ocid icid ncid mbid intcmp intcid smid smtyp emc ito ftag maca traffic_source ref_src referrer
   wprss taid sr_share guccounter soc_src soc_trk __twitter_impression dicbo ffid sara_ref rss fromrss ecid s_cid spm`.split(/\s+/)
 )
 // Names that may also choose the page, so they go only when their value names a feed.
-const AMBIGUOUS_NAMES = new Set('ref src source from via mod cid origin publisher feed feedtype feedname channel medium track'.split(' '))
-const FEED_VALUE = /rss|feed|atom|syndicat|newsstand/
+const AMBIGUOUS_NAMES = new Set(
+  'ref src source from via mod cid origin publisher partner campaign feed feedtype feedname channel medium track ana f'.split(' ')
+)
+const FEED_VALUE = /rss|feed(?!back)|\batom\b|syndicat|newsstand/
+/** A bare word such as "#tk.rss_all". */
+const FEED_FLAG = /^(?:\w+[.-])?rss(?:[_.-]\w+)?$/
 
 function isTracking(parameter: string): boolean {
   const [name, value = ''] = parameter.toLowerCase().split('=')
+  if (!value && FEED_FLAG.test(name)) return true
   return TRACKING_NAMES.has(name) || TRACKING_FAMILY.test(name) || (AMBIGUOUS_NAMES.has(name) && FEED_VALUE.test(value))
 }
 
@@ -32,6 +39,6 @@ export function withoutTracking(link: string): string {
   const pageEnd = query < 0 || (fragment >= 0 && fragment < query) ? fragment : query
   if (pageEnd < 0) return link
   const ending = link.slice(pageEnd)
-  if (ending !== last.ending) last = { ending, cleaned: ending.replace(/#.*|\?[^#]*/g, cleanPart) }
+  if (ending !== last.ending) last = { ending: detach(ending), cleaned: detach(ending.replace(/#.*|\?[^#]*/g, cleanPart)) }
   return link.slice(0, pageEnd) + last.cleaned
 }

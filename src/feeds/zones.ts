@@ -36,3 +36,17 @@ const MINUTES_BY_NAME = new Map(NAMES_BY_HOURS.flatMap(([hours, names]) => names
 
 /** Minutes east of UTC for an upper-case abbreviation. An unknown one is UTC, as RFC 2822 advises. */
 export const minutesEastOf = (name: string): number => MINUTES_BY_NAME.get(name) ?? 0
+
+export interface Day {
+  year: number
+  month: number
+  day: number
+}
+
+/** Turns America's ET, CT, MT and PT into that day's zone. Summer runs from March's second Sunday to November's first. */
+export function withSeason(name: string, { year, month, day }: Day): string {
+  if (!/^[ECMP]T$/.test(name)) return name
+  const lastSunday = day - new Date(Date.UTC(year, month - 1, day)).getUTCDay()
+  const isSummer = month === 3 ? lastSunday >= 8 : month === 11 ? lastSunday < 1 : month > 3 && month < 11
+  return `${name[0]}${isSummer ? 'D' : 'S'}T`
+}
