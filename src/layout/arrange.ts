@@ -1,34 +1,23 @@
 import type { Circle, ViewLayout } from '@/src/types'
 import { nearestFreeSpot } from './freeSpot'
-import { type Bubble, focusOf, type Point, type Viewport } from './geometry'
+import { type Bubble, focusOf, type Viewport } from './geometry'
 import { pack } from './pack'
 import { separate } from './separate'
 
 export { canvasHeight } from './geometry'
 
 const STORED_ROUNDING = 0.01
-const NEWCOMER_GAP = 2
-/** A hole counts as free space when it is short of a newcomer's radius by no more than this share. */
-const SQUEEZE = 0.06
-const TOP_STORY_SQUEEZE = 0.2
-const TOP_STORIES = 5
+const NEWCOMER_GAP = 1
 /** As a share of the viewport's height. */
 const TALLEST_BLANK = 0.75
 
-function spotFor({ radius }: Circle, rank: number, placed: Circle[], focus: Point, width: number): Point {
-  const roomy = nearestFreeSpot(focus, radius + NEWCOMER_GAP, placed, width)
-  const tight = nearestFreeSpot(focus, radius * (1 - (rank < TOP_STORIES ? TOP_STORY_SQUEEZE : SQUEEZE)), placed, width)
-  return tight.y < roomy.y - radius ? tight : roomy
-}
-
 function makeRoom(circles: Circle[], before: Map<string, Circle>, viewport: Viewport): void {
   const placed = circles.filter(({ id }) => before.has(id))
-  const focus = focusOf(circles, viewport)
   separate(placed, viewport.width)
-  circles.forEach((circle, rank) => {
-    if (!before.has(circle.id)) placed.push(Object.assign(circle, spotFor(circle, rank, placed, focus, viewport.width)))
-  })
-  separate(circles, viewport.width)
+  const focus = focusOf(circles, viewport)
+  for (const newcomer of circles.filter(({ id }) => !before.has(id))) {
+    placed.push(Object.assign(newcomer, nearestFreeSpot(focus, newcomer.radius + NEWCOMER_GAP, placed, viewport.width)))
+  }
 }
 
 /** When most of a view's stories have gone, the rest must not be left behind a blank screen. */

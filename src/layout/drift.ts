@@ -1,10 +1,11 @@
 import type { ViewLayout } from '@/src/types'
-import { type Bodies, createBodies, STEP_MS, stepBodies } from './physics'
+import { createWorld, STEP_MS, type World } from './bodies'
+import { stepWorld } from './step'
 
-export { DRIFT_ROOM, STEP_MS } from './physics'
+export { DRIFT_ROOM, STEP_MS } from './bodies'
 
 /** A frame that comes later than this follows a pause, and the bubbles carry on from where they were. */
-const LONGEST_FRAME_MS = 100
+const LONGEST_FRAME_MS = STEP_MS
 
 export interface Drift {
   /** The centres to draw, in the order of the layout's circles. */
@@ -12,13 +13,13 @@ export interface Drift {
   y: number[]
   /** How far the drawn centres are from the end of the current step. */
   remainingMs: number
-  bodies: Bodies
+  world: World
 }
 
 /** `layout.circles[0]` is the lead story. The result is plain data, which can be copied to the UI thread. */
 export function startDrift(layout: ViewLayout, viewportHeight: number, seed: number): Drift {
-  const bodies = createBodies(layout, viewportHeight, seed)
-  return { x: [...bodies.x], y: [...bodies.y], remainingMs: 0, bodies }
+  const { circles } = layout
+  return { x: circles.map(({ x }) => x), y: circles.map(({ y }) => y), remainingMs: 0, world: createWorld(layout, viewportHeight, seed) }
 }
 
 /** Physics runs in fixed steps and frames are drawn between them, so the frame rate has no effect on the paths. */
@@ -27,14 +28,15 @@ export function advanceDrift(drift: Drift, elapsedMs: number): void {
   if (!(elapsedMs > 0)) return
   drift.remainingMs -= Math.min(elapsedMs, LONGEST_FRAME_MS)
   while (drift.remainingMs < 0) {
-    stepBodies(drift.bodies)
+    stepWorld(drift.world)
     drift.remainingMs += STEP_MS
   }
-  const { x, y, vx, vy } = drift.bodies
+  const { bodies } = drift.world
   const seconds = drift.remainingMs / 1000
-  for (let i = 0; i < x.length; i++) {
-    drift.x[i] = x[i] - vx[i] * seconds
-    drift.y[i] = y[i] - vy[i] * seconds
+  for (let index = 0; index < bodies.length; index++) {
+    const body = bodies[index]
+    drift.x[index] = body.x - body.vx * seconds
+    drift.y[index] = body.y - body.vy * seconds
   }
 }
 

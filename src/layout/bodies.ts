@@ -1,0 +1,63 @@
+import type { ViewLayout } from '@/src/types'
+import { canvasHeight, focusOf, heightToFill, type Point } from './geometry'
+
+export const STEP_MS = 100
+/** How far below the starting layout a bubble may drift, in points. */
+export const DRIFT_ROOM = 24
+
+/** How hard the second story tries to rise, where the lead is 1, and how that fades with each rank after it. */
+const RUNNER_UP_DRIVE = 0.7
+const DRIVE_FADE = 0.6
+/** The lead is content above this share of the first screen. */
+const LEAD_GOAL = 0.4
+
+export interface Body extends Point {
+  radius: number
+  /** In points a second. */
+  vx: number
+  vy: number
+  /** The direction of its wandering, in radians, and how fast that turns. */
+  heading: number
+  turn: number
+  /** Below this y the story is lower than its rank deserves. */
+  goal: number
+  drive: number
+  /** From 0 at its goal up to its drive when far below it. */
+  urge: number
+}
+
+export interface World {
+  bodies: Body[]
+  /** Indices into `bodies`, two for each pair that is near enough to interact. */
+  pairs: number[]
+  width: number
+  floor: number
+  focus: Point
+  steps: number
+  seed: number
+}
+
+/** From -1 to 1, by a linear congruential generator whose state travels with the world. */
+export function randomSigned(world: World): number {
+  'worklet'
+  world.seed = (Math.imul(world.seed, 1664525) + 1013904223) | 0
+  return world.seed / 2147483648
+}
+
+export function createWorld({ circles, width }: ViewLayout, viewportHeight: number, seed: number): World {
+  const focus = focusOf(circles, { width, height: viewportHeight })
+  const world: World = { bodies: [], pairs: [], width, floor: canvasHeight(circles) + DRIFT_ROOM, focus, steps: 0, seed }
+  world.bodies = circles.map(({ x, y, radius }, rank) => ({
+    x,
+    y,
+    radius,
+    vx: 0,
+    vy: 0,
+    heading: randomSigned(world) * Math.PI,
+    turn: randomSigned(world),
+    goal: Math.max(viewportHeight * LEAD_GOAL, focus.y + radius) + heightToFill(circles.slice(0, rank), width, 1),
+    drive: rank === 0 ? 1 : RUNNER_UP_DRIVE * DRIVE_FADE ** (rank - 1),
+    urge: 0
+  }))
+  return world
+}
