@@ -3,12 +3,17 @@ import { bareValue } from './text'
 /** By lower-case name. */
 export type Attributes = ReadonlyMap<string, string>
 
+/** A tag's attributes lie between these places in the document. */
+export interface TagSpan {
+  nameEnd: number
+  tagEnd: number
+}
+
 const MAX_LENGTH = 8000
 const ATTRIBUTE = /\s([\w:.-]+)\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/g
 const NONE: Attributes = new Map()
 
-/** Takes where the tag's name ends and where the tag does. */
-export function attributesOf(text: string, { nameEnd, tagEnd }: { nameEnd: number; tagEnd: number }): Attributes {
+export function attributesOf(text: string, { nameEnd, tagEnd }: TagSpan): Attributes {
   if (tagEnd - nameEnd < ' a=b'.length) return NONE
   const written = text.slice(nameEnd, Math.min(tagEnd, nameEnd + MAX_LENGTH))
   const values = new Map<string, string>()

@@ -1,15 +1,13 @@
-import { attributesOf, type Attributes } from './attributes'
+import { attributesOf, type Attributes, type TagSpan } from './attributes'
 import type { TagScanner } from './tags'
 import type { Field, Meaning } from './vocabulary'
 
 const MAX_DEPTH = 32
 const MAX_CHILDREN = 500
 
-export interface Child {
+export interface Child extends TagSpan {
   meaning: Meaning | undefined
   key: number
-  nameEnd: number
-  tagEnd: number
   contentEnd: number
   /** How many children stay once this one closes. */
   kept: number
@@ -68,8 +66,8 @@ export class Children {
     return this.text.slice(tagEnd, contentEnd)
   }
 
-  attributesOf(child: Child): Attributes {
-    return attributesOf(this.text, child)
+  attributesOf(tag: TagSpan): Attributes {
+    return attributesOf(this.text, tag)
   }
 
   private close({ key, start }: TagScanner): void {

@@ -6,7 +6,7 @@ import { minutesEastOf } from './zones'
 const MAX_LENGTH = 80
 const ENGLISH_MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'
 const RFC_822 = /^[A-Za-z]{3}, \d\d (?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec) \d{4} \d\d:\d\d:\d\d (?:UTC|[A-Z]{2,3}T|[+-]\d{4})$/
-const ISO_8601 = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:Z|[+-]\d\d:\d\d)$/
+const ISO_8601 = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:Z|[+-]\d\d:?\d\d)$/
 const ZERO = 48
 const FURTHEST_ZONE_MINUTES = 14 * 60
 

@@ -4,11 +4,12 @@ const TIMEOUT_MS = 10_000
 export async function withDeadline<Result>(task: (signal: AbortSignal) => Promise<Result>): Promise<Result> {
   const controller = new AbortController()
   let timer: ReturnType<typeof setTimeout> | undefined
-  const expiry = new Promise<never>((_, reject) => {
-    timer = setTimeout(() => reject(new Error('Timed out')), TIMEOUT_MS)
-  })
   try {
-    return await Promise.race([task(controller.signal), expiry])
+    // The task starts first, so that a deadline of its own falls before this one.
+    return await Promise.race([
+      task(controller.signal),
+      new Promise<never>((_, reject) => (timer = setTimeout(() => reject(new Error('Timed out')), TIMEOUT_MS)))
+    ])
   } finally {
     clearTimeout(timer)
     controller.abort()

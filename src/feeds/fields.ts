@@ -1,5 +1,5 @@
 import type { FeedItem, Time } from '@/src/types'
-import type { Attributes } from './attributes'
+import type { Attributes, TagSpan } from './attributes'
 import type { Child, Children } from './children'
 import { parseDate } from './dates'
 import { canonicalLink, resolveLink } from './links'
@@ -34,26 +34,28 @@ const readCategory = (parent: Children, child: Child): string =>
 const readId = (parent: Children, child: Child): string | null =>
   parent.attributesOf(child).get('ispermalink')?.toLowerCase() === 'false' ? null : canonicalLink(bareValue(parent.contentOf(child)))
 
-function readLink(parent: Children, child: Child, base: string, anyType: boolean): string | null {
+function readLink(parent: Children, child: Child, itemBase: () => string, anyType: boolean): string | null {
   const attributes = parent.attributesOf(child)
   const rel = attributes.get('rel')
   const type = attributes.get('type')
   if ((rel && rel.toLowerCase() !== 'alternate') || (type && !anyType && !/html/i.test(type))) return null
   const written = attributes.get('href') ?? bareValue(parent.contentOf(child))
   // Nearly all are absolute. A placeholder such as "#" or "no link" must not pass for a relative one.
-  return canonicalLink(written) ?? (/^[^\s#]\S*$/.test(written) ? canonicalLink(resolveLink(written, baseWithin(attributes, base))) : null)
+  return (
+    canonicalLink(written) ?? (/^[^\s#]\S*$/.test(written) ? canonicalLink(resolveLink(written, baseWithin(attributes, itemBase()))) : null)
+  )
 }
 
 /** Null for an item without a title or a web link. */
-export function readItem(children: Children, attributes: Attributes, feed: Scope): FeedItem | null {
-  const base = baseWithin(attributes, feed.base)
+export function readItem(children: Children, itemTag: TagSpan, feed: Scope): FeedItem | null {
+  const base = (): string => baseWithin(children.attributesOf(itemTag), feed.base)
   const readDate = (parent: Children, child: Child): Time | null => parseDate(bareValue(parent.contentOf(child)), feed.language)
   const title = children.first('title', readTitle)
   const link =
     children.first('link', (parent, child) => readLink(parent, child, base, false)) ??
     children.first('link', (parent, child) => readLink(parent, child, base, true)) ??
     children.first('id', readId) ??
-    canonicalLink(attributes.get('rdf:about') ?? '')
+    canonicalLink(children.attributesOf(itemTag).get('rdf:about') ?? '')
   if (!title || !link) return null
   const categories: string[] = []
   children.all('category').forEach((child) => {

@@ -1,10 +1,11 @@
+import { detach } from './text'
 import { withoutTracking } from './tracking'
 
 // Written without URL, which on the phone is a slow polyfill.
 const MAX_LINK_LENGTH = 2048
 const WEB_LINK = /^(https?):\/\/([\w.\u00c0-\u1fff\u3040-\ud7a3-]+|\[[\da-f:]+\])(?::(\d{0,5}))?(\/[^?#]*)?(\?[^#]*)?(#.*)?$/i
-/** What `tidy` would leave as it is, as nearly every link is. */
-const TIDY_LINK = /^https?:\/\/[a-z\d.-]+(?:\/(?!\.)[!#-.0-;=?-~]*)+$/
+/** A link up to its query or fragment, if that much is already canonical, as it nearly always is. */
+const TIDY_PAGE = /https?:\/\/[a-z\d.-]+(?:\/(?!\.)[!$-.0-;=@-~]*)+/y
 const SCHEME = /^[a-z][a-z\d+.-]*:/i
 const UNSAFE = /[^!#-;=?-~]+/g
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' }
@@ -49,20 +50,36 @@ function withoutDotSegments(path: string): string {
   return kept.join('/')
 }
 
-function tidy(link: string): string | null {
-  const parts = splitLink(link.replace(/[\t\n\r]/g, ''))
-  if (!parts) return null
-  const page = withoutDotSegments(parts.path) + parts.query + parts.fragment
+function percentEncode(text: string): string | null {
   try {
-    return `${parts.scheme}://${parts.host}${page.replace(UNSAFE, (run) => encodeURI(run))}`
+    return text.replace(UNSAFE, (run) => encodeURI(run))
   } catch {
     // Half a surrogate pair has no encoding.
     return null
   }
 }
 
+// A feed puts the same query and fragment on all its links.
+let last: { ending: string; cleaned: string | null } = { ending: '', cleaned: '' }
+
+function withEnding(page: string, ending: string): string | null {
+  if (!ending) return page
+  if (ending !== last.ending) last = { ending: detach(ending), cleaned: percentEncode(detach(withoutTracking(ending))) }
+  return last.cleaned === null ? null : page + last.cleaned
+}
+
+function respell(link: string): string | null {
+  TIDY_PAGE.lastIndex = 0
+  const end = TIDY_PAGE.test(link) ? TIDY_PAGE.lastIndex : 0
+  if (end === link.length) return link
+  if (end > 0 && (link[end] === '?' || link[end] === '#')) return withEnding(link.slice(0, end), link.slice(end))
+  const parts = splitLink(link.replace(/[\t\n\r]/g, ''))
+  const path = parts && percentEncode(withoutDotSegments(parts.path))
+  return parts && path ? withEnding(`${parts.scheme}://${parts.host}${path}`, parts.query + parts.fragment) : null
+}
+
 /** One spelling per page, without tracking parameters. Null unless it is an http or https link. */
 export function canonicalLink(link: string): string | null {
-  const canonical = link.length <= MAX_LINK_LENGTH && TIDY_LINK.test(link) ? link : tidy(link)
-  return canonical && canonical.length <= MAX_LINK_LENGTH ? withoutTracking(canonical) : null
+  const canonical = link.length <= MAX_LINK_LENGTH && respell(link)
+  return canonical && canonical.length <= MAX_LINK_LENGTH ? canonical : null
 }

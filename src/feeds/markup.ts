@@ -28,7 +28,7 @@ function endOf(pattern: RegExp, html: string, from: number): number {
  * The tag, comment or hidden element that starts at `at`, if any. "<18s" and "<Interview>" are words of a headline,
  * so a bare name counts only in a text that also closes a tag. `closesTags` keeps that answer for each way of writing "<".
  */
-export function markupAt(html: string, at: number, closesTags: Map<string, boolean>): Markup | null {
+export function markupAt(html: string, at: number, closesTags: Record<string, boolean>): Markup | null {
   TAG.lastIndex = at
   const match = TAG.exec(html)
   if (!match) return null
@@ -37,8 +37,7 @@ export function markupAt(html: string, at: number, closesTags: Map<string, boole
   const less = match[1]
   const name = match[4].toLowerCase()
   if (!match[3] && !OFTEN_UNCLOSED.has(name) && !match[5].includes('=')) {
-    if (!closesTags.has(less)) closesTags.set(less, html.includes(`${less}/`))
-    if (!closesTags.get(less)) return null
+    if (!(closesTags[less] ??= html.includes(`${less}/`))) return null
   }
   const hidden = !match[3] && !match[5].endsWith('/') && END_OF_HIDDEN.get(name)
   return { end: hidden ? endOf(hidden, html, end) : end, separates: !INLINE.has(name) }

@@ -1,6 +1,6 @@
 import type { FeedItem } from '@/src/types'
 import type { Work } from '@/src/work'
-import { attributesOf, type Attributes } from './attributes'
+import { attributesOf, type TagSpan } from './attributes'
 import { Children } from './children'
 import { baseWithin, languageOf, readFeedTitle, readItem, type Scope } from './fields'
 import { TagScanner } from './tags'
@@ -17,6 +17,7 @@ export interface ParsedFeed {
 }
 
 const TAGS_PER_STEP = 200
+const ITEMS_PER_STEP = 4
 /** Servers print warnings before the feed, so the root need not be the first element. */
 const TAGS_BEFORE_ROOT = 200
 const ROOT_AND_CHANNEL = 2
@@ -38,7 +39,7 @@ class FeedBuilder {
   private readonly rootKey: number
   /** The header, or the children of the item that is open. */
   private children: Children
-  private itemAttributes: Attributes | null = null
+  private itemTag: TagSpan | null = null
   private vocabulary = USUAL_VOCABULARY
   private closed = false
   private containers = 0
@@ -54,17 +55,19 @@ class FeedBuilder {
     this.takeContainerTag()
   }
 
-  /** Reads up to the end of an item, or a bounded number of tags. False at the end of the document. */
+  /** False at the end of the document. */
   step(): boolean {
     const { tag, items } = this
     const itemCount = items.length
-    for (let count = 0; count < TAGS_PER_STEP && items.length === itemCount; count++) {
+    for (let count = 0; count < TAGS_PER_STEP && items.length < itemCount + ITEMS_PER_STEP; count++) {
       if (!tag.next()) return false
       if (tag.kind === 'other') continue
       const meaning = this.vocabulary.get(tag.key)
-      if (meaning?.field === 'item') this.takeItemTag()
+      // Inside an item, a leaf named "item" or "channel" is one of the publisher's own fields.
+      if (this.itemTag && tag.kind === 'leaf') this.children.add(tag, meaning)
+      else if (meaning?.field === 'item') this.takeItemTag()
       else if (meaning?.field === 'channel' || tag.key === this.rootKey) this.takeContainerTag()
-      else if (meaning?.field === 'language' && this.children === this.header) this.takeLanguage()
+      else if (meaning?.field === 'language' && !this.itemTag) this.takeLanguage()
       else this.children.add(tag, meaning)
     }
     return true
@@ -98,15 +101,15 @@ class FeedBuilder {
     this.endItem()
     if (this.tag.kind !== 'open') return
     this.children = new Children(this.text)
-    this.itemAttributes = attributesOf(this.text, this.tag)
+    this.itemTag = { nameEnd: this.tag.nameEnd, tagEnd: this.tag.tagEnd }
   }
 
   private endItem(): void {
     this.children.stopAt(this.tag)
-    const item = this.itemAttributes && readItem(this.children, this.itemAttributes, this.scope)
+    const item = this.itemTag && readItem(this.children, this.itemTag, this.scope)
     if (item) this.items.push(item)
     this.children = this.header
-    this.itemAttributes = null
+    this.itemTag = null
   }
 }
 

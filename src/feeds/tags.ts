@@ -1,17 +1,10 @@
-const SLASH = 47
-const LESS = 60
-const GREATER = 62
-const BANG = 33
-const BRACKET = 91
-const CAPITAL_C = 67
-const SPACE = 32
-const QUOTE = 34
-const APOSTROPHE = 39
+import { APOSTROPHE, BANG, GREATER, LESS, QUOTE, SLASH, SPACE, startsCdata } from './characters'
+
 const LOWER_CASE_BIT = 32
 const LONGEST_NAME = 64
 const QUOTED_OR_END = /"[^"]*"|'[^']*'|>/g
 
-const mix = (key: number, code: number): number => (key * 37 + (code | LOWER_CASE_BIT)) & 0x1ffffff
+const mix = (key: number, code: number): number => (key * 37 + (code | LOWER_CASE_BIT)) & 0x3fffffff
 
 /** Tags are told apart by a number made from their name, whatever its case, so that scanning makes no strings. */
 export function keyOf(name: string): number {
@@ -71,12 +64,7 @@ export class TagScanner {
   /** Passes a CDATA section, a comment or a declaration. */
   private skipSection(): void {
     const { text, following } = this
-    const closer =
-      text.charCodeAt(following + 3) === CAPITAL_C && text.charCodeAt(following + 2) === BRACKET
-        ? ']]>'
-        : text.startsWith('--', following + 2)
-          ? '-->'
-          : '!'
+    const closer = startsCdata(text, following) ? ']]>' : text.startsWith('--', following + 2) ? '-->' : '!'
     this.following = this.nextLess(this.find(closer, following) + closer.length)
   }
 

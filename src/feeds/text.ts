@@ -1,13 +1,11 @@
 import { decode, decodeEntity } from 'html-entities'
+import { AMPERSAND, CLOSING_BRACKET, GREATER, LESS, startsCdata } from './characters'
 import { markupAt } from './markup'
 
 const MAX_READ = 64_000
 /** A cut falls between words unless that would lose more than this. */
 const LONGEST_WORD = 40
 const SHORTEST_SLICE = 13
-const AMPERSAND = 38
-const LESS = 60
-const BRACKET = 93
 
 const CDATA_START = '<![CDATA['
 const CDATA_END = ']]>'
@@ -43,7 +41,7 @@ function endOfMatch(pattern: RegExp, xml: string, at: number): number {
  */
 export function plainText(content: string, limit: number, literal = false): string {
   const xml = content.length > MAX_READ ? content.slice(0, MAX_READ) : content
-  let closesTags: Map<string, boolean> | undefined
+  let closesTags: Record<string, boolean> | undefined
   let text = ''
   let spaced = false
   for (let at = 0, end = 0; at < xml.length && text.length <= limit; at = end) {
@@ -54,12 +52,13 @@ export function plainText(content: string, limit: number, literal = false): stri
       if (!isSpace(code)) continue
       spaced = true
       if (end < xml.length && isSpace(xml.charCodeAt(end))) end = endOfMatch(SPACES, xml, at)
-    } else if (code === BRACKET) {
-      if (xml.startsWith(CDATA_END, at)) end = at + CDATA_END.length
+    } else if (code === CLOSING_BRACKET) {
+      if (end + 1 < xml.length && xml.charCodeAt(end) === CLOSING_BRACKET && xml.charCodeAt(end + 1) === GREATER)
+        end = at + CDATA_END.length
       else piece = ']'
-    } else if (code === LESS && xml.startsWith(CDATA_START, at)) end = at + CDATA_START.length
+    } else if (code === LESS && startsCdata(xml, at)) end = at + CDATA_START.length
     else if (code === LESS || code === AMPERSAND) {
-      const markup = !literal && markupAt(xml, at, (closesTags ??= new Map()))
+      const markup = !literal && markupAt(xml, at, (closesTags ??= {}))
       if (markup) {
         end = markup.end
         spaced ||= markup.separates

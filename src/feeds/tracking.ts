@@ -1,5 +1,3 @@
-import { detach } from './text'
-
 // Names that only ever say where a click came from: analytics suites, ad networks, mailers, and publishers' own.
 const TRACKING_FAMILY = /^(?:utm|at|ns|wt|mc|pk|mtm|itm|hsa|ga|_hs|oly|vero|sfmc|syn)[_.-]/
 const TRACKING_NAMES = new Set(
@@ -30,15 +28,5 @@ function cleanPart(part: string): string {
   return kept.length ? part[0] + kept.join('&') : ''
 }
 
-// A feed puts the same parameters on all its links.
-let last = { ending: '', cleaned: '' }
-
-export function withoutTracking(link: string): string {
-  const query = link.indexOf('?')
-  const fragment = link.indexOf('#')
-  const pageEnd = query < 0 || (fragment >= 0 && fragment < query) ? fragment : query
-  if (pageEnd < 0) return link
-  const ending = link.slice(pageEnd)
-  if (ending !== last.ending) last = { ending: detach(ending), cleaned: detach(ending.replace(/#.*|\?[^#]*/g, cleanPart)) }
-  return link.slice(0, pageEnd) + last.cleaned
-}
+/** Takes what follows a link's path. */
+export const withoutTracking = (ending: string): string => ending.replace(/#.*|\?[^#]*/g, cleanPart)

@@ -93,6 +93,7 @@ export const FEED_CASES: Case[] = [
   whole('a misspelt closing tag', rss(`<title>Bridge reopens</titel>${LINK}`)),
   whole('a server warning before the feed', `<br />\n<b>Warning</b>: slow<?xml version="1.0"?>${rss(TITLE + LINK)}`),
   whole('a doctype and a stylesheet', `<?xml-stylesheet href="a.xsl"?><!DOCTYPE rss [<!ENTITY a "&a;&a;">]>${rss(TITLE + LINK)}`),
+  whole('fields named like containers', rss(`${TITLE}<channel>Sport</channel><tags><item>Roads</item></tags>${LINK}`)),
   whole('a conditional section', rss(`<![if old]>${TITLE}<![endif]>${LINK}`)),
   whole('an item in a comment', rss(`${TITLE}${LINK}</item><!-- <item>${TITLE}${LINK} -->`)),
   whole('a document cut short', `<rss><channel><item>${TITLE}${LINK}</item><item>${TITLE}<link>https://gaze`),
