@@ -4,6 +4,7 @@ import { createDesk, NO_NEWS } from '@/src/stories/desk'
 import { rankStories } from '@/src/stories/ranking'
 import { CATEGORIES, SCOPES } from '@/src/types'
 import { finish } from '@/src/work'
+import { stories } from './sample.json'
 import { sampleMode } from './sampleMode'
 import { sampleSources } from './sampleSources'
 import { openPage, serve } from './testing/preview'
@@ -23,8 +24,12 @@ async function boardsOf(home, mode = sampleMode(), now = NOW) {
   return (filters) => rankStories(news, { ...home, scope: 'global', category: 'All', liveOnly: false, ...filters }, now)
 }
 
-test('Global is full', async () => {
-  expect((await boardsOf(FRANCE))()).toHaveLength(40)
+test('Global is full, with each story in one bubble that holds all its outlets', async () => {
+  const board = (await boardsOf(FRANCE))()
+  const outletsOf = ({ headline }) => stories.map(({ headlines }) => Object.values(headlines)).find((all) => all.includes(headline)).length
+  expect(board).toHaveLength(40)
+  expect(board[0].sourceCount).toBe(12)
+  expect(board.filter((story) => story.sourceCount !== outletsOf(story)).map(({ headline }) => headline)).toEqual([])
 })
 
 test.each([FRANCE, { country: 'MN', region: 'asia' }, { country: 'BR', region: 'africa' }])(
