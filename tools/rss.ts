@@ -1,7 +1,7 @@
 import { encode } from 'html-entities'
 import type { FeedItem } from '@/src/types'
 
-export type RssItem = Pick<FeedItem, 'title' | 'link'> & Partial<FeedItem>
+type RssItem = Pick<FeedItem, 'title' | 'link'> & Partial<FeedItem>
 
 const element = (name: string, text: string): string => `<${name}>${encode(text, { level: 'xml' })}</${name}>`
 

@@ -1,6 +1,6 @@
 import { splitLink } from './links'
 
-export type CleanedAddress = { url: string } | { problem: 'empty' | 'not-https' | 'malformed' }
+type CleanedAddress = { url: string } | { problem: 'empty' | 'not-https' | 'malformed' }
 
 // Invisible marks come along when an address is copied from a page or a chat.
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g

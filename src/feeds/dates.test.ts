@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { parseDate } from './dates'
 import { DATE_CASES } from './testing/dateCases'
 

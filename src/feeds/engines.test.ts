@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { hermesMissing, runOnHermes, runOnNode } from '@/tools/bench/hermes'
 import { damagedFeed } from './testing/damage'
 import { DATE_CASES } from './testing/dateCases'

@@ -13,7 +13,7 @@ const INLINE = new Set(words('a abbr b bdi bdo cite code em font i mark q s smal
 const OFTEN_UNCLOSED = new Set(words('br hr img li p wbr'))
 const END_OF_HIDDEN = new Map(words('script style figcaption noscript').map((name) => [name, new RegExp(`/${name}\\s*${GREATER}`, 'gi')]))
 
-export interface Markup {
+interface Markup {
   end: number
   /** Whether the text on its two sides are separate words. */
   separates: boolean

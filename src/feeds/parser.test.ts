@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { toRss } from '@/tools/rss'
 import { isWebLink } from './links'
 import { parseFeed } from './parser'

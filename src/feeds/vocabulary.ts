@@ -34,7 +34,7 @@ export interface Meaning {
 }
 
 /** By tag key. */
-export type Vocabulary = ReadonlyMap<number, Meaning>
+type Vocabulary = ReadonlyMap<number, Meaning>
 
 const KNOWN = Object.entries(NAMES).flatMap(([field, names]) =>
   names.map((name, rank) => ({ name, prefix: name.slice(0, name.indexOf(':') + 1), meaning: { field: field as Field, rank } }))

@@ -3,7 +3,7 @@ import { FeedRejection, type FeedClient } from '../client'
 /** A body, an HTTP error, or one of the words 'hang' and 'unreachable'. */
 type Answer = string | { status: number }
 
-export interface StandIn extends FeedClient {
+interface StandIn extends FeedClient {
   answers: Record<string, Answer>
   requests: string[]
 }
