@@ -1,65 +1,117 @@
-import { millisecondsInDay } from 'date-fns/constants'
-import type { Article, Feed, StoryCluster } from '@/src/types'
-import { fold } from './folding'
-import { stopwordsOf } from './stopwords'
+import type { Article, News, StoryCluster } from '@/src/types'
+import type { Work } from '@/src/work'
+import { describe } from './describe'
+import type { FeedsById, Intake } from './intake'
+import { Lexicons } from './lexicons'
+import { mergeStories } from './merging'
+import { byTimeThenLink } from './order'
+import { Story, type Entry } from './story'
+import { TitleIndex } from './titleIndex'
 
-export interface Entry {
-  article: Article
-  feed: Feed
-  words: string[]
-  story: Story
-}
-export interface Story {
-  id: string
-  entries: Entry[]
-  latestAt: number
-  shown: StoryCluster | undefined
-}
+const ARTICLES_PER_STEP = 8
+const STORIES_PER_STEP = 40
 
+/** The index behind the clusters, for one set of feeds. It keeps in step with one line of snapshots. */
 export class Grouping {
-  entries = new Map<string, Entry>()
-  stories = new Map<string, Story>()
-  touched = new Set<Story>()
-  private postings = new Map<string, Set<Entry>>()
-  private stopwords = new Map<string | null, Set<string>>()
+  private readonly entries = new Map<string, Entry>()
+  private readonly stories = new Map<string, Story>()
+  private readonly titles = new TitleIndex()
+  private readonly lexicons: Lexicons
+  /** Stories to describe anew in the next snapshot. */
+  private readonly touched = new Set<Story>()
 
-  add(article: Article, feed: Feed, shown?: StoryCluster): void {
-    if (!this.stopwords.has(feed.language)) this.stopwords.set(feed.language, stopwordsOf(feed.language))
-    const words = [...new Set(fold(article.title).match(/[\p{L}\p{N}\p{M}]+/gu))].filter(
-      (word) => !this.stopwords.get(feed.language)?.has(word)
-    )
-    let story = article.clusterId ? this.stories.get(article.clusterId) : this.match(words, article)
-    if (!story) {
-      story = { id: article.clusterId || article.id, entries: [], latestAt: 0, shown }
-      this.stories.set(story.id, story)
+  constructor(private readonly feeds: FeedsById) {
+    this.lexicons = new Lexicons([...feeds.values()])
+  }
+
+  /** Indexes a snapshot as it is grouped, but for the articles that the intake is about to drop or replace. */
+  *restore(news: News, { gone, written }: Intake): Work<void> {
+    let done = 0
+    for (const cluster of news.clusters.values()) {
+      this.open(cluster.id, cluster)
+      if (++done % STORIES_PER_STEP === 0) yield
     }
-    const entry = { article, feed, words, story }
-    story.entries.push(entry)
-    story.latestAt = Math.max(story.latestAt, article.publishedAt)
+    for (const article of news.articles.values()) {
+      if (!gone.has(article.id) && !written.has(article.id)) this.add(article)
+      if (++done % ARTICLES_PER_STEP === 0) yield
+    }
+  }
+
+  *apply(news: News, intake: Intake): Work<News> {
+    let done = 0
+    for (const id of [...intake.gone, ...intake.written.keys()]) {
+      if (this.remove(id) && ++done % ARTICLES_PER_STEP === 0) yield
+    }
+    yield
+    // Altered articles go back to their stories before a new one looks for a match.
+    const written = [...intake.written.values()]
+    const queue = written.filter(({ clusterId }) => clusterId).concat(written.filter(({ clusterId }) => !clusterId).sort(byTimeThenLink))
+    const grown = new Set<Story>()
+    for (const article of queue) {
+      if (done++ % ARTICLES_PER_STEP === 0) yield
+      grown.add(this.add(article))
+    }
+    this.lexicons.tidy()
+    yield* mergeStories(grown, this.touched)
+    return yield* this.snapshot(news, intake)
+  }
+
+  private *snapshot(news: News, { gone, written, retired }: Intake): Work<News> {
+    const articles = new Map(news.articles)
+    for (const id of gone) articles.delete(id)
+    yield
+    const clusters = new Map(news.clusters)
+    let differs = gone.size + written.size > 0 || retired !== news.retired
+    let done = 0
+    for (const story of this.touched) {
+      if (done++ % STORIES_PER_STEP === 0) yield
+      const cluster = story.entries.length > 0 ? describe(story, this.feeds) : undefined
+      differs ||= cluster !== story.shown
+      story.shown = cluster
+      if (cluster) clusters.set(story.id, cluster)
+      else {
+        clusters.delete(story.id)
+        this.stories.delete(story.id)
+      }
+      for (const entry of story.entries) {
+        if (entry.article.clusterId !== story.id) entry.article = { ...entry.article, clusterId: story.id }
+        articles.set(entry.article.id, entry.article)
+      }
+    }
+    this.touched.clear()
+    return differs ? { articles, clusters, retired } : news
+  }
+
+  private open(id: string, shown?: StoryCluster): Story {
+    // A story is named after its first article, which can expire and be published again while the story goes on.
+    if (this.stories.has(id)) return this.open(`${id}+`)
+    const story = new Story(id, shown)
+    this.stories.set(id, story)
     this.touched.add(story)
+    return story
+  }
+
+  private add(article: Article): Story {
+    const feed = this.feeds.get(article.sourceId)!
+    const lexicon = this.lexicons.forArticle(article, feed)
+    const { words, titleTerms, summaryTerms, lowerCaseTerms } = lexicon.read(article)
+    const joined = article.clusterId ? this.stories.get(article.clusterId) : this.titles.storyFor(words, article.publishedAt)
+    const story = joined ?? this.open(article.id)
+    const entry: Entry = { article, feed, lexicon, story, words, titleTerms, summaryTerms, lowerCaseTerms, mark: 0, shared: 0 }
+    story.add(entry)
+    this.titles.add(entry)
     this.entries.set(article.id, entry)
-    for (const word of words) this.postings.set(word, (this.postings.get(word) ?? new Set<Entry>()).add(entry))
+    this.touched.add(story)
+    return story
   }
 
-  remove(id: string): void {
+  private remove(id: string): boolean {
     const entry = this.entries.get(id)
-    if (!entry) return
+    if (!entry) return false
+    entry.story.remove(entry)
+    this.titles.remove(entry)
     this.entries.delete(id)
-    entry.story.entries = entry.story.entries.filter((other) => other !== entry)
     this.touched.add(entry.story)
-    for (const word of entry.words) this.postings.get(word)?.delete(entry)
-  }
-
-  private match(words: string[], article: Article): Story | undefined {
-    const shared = new Map<Entry, number>()
-    for (const word of words) this.postings.get(word)?.forEach((entry) => shared.set(entry, (shared.get(entry) ?? 0) + 1))
-    let best: Story | undefined
-    let most = 0
-    shared.forEach((count, entry) => {
-      const similarity = count / (words.length + entry.words.length - count)
-      if (similarity >= 0.45 && similarity > most && article.publishedAt - entry.story.latestAt <= millisecondsInDay)
-        [best, most] = [entry.story, similarity]
-    })
-    return best
+    return true
   }
 }

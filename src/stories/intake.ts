@@ -21,16 +21,21 @@ export interface Intake {
   retired: News['retired']
 }
 
+interface Refresh {
+  deliveries: Delivery[]
+  feeds: FeedsById
+  /** Whether the articles may name feeds that are off. */
+  feedsChanged: boolean
+  now: Time
+  retention: number
+}
+
 type Item = Delivery['items'][number]
 
 /** A date further ahead than clocks differ is no better than none. */
 const CLOCK_TOLERANCE = 10 * millisecondsInMinute
 const ARTICLES_PER_STEP = 500
 const ITEMS_PER_STEP = 50
-
-function creditedTo(feed: Feed): Pick<Article, 'sourceId' | 'country' | 'region'> {
-  return { sourceId: feed.id, country: feed.country, region: feed.region }
-}
 
 function newArticle(item: Item, feed: Feed, firstFetch: boolean, now: Time): Article {
   const { category, uncategorised } = labelOf(item.categories, feed)
@@ -67,8 +72,9 @@ function listedAgain(article: Article, item: Item, feed: Feed): Article {
 function carriedBy(article: Article, feeds: FeedsById): Article | undefined {
   const carriers = article.sourceIds.flatMap((id) => feeds.get(id) ?? [])
   if (carriers.length === 0) return undefined
-  if (carriers.length === article.sourceIds.length) return article
-  return { ...article, ...creditedTo(carriers[0]), sourceIds: carriers.map((feed) => feed.id) }
+  const { id: sourceId, country, region } = carriers[0]
+  if (carriers.length === article.sourceIds.length && country === article.country && region === article.region) return article
+  return { ...article, sourceId, country, region, sourceIds: carriers.map((feed) => feed.id) }
 }
 
 /** The order in which feeds answered must not decide who is credited with a shared link. */
@@ -81,14 +87,7 @@ function inCreditOrder(deliveries: Delivery[], feeds: FeedsById): (Delivery & { 
     .sort((a, b) => a.feed.priority - b.feed.priority || compareText(a.feedId, b.feedId))
 }
 
-export function* takeIn(
-  news: News,
-  deliveries: Delivery[],
-  feeds: FeedsById,
-  feedsChanged: boolean,
-  now: Time,
-  retention: number
-): Work<Intake> {
+export function* takeIn(news: News, { deliveries, feeds, feedsChanged, now, retention }: Refresh): Work<Intake> {
   const gone = new Set<string>()
   const written = new Map<string, Article>()
   const listedAt = new Map<string, Time>()
@@ -99,6 +98,7 @@ export function* takeIn(
     const carried = feedsChanged ? carriedBy(article, feeds) : article
     if (!kept || !carried) gone.add(article.id)
     else if (carried !== article) written.set(article.id, carried)
+    // Its time was the app's own stamp, so its feed cannot show that it is old.
     if (!kept && article.publishedAt === article.fetchedAt) listedAt.set(article.id, now)
     if (++done % ARTICLES_PER_STEP === 0) yield
   }

@@ -1,0 +1,34 @@
+/** Labels that outlets put on any story, in the catalogue's main languages. */
+const LABELS = `live liveblog update updates updated breaking latest watch video videos photos exclusive opinion analysis explainer news
+  direct directo diretta vivo liveticker eilmeldung wideo foto fotos exclusif exclusiv exclusiva`
+
+/** What the library's short English list leaves out. */
+const ENGLISH_FILLER = `not no its say says will why when new just so she down off amid against first one two year years day week time report
+  reports reportedly gets may dont cant wont does back again during without following people told according
+  monday tuesday wednesday thursday friday saturday sunday`
+
+const ENGLISH_EVERYDAY = `add agree allow announce ask become begin best big bring call change city claim close come continue country deal
+  early end expect face family find follow former full future give go good government group head help high hit hold home include keep know
+  large last late lead leader leave life long look lose major make man mean meet million minister month move national need next offer
+  official open part plan play point power president prime public push put reach real release remain return reveal right rise run second
+  see seek set share show sign start state stop take talk tell thing think three top try turn use want warn way win woman work world`
+
+const LAST_SEGMENT = /(?: [-–—] |[|｜])([^|｜–—]{2,40})$/
+const MOST_WORDS_IN_OUTLET = 5
+
+/** Words that count in a title's overlap, but are no evidence that two stories are one. */
+export function fillerOf(language: string): string[] {
+  return (language === 'en' ? `${LABELS} ${ENGLISH_FILLER}` : LABELS).split(/\s+/)
+}
+
+/** Words that would look rare, and so telling, among a few hundred headlines. */
+export function everydayWordsOf(language: string): string[] {
+  return language === 'en' ? ENGLISH_EVERYDAY.split(/\s+/) : []
+}
+
+/** "Harbour reopens | The Example Post" without the outlet or the columnist. */
+export function withoutSuffix(title: string): string {
+  const match = LAST_SEGMENT.exec(title)
+  const isSuffix = match && match[1].trim().split(' ').length <= MOST_WORDS_IN_OUTLET && match.index > match[1].length / 2
+  return isSuffix ? title.slice(0, match.index) : title
+}

@@ -1,0 +1,124 @@
+import type { Article } from '@/src/types'
+import { everydayWordsOf, fillerOf, withoutSuffix } from './filler'
+import { fold } from './folding'
+import { stemOf } from './stem'
+import { stopwordsOf } from './stopwords'
+import { newMark, type Term } from './terms'
+import { isUnspaced, slicesOf, wordsOf } from './words'
+
+/** An article's text as the two steps see it. No list repeats itself. */
+export interface Reading {
+  /** The title's content words. */
+  words: string[]
+  titleTerms: Term[]
+  /** Those that the title lacks. */
+  summaryTerms: Term[]
+  lowerCaseTerms: Term[]
+}
+
+/** A link in the chain of what stands between two spaces, which is most often one word. */
+interface Token {
+  word: string | null
+  term: Term | null
+  lowerCase: boolean
+  next: Token | null
+}
+
+const EVERYDAY_SCALE = 0.5
+
+/** The vocabulary of one language. Stories in two languages share no term, so they never merge. */
+export class Lexicon {
+  readonly corpus = { articles: 0 }
+  private readonly terms = new Map<string, Term>()
+  private readonly tokens = new Map<string, Token | null>()
+  private readonly fold: (text: string) => string
+  private readonly stopwords: Set<string>
+  private readonly filler: Set<string>
+  private readonly everydayStems: Set<string>
+
+  constructor(private readonly language: string) {
+    // Vietnamese accents tell one short word from another.
+    this.fold = language === 'vi' ? (text) => text.normalize().toLowerCase() : fold
+    this.stopwords = new Set(this.fold(stopwordsOf(language).join('\n')).split('\n'))
+    this.filler = new Set(fillerOf(language))
+    this.everydayStems = new Set(everydayWordsOf(language).map((word) => stemOf(word, language)))
+  }
+
+  read({ title, summary }: Article): Reading {
+    const words: string[] = []
+    const chunks = title.split(' ')
+    for (let index = 0; index < chunks.length; index++) {
+      for (let token = this.tokensOf(chunks[index]); token; token = token.next) {
+        if (token.word && !words.includes(token.word)) words.push(token.word)
+      }
+    }
+    const mark = newMark()
+    const lowerCaseTerms: Term[] = []
+    const titleTerms = this.termsOf(withoutSuffix(title), mark, lowerCaseTerms)
+    return { words, titleTerms, summaryTerms: this.termsOf(summary, mark, lowerCaseTerms), lowerCaseTerms }
+  }
+
+  /** How much the text looks like this language. */
+  countStopwords(text: string): number {
+    const words = this.fold(text).split(' ')
+    return words.filter((word) => this.stopwords.has(word)).length
+  }
+
+  /** Lets go of what only the last refresh needed, and of terms that no article uses any more. */
+  tidy(): void {
+    this.tokens.clear()
+    this.terms.forEach((term, stem) => term.articles === 0 && this.terms.delete(stem))
+  }
+
+  private termsOf(text: string, mark: number, lowerCaseTerms: Term[]): Term[] {
+    const terms: Term[] = []
+    const chunks = text.split(' ')
+    for (let index = 0; index < chunks.length; index++) {
+      for (let token = this.tokensOf(chunks[index]); token; token = token.next) {
+        const term = token.term
+        if (!term || term.mark === mark) continue
+        term.mark = mark
+        terms.push(term)
+        if (token.lowerCase) lowerCaseTerms.push(term)
+      }
+    }
+    return terms
+  }
+
+  private tokensOf(chunk: string): Token | null {
+    let first = this.tokens.get(chunk)
+    if (first === undefined) {
+      const words = wordsOf(chunk)
+      first = null
+      for (let index = words.length - 1; index >= 0; index--) first = this.prepend(words[index], first)
+      this.tokens.set(chunk, first)
+    }
+    return first
+  }
+
+  private prepend(written: string, next: Token | null): Token | null {
+    const word = this.fold(written)
+    if (this.stopwords.has(word)) return next
+    if (isUnspaced(word)) {
+      return slicesOf(word)
+        .filter(({ text }) => !this.stopwords.has(text))
+        .reduceRight(
+          (rest, { text, scale, isWord }) => ({ word: isWord ? text : null, term: this.termOf(text, scale), lowerCase: true, next: rest }),
+          next
+        )
+    }
+    const isFiller = this.filler.has(word) || (word.length === 1 && word > '9')
+    const term = isFiller ? null : this.termOf(stemOf(word, this.language), 1)
+    return { word, term, lowerCase: written === word || written[0] === written[0].toLowerCase(), next }
+  }
+
+  private termOf(stem: string, scale: number): Term {
+    let term = this.terms.get(stem)
+    if (!term) {
+      if (this.everydayStems.has(stem)) scale = EVERYDAY_SCALE
+      term = { scale, corpus: this.corpus, uses: [], articles: 0, inLowerCase: 0, weight: 0, mark: 0, use: undefined }
+      this.terms.set(stem, term)
+    }
+    return term
+  }
+}

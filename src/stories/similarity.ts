@@ -1,0 +1,111 @@
+import { millisecondsInHour } from 'date-fns/constants'
+import type { Story } from './story'
+import { coarse, type Term, type Use } from './terms'
+import { STORY_WINDOW } from './titleIndex'
+
+// These values were fitted together. docs/stories.md gives the figures that a change must keep.
+const LEAST_SHARED_TERMS = 2
+const LONE_TERM_SCALE = 0.2
+const FEW_ARTICLES = 20
+const NAME_LOWER_CASE_SHARE = 0.25
+const NAME_CONFLICT_COST = 0.35
+const MOST_SUMMARY_RATIO = 2
+const ONE_PUBLISHER_SCALE = 0.9
+const BIGGER_SIZE_POWER = 0.065
+const SMALLER_SIZE_POWER = -0.2
+const TIME_CONSTANT = 100 * millisecondsInHour
+
+/** Sums of squared term values. */
+interface Size {
+  total: number
+  names: number
+}
+
+/** A story made ready to be compared with others. It holds until another story marks its terms. */
+export interface Subject {
+  story: Story
+  mark: number
+  size: Size
+}
+
+function isName(term: Term): boolean {
+  return term.inLowerCase < term.articles * NAME_LOWER_CASE_SHARE
+}
+
+/** A word that no other article has is mostly a turn of phrase, unless there are hardly any other articles. */
+function loneValueOf({ term, strength }: Use): number {
+  const doubt = FEW_ARTICLES / (FEW_ARTICLES + term.corpus.articles)
+  return coarse(strength * term.weight * (LONE_TERM_SCALE + (1 - LONE_TERM_SCALE) * doubt))
+}
+
+function sizeOf({ uses }: Story): Size {
+  let total = 0
+  let names = 0
+  for (let index = 0; index < uses.length; index++) {
+    const use = uses[index]
+    const term = use.term
+    const value = term.articles > 1 ? use.strength * term.weight : loneValueOf(use)
+    total += value * value
+    if (isName(term)) names += value * value
+  }
+  return { total, names }
+}
+
+export function subjectOf(story: Story): Subject {
+  return { story, mark: story.markTerms(), size: sizeOf(story) }
+}
+
+/** Whether the first term that two lone articles share is followed by the same one in both titles, as in "Supreme Court". */
+function shareAPhrase({ story, mark }: Subject, other: Story): boolean {
+  if (story.entries.length + other.entries.length > 2) return false
+  const [own, theirs] = [story, other].map(({ entries }) => entries[0].titleTerms)
+  const start = theirs.findIndex((term) => term.mark === mark)
+  const ownStart = own.indexOf(theirs[start])
+  return ownStart >= 0 && start + 1 < theirs.length && own[ownStart + 1] === theirs[start + 1]
+}
+
+/** A stray article is likelier to belong to a big story, but two big stories on one topic have many words in common by chance. */
+function plausibility(a: Story, b: Story): number {
+  const bigger = Math.max(a.entries.length, b.entries.length)
+  const smaller = Math.min(a.entries.length, b.entries.length)
+  return bigger ** BIGGER_SIZE_POWER * smaller ** SMALLER_SIZE_POWER * Math.exp(-Math.abs(a.meanAt - b.meanAt) / TIME_CONSTANT)
+}
+
+/** The cosine of two stories' terms, corrected for what else is known of them. Zero if they cannot be one story. */
+export function similarity(subject: Subject, other: Story): number {
+  const { story, mark, size } = subject
+  if (Math.max(story.earliestAt - other.latestAt, other.earliestAt - story.latestAt) > STORY_WINDOW) return 0
+
+  let titleTerms = 0
+  let inTitles = 0
+  let inSummaries = 0
+  let ownNames = 0
+  let otherNames = 0
+  const uses = other.uses
+  for (let index = 0; index < uses.length; index++) {
+    const use = uses[index]
+    const term = use.term
+    if (term.mark !== mark) continue
+    const ownValue = term.use!.strength * term.weight
+    const otherValue = use.strength * term.weight
+    if (isName(term)) {
+      ownNames += ownValue * ownValue
+      otherNames += otherValue * otherValue
+    }
+    if (term.use!.titles + use.titles === 0) inSummaries += ownValue * otherValue
+    else {
+      inTitles += ownValue * otherValue
+      titleTerms++
+    }
+  }
+  if (titleTerms < LEAST_SHARED_TERMS || (titleTerms === LEAST_SHARED_TERMS && shareAPhrase(subject, other))) return 0
+
+  // What only the summaries share may be boilerplate, and from one publisher it most often is.
+  const onePublisher = story.solePublisher !== null && story.solePublisher === other.solePublisher
+  const shared = onePublisher ? inTitles * ONE_PUBLISHER_SCALE : inTitles + Math.min(inSummaries, MOST_SUMMARY_RATIO * inTitles)
+  const otherSize = sizeOf(other)
+  // High when each has names that the other lacks, such as two towns.
+  const conflict = Math.sqrt((size.names - ownNames) * (otherSize.names - otherNames))
+  const norm = Math.sqrt(size.total * otherSize.total)
+  return (shared / norm) * (1 - (NAME_CONFLICT_COST * conflict) / norm) * plausibility(story, other)
+}
