@@ -17,7 +17,7 @@ const HEADLINES = [
   'नगर परिषद ने खाड़ी पर नए पुल को मंज़ूरी दी'
 ]
 
-/** Text that is under 11 pt, clipped by its box, or past its circle's edge. */
+/** Text that is under 11 pt, over three lines, or past its circle's edge. */
 function badlySetText(bubbles) {
   return bubbles.flatMap((bubble) => {
     const circle = bubble.getBoundingClientRect()
@@ -26,10 +26,11 @@ function badlySetText(bubbles) {
     const faults = lines.filter((line) => {
       const range = document.createRange()
       range.selectNodeContents(line)
-      const { left, right } = range.getBoundingClientRect()
-      const { top, bottom } = line.getBoundingClientRect()
-      const reach = Math.hypot(Math.max(x - left, right - x), Math.max(y - top, bottom - y))
-      return reach > radius + 0.5 || line.scrollWidth > line.clientWidth + 1 || parseFloat(getComputedStyle(line).fontSize) < 11
+      const { fontSize, lineHeight } = getComputedStyle(line)
+      const reaches = [...range.getClientRects()].map(({ left, right, top, bottom }) =>
+        Math.hypot(Math.max(x - left, right - x), Math.abs((top + bottom) / 2 - y) + parseFloat(fontSize) / 2)
+      )
+      return Math.max(...reaches) > radius || line.clientHeight > 3 * parseFloat(lineHeight) || parseFloat(fontSize) < 11
     })
     return lines.length === 0 ? ['no text'] : faults.map((line) => `${line.textContent} at radius ${radius}`)
   })

@@ -17,9 +17,11 @@ test.describe('on a full board', () => {
   }
   for (const [name, close] of Object.entries(waysToClose)) {
     test(`${name} closes the sheet, and another can open`, async ({ page, reader }) => {
+      const drawn = await reader.bubble(FERRY).elementHandle()
       await reader.openStory(reader.bubble(FERRY))
       await close(page, reader)
       await expect(reader.sheet).toHaveCount(0)
+      expect(await drawn.evaluate(({ isConnected }) => isConnected)).toBe(true)
       await reader.openStory(reader.bubble(FERRY))
       await expect(reader.sheet).toContainText('No boats sail until Friday.')
     })

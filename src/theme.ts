@@ -1,4 +1,4 @@
-import { useMaterial3Theme } from '@pchmn/expo-material3-theme'
+import { getMaterial3Theme } from '@pchmn/expo-material3-theme'
 import { useColorScheme } from 'react-native'
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper'
 
@@ -24,9 +24,12 @@ export const CATEGORY_ICONS = {
 export const READING_WIDTH = 640
 export const TOUCH_SIZE = 44
 
+/** Once, since working the schemes out takes tens of milliseconds. */
+const SCHEMES = getMaterial3Theme(FALLBACK_SOURCE_COLOUR)
+
 export function useSystemTheme(): AppTheme {
   const mode = useColorScheme() === 'dark' ? 'dark' : 'light'
-  const colors = useMaterial3Theme({ fallbackSourceColor: FALLBACK_SOURCE_COLOUR }).theme[mode]
+  const colors = SCHEMES[mode]
   const World = { soft: colors.secondaryContainer, ink: colors.onSecondaryContainer, bold: colors.primary }
   return { ...(mode === 'dark' ? MD3DarkTheme : MD3LightTheme), colors, tints: { World, ...CATEGORY_TINTS[mode] } }
 }

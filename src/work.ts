@@ -5,6 +5,10 @@ export type WorkRunner = <Result>(work: Work<Result>) => Promise<Result>
 
 const SLICE_MS = 8
 
+export function* inOneStep<Result>(task: () => Result): Work<Result> {
+  return task()
+}
+
 export function finish<Result>(work: Work<Result>): Result {
   for (;;) {
     const step = work.next()

@@ -10,7 +10,7 @@ export { expect }
 
 export const test = base.extend({
   site: [
-    async ({}, provide) => {
+    async ({ browserName: _fixturesMustBeDestructured }, provide) => {
       const preview = await startPreview({ build: BUILD })
       await provide(preview.url)
       await preview.close()

@@ -26,7 +26,8 @@ export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
           icon={category === 'All' ? undefined : CATEGORY_ICONS[category]}
           colour={category === 'All' ? colors.primary : tints[category].bold}
           chosen={category === chosen}
-          onPress={() => onChoose(category)}
+          value={category}
+          onChoose={onChoose}
         />
       ))}
     </ScrollView>

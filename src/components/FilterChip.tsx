@@ -1,30 +1,31 @@
 import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
-import { Chip } from 'react-native-paper'
+import { Chip, Icon } from 'react-native-paper'
 
 import { TOUCH_SIZE, useAppTheme } from '@/src/theme'
 
-interface Props {
+interface Props<Value> {
   label: string
   icon?: string
   colour: string
   role: 'radio' | 'switch'
   chosen: boolean
-  onPress: () => void
+  /** Apart from `onChoose`, so that a row of chips redraws only those that change. */
+  value: Value
+  onChoose: (value: Value) => void
 }
 
 /** Paper's chip is too low for a thumb and cannot say that it is checked, so a control of our own lies over it. */
-export function FilterChip({ label, icon, colour, role, chosen, onPress }: Props): ReactElement {
+export function FilterChip<Value>({ label, icon, colour, role, chosen, value, onChoose }: Props<Value>): ReactElement {
   const { onPrimary, background } = useAppTheme().colors
-  const colors = chosen ? { primary: onPrimary, onSecondaryContainer: onPrimary } : { primary: colour }
   return (
     <View style={styles.target}>
       <View aria-hidden>
         <Chip
           compact
           mode={chosen ? 'flat' : 'outlined'}
-          icon={icon}
-          theme={{ colors }}
+          icon={icon && (({ size }) => <Icon source={icon} size={size} color={chosen ? onPrimary : colour} />)}
+          textStyle={chosen && { color: onPrimary }}
           style={chosen && [styles.filled, { backgroundColor: colour, borderColor: colour }]}>
           {label}
         </Chip>
@@ -33,7 +34,7 @@ export function FilterChip({ label, icon, colour, role, chosen, onPress }: Props
         role={role}
         aria-checked={chosen}
         aria-label={label}
-        onPress={onPress}
+        onPress={() => onChoose(value)}
         style={({ pressed }) => [StyleSheet.absoluteFill, pressed && [styles.veil, { backgroundColor: background }]]}
       />
     </View>

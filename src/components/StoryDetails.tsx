@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { Button, Divider, Icon, IconButton, Text } from 'react-native-paper'
 
 import { useBookmark } from '@/src/hooks/useBookmark'
-import { t } from '@/src/locales/translate'
+import { sourceCountText, t } from '@/src/locales/translate'
 import { useApp } from '@/src/store/instance'
 import { coverageOf } from '@/src/stories/coverage'
 import { CATEGORY_ICONS, TOUCH_SIZE, useAppTheme } from '@/src/theme'
@@ -52,7 +52,7 @@ export function StoryDetails({ story, onClose }: Props): ReactElement {
           </Text>
         ) : null}
         <View style={styles.spread}>
-          <Text variant="titleMedium">{t('board.sourceCount', { count: story.sourceCount })}</Text>
+          <Text variant="titleMedium">{sourceCountText(story.sourceCount)}</Text>
           <Button
             mode={isSaved ? 'contained-tonal' : 'contained'}
             icon={isSaved ? 'bookmark' : 'bookmark-outline'}

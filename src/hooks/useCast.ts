@@ -1,41 +1,45 @@
 import { useEffect, useState } from 'react'
 
 import type { Board } from '@/src/store/state'
-import type { Circle, RankedStory } from '@/src/types'
 
-import { REFRESH_TIMING } from './useScene'
+import { castTowards, changingCast, settledCast, type Cast, type CastMember } from './cast'
+import { REFRESH_TIMING, type Stage } from './useScene'
 
-export interface CastMember {
-  story: RankedStory
-  circle: Circle
-  /** The radius that the label must fit: while a bubble grows, the one that it grows from. */
-  labelRadius: number
-  presence: 'entering' | 'present' | 'leaving'
+/** Drawing all forty at once would hold up several frames. */
+const BUBBLES_PER_FRAME = 3
+
+interface Staging {
+  board: Board
+  drawn: Cast
+  target: Cast
+  settled: boolean
 }
 
-const settledCast = ({ stories, layout }: Board): CastMember[] =>
-  stories.map((story, index) => ({ story, circle: layout.circles[index], labelRadius: story.radius, presence: 'present' }))
-
-function changingCast(before: CastMember[], board: Board): CastMember[] {
-  const earlier = new Map(before.filter(({ presence }) => presence !== 'leaving').map((member) => [member.story.id, member]))
-  const staying = settledCast(board).map((member): CastMember => {
-    const was = earlier.get(member.story.id)
-    earlier.delete(member.story.id)
-    return was ? { ...member, labelRadius: Math.min(was.labelRadius, member.labelRadius) } : { ...member, presence: 'entering' }
-  })
-  return [...staying, ...[...earlier.values()].map((member): CastMember => ({ ...member, presence: 'leaving' }))]
+/** A view that the reader chose shows what is in sight at once. One that a refresh has just filled fades in. */
+function firstStaging(board: Board, top: number, height: number): Staging {
+  if (board.isRefreshed) return { board, drawn: new Map(), target: changingCast(new Map(), board), settled: false }
+  const target = settledCast(board)
+  const inSight = [...target].filter(([, { circle }]) => circle.y + circle.radius > top && circle.y - circle.radius < top + height)
+  return { board, drawn: new Map(inSight), target, settled: true }
 }
 
-/** The bubbles to draw, most important first, followed during a refresh by those that are fading out. */
-export function useCast(board: Board): CastMember[] {
-  const [shown, setShown] = useState(() => ({ board, cast: settledCast(board), settled: true }))
-  if (shown.board !== board) setShown({ board, cast: changingCast(shown.cast, board), settled: false })
+/** The bubbles to draw, most important first. Changes spread outwards from the middle of the screen, a few each frame. */
+export function useCast(board: Board, { scrollY, viewportHeight }: Stage): CastMember[] {
+  const [staging, setStaging] = useState(() => firstStaging(board, scrollY.get(), viewportHeight))
+  if (staging.board !== board) setStaging({ board, drawn: staging.drawn, target: changingCast(staging.drawn, board), settled: false })
 
   useEffect(() => {
-    if (shown.settled) return
-    const timer = setTimeout(() => setShown({ ...shown, cast: settledCast(shown.board), settled: true }), REFRESH_TIMING.duration)
+    const { drawn, target, settled } = staging
+    const advance = (change: Partial<Staging>): void => setStaging((latest) => (latest === staging ? { ...staging, ...change } : latest))
+    if (drawn !== target) {
+      const step = (): void => advance({ drawn: castTowards(drawn, target, scrollY.get() + viewportHeight / 2, BUBBLES_PER_FRAME) })
+      const frame = requestAnimationFrame(step)
+      return () => cancelAnimationFrame(frame)
+    }
+    if (settled) return
+    const timer = setTimeout(() => advance({ target: settledCast(staging.board), settled: true }), REFRESH_TIMING.duration)
     return () => clearTimeout(timer)
-  }, [shown])
+  }, [staging, scrollY, viewportHeight])
 
-  return shown.cast
+  return [...staging.drawn.values()]
 }

@@ -12,7 +12,7 @@ export const REFRESH_TIMING = { duration: 600, easing: Easing.inOut(Easing.quad)
 
 const STORE_POSITIONS_MS = 15_000
 
-interface Point {
+export interface Point {
   x: number
   y: number
 }
@@ -31,6 +31,8 @@ export interface Stage {
   scene: SharedValue<Scene>
   /** From 0 to 1 over a refresh. */
   progress: SharedValue<number>
+  scrollY: SharedValue<number>
+  viewportHeight: number
 }
 
 export function centreOf({ slots, drift, origins }: Scene, progress: number, id: string): Point | undefined {
@@ -49,7 +51,7 @@ function sceneOf(layout: ViewLayout, viewportHeight: number, serial: number): Sc
 }
 
 /** Moves the bubbles on the UI thread, with no render per frame, and tells the store where they are when it asks. */
-export function useScene({ layout }: Board, viewportHeight: number, drifting: boolean): Stage {
+export function useScene({ layout }: Board, scrollY: SharedValue<number>, viewportHeight: number, drifting: boolean): Stage {
   const [firstScene] = useState(() => sceneOf(layout, viewportHeight, 0))
   const scene = useSharedValue(firstScene)
   const progress = useSharedValue(1)
@@ -97,5 +99,5 @@ export function useScene({ layout }: Board, viewportHeight: number, drifting: bo
     }
   }, [drifting, frames])
 
-  return { scene, progress }
+  return { scene, progress, scrollY, viewportHeight }
 }

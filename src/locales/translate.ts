@@ -20,6 +20,8 @@ export const t = (key: string, values?: TranslateOptions): string => phrases.t(k
 export const placeName = (scope: Scope, home: Home): string =>
   scope === 'country' ? countryName(home.country, LANGUAGE) : t(`regions.${scope === 'region' ? home.region : 'global'}`)
 
+export const sourceCountText = (count: number): string => t('board.sourceCount', { count })
+
 /** What a screen reader says for a story. */
 export const describeStory = ({ headline, sourceCount, category }: StoryCluster): string =>
-  [headline, t('board.sourceCount', { count: sourceCount }), t(`categories.${category}`)].join(', ')
+  [headline, sourceCountText(sourceCount), t(`categories.${category}`)].join(', ')

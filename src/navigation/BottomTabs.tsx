@@ -1,8 +1,11 @@
+import { router } from 'expo-router'
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
+import { Platform } from 'react-native'
 import { BottomNavigation } from 'react-native-paper'
 
 import { t } from '@/src/locales/translate'
+import { useApp } from '@/src/store/instance'
 
 const TABS = [
   { key: 'index', title: t('tabs.board'), focusedIcon: 'chart-bubble' },
@@ -19,6 +22,12 @@ const drawBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement
 )
 
 export function BottomTabs(): ReactElement {
+  // A browser's first history entry lacks the routes' keys until the state changes, and Back to it would mount the board anew.
+  const loaded = useApp((state) => state.loaded)
+  useEffect(() => {
+    if (loaded && Platform.OS === 'web') router.setParams({})
+  }, [loaded])
+
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={drawBar}>
       {TABS.map(({ key }) => (

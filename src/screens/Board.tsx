@@ -1,4 +1,4 @@
-import { useDeferredValue, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
@@ -10,7 +10,7 @@ import type { Viewport } from '@/src/store/board'
 import { app, useApp } from '@/src/store/instance'
 
 export function BoardScreen(): ReactElement {
-  const board = useDeferredValue(useApp((state) => state.board))
+  const board = useApp((state) => state.board)
   const [viewport, setViewport] = useState<Viewport | null>(null)
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {

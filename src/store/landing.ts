@@ -3,6 +3,7 @@ import pLimit from 'p-limit'
 import { createDesk, NO_NEWS, type Delivery, type Desk } from '@/src/stories/desk'
 import { isExpired } from '@/src/stories/retention'
 import type { FeedItem } from '@/src/types'
+import { inOneStep } from '@/src/work'
 
 import type { BoardActions } from './board'
 import { enabledSources } from './sourceList'
@@ -37,7 +38,8 @@ export function createLander(store: AppStore, { storage, now, hash, run }: Servi
     const rankedAt = now()
     const news = await run(desk.update({ deliveries: stillOn, feeds, now: rankedAt }))
     lastRefresh = { ...lastRefresh, ...record, rankedAt }
-    board.show({ news, lastRefresh })
+    // In a slice of its own, since placing and drawing follow in one piece.
+    await run(inOneStep(() => board.show({ news, lastRefresh })))
     void storage.news.write(news)
     void storage.lastRefresh.write({ updatedAt: lastRefresh.updatedAt, rankedAt })
   }

@@ -35,6 +35,8 @@ export interface Board {
   viewKey: string
   stories: RankedStory[]
   layout: ViewLayout
+  /** A refresh brought it, not the reader's choice of view or a restart. */
+  isRefreshed: boolean
 }
 
 /** Being offline is not stored: the last start says nothing of this one. */

@@ -44,7 +44,8 @@ export function BoardHeader(): ReactElement {
           icon="access-point"
           colour={colors.error}
           chosen={liveOnly}
-          onPress={() => app.preferences.set({ liveOnly: !liveOnly })}
+          value={{ liveOnly: !liveOnly }}
+          onChoose={app.preferences.set}
         />
       </View>
       <ScopeSelector />

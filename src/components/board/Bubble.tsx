@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
+import { memo, useEffect, type ReactElement } from 'react'
+import { Platform, StyleSheet, type ViewStyle } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated'
 
-import type { CastMember } from '@/src/hooks/useCast'
-import { centreOf, REFRESH_TIMING, type Stage } from '@/src/hooks/useScene'
+import type { CastMember } from '@/src/hooks/cast'
+import { useCentre } from '@/src/hooks/useCentre'
+import { REFRESH_TIMING, type Stage } from '@/src/hooks/useScene'
 import { describeStory } from '@/src/locales/translate'
 import { openStory } from '@/src/navigation/actions'
 import { useAppTheme } from '@/src/theme'
@@ -11,18 +12,30 @@ import { useAppTheme } from '@/src/theme'
 import { activationProps } from './activation'
 import { BubbleLabel } from './BubbleLabel'
 
-interface Props extends CastMember, Stage {
-  isLead: boolean
+interface Props extends CastMember {
+  stage: Stage
   fontScale: number
   pressedId: SharedValue<string | null>
 }
 
 const PRESSED_OPACITY = 0.7
+/** Without it a browser paints the text again at every move. */
+const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } as ViewStyle })
 
-export function Bubble({ story, circle, labelRadius, presence, scene, progress, isLead, fontScale, pressedId }: Props): ReactElement {
+export const Bubble = memo(function Bubble({
+  story,
+  circle,
+  labelRadius,
+  presence,
+  stage,
+  isLead,
+  fontScale,
+  pressedId
+}: Props): ReactElement {
   const { id, headline, sourceCount, category } = story
   const { colors, tints } = useAppTheme()
   const leaving = presence === 'leaving'
+  const centre = useCentre(circle, stage)
   const radius = useSharedValue(circle.radius)
   const opacity = useSharedValue(presence === 'entering' ? 0 : 1)
 
@@ -30,10 +43,7 @@ export function Bubble({ story, circle, labelRadius, presence, scene, progress, 
   useEffect(() => opacity.set(withTiming(leaving ? 0 : 1, REFRESH_TIMING)), [opacity, leaving])
 
   // Two styles, so that drift changes only a transform and never asks for layout.
-  const position = useAnimatedStyle(() => {
-    const { x, y } = centreOf(scene.get(), progress.get(), id) ?? circle
-    return { transform: [{ translateX: x }, { translateY: y }] }
-  })
+  const position = useAnimatedStyle(() => ({ transform: [{ translateX: centre.get().x }, { translateY: centre.get().y }] }))
   const shape = useAnimatedStyle(() => ({
     width: 2 * radius.get(),
     height: 2 * radius.get(),
@@ -56,8 +66,8 @@ export function Bubble({ story, circle, labelRadius, presence, scene, progress, 
       <BubbleLabel headline={headline} sourceCount={sourceCount} category={category} radius={labelRadius} fontScale={fontScale} ink={ink} />
     </Animated.View>
   )
-}
+})
 
 const styles = StyleSheet.create({
-  bubble: { position: 'absolute', borderRadius: 999, alignItems: 'center', justifyContent: 'center' }
+  bubble: { position: 'absolute', borderRadius: 999, alignItems: 'center', justifyContent: 'center', ...OWN_LAYER }
 })

@@ -35,9 +35,9 @@ export function BubbleBoard({ board, viewportHeight }: Props): ReactElement {
   const focused = useIsFocused()
   const foreground = useForeground()
   const screenReader = useScreenReader()
-  const stage = useScene(board, viewportHeight, focused && foreground && !held && !reduceMotion && !screenReader)
+  const scrollY = useSharedValue(offsetOfView.get(viewKey) ?? 0)
+  const stage = useScene(board, scrollY, viewportHeight, focused && foreground && !held && !reduceMotion && !screenReader)
   const scroller = useAnimatedRef<Animated.ScrollView>()
-  const scrollY = useSharedValue(0)
 
   useLayoutEffect(() => {
     const y = offsetOfView.get(viewKey)
@@ -48,19 +48,13 @@ export function BubbleBoard({ board, viewportHeight }: Props): ReactElement {
   return (
     <>
       <PullScroller scroller={scroller} scrollY={scrollY}>
-        {screenReader ? <RankedList stories={stories} /> : <BubbleCanvas board={board} {...stage} />}
+        {screenReader ? <RankedList stories={stories} /> : <BubbleCanvas board={board} stage={stage} />}
         <Text variant="bodyMedium" style={[styles.end, { color: colors.onSurfaceVariant }]}>
           {t('board.end', { count: stories.length })}
         </Text>
       </PullScroller>
       {!screenReader && (
-        <LeadMarker
-          lead={stories[0]}
-          {...stage}
-          scrollY={scrollY}
-          viewportHeight={viewportHeight}
-          onScrollTo={(y) => scroller.current?.scrollTo({ y, animated: !reduceMotion })}
-        />
+        <LeadMarker lead={stories[0]} stage={stage} onScrollTo={(y) => scroller.current?.scrollTo({ y, animated: !reduceMotion })} />
       )}
     </>
   )

@@ -17,9 +17,10 @@ const TAP_SLOP_PT = 10
 /** A slow press is still a tap: the board has no long press. */
 const LONGEST_TAP_MS = 5000
 
-export function BubbleCanvas({ board, scene, progress }: { board: Board } & Stage): ReactElement {
+export function BubbleCanvas({ board, stage }: { board: Board; stage: Stage }): ReactElement {
+  const { scene, progress } = stage
   const { fontScale } = useWindowDimensions()
-  const cast = useCast(board)
+  const cast = useCast(board, stage)
   const pressedId = useSharedValue<string | null>(null)
   const { circles } = board.layout
 
@@ -43,16 +44,8 @@ export function BubbleCanvas({ board, scene, progress }: { board: Board } & Stag
   return (
     <GestureDetector gesture={tap} touchAction="manipulation">
       <View collapsable={false} style={{ height: canvasHeight(circles) + DRIFT_ROOM }}>
-        {cast.map((member, rank) => (
-          <Bubble
-            key={member.story.id}
-            {...member}
-            scene={scene}
-            progress={progress}
-            isLead={rank === 0}
-            fontScale={fontScale}
-            pressedId={pressedId}
-          />
+        {cast.map((member) => (
+          <Bubble key={member.story.id} {...member} stage={stage} fontScale={fontScale} pressedId={pressedId} />
         ))}
       </View>
     </GestureDetector>

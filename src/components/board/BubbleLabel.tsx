@@ -3,7 +3,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 
 import { fitLabel } from '@/src/layout/label'
-import { t } from '@/src/locales/translate'
+import { sourceCountText } from '@/src/locales/translate'
 import { CATEGORY_ICONS } from '@/src/theme'
 import type { Category } from '@/src/types'
 
@@ -16,26 +16,27 @@ interface Props {
   ink: string
 }
 
+/** A space one em wide, which keeps the category icon's place while the badge is fitted. */
+const ICON_ROOM = '\u3000'
+const BADGE_ALPHA = '17'
+
 export function BubbleLabel({ headline, sourceCount, category, radius, fontScale, ink }: Props): ReactElement {
-  const badge = { full: t('board.sourceCount', { count: sourceCount }), short: String(sourceCount) }
+  const badge = { full: `${ICON_ROOM} ${sourceCountText(sourceCount)}`, short: `${ICON_ROOM} ${sourceCount}` }
   const label = fitLabel({ headline, radius, fontScale, badge })
-  const { fontSize, lineHeight, direction } = label
+  const { lines, fontSize, lineHeight, direction, badgeFontSize, badgeHeight, badgeWidth } = label
+  const pill = { minWidth: badgeWidth, height: badgeHeight, marginTop: label.gap, backgroundColor: ink + BADGE_ALPHA }
 
   return (
     <View aria-hidden style={[styles.label, { width: 2 * radius, height: 2 * radius, paddingTop: label.top }]}>
-      {label.lines.map((line, index) => (
-        <Text
-          key={index}
-          allowFontScaling={false}
-          numberOfLines={1}
-          style={[styles.text, { color: ink, fontSize, lineHeight, writingDirection: direction }]}>
-          {line}
+      {lines.length > 0 && (
+        <Text allowFontScaling={false} style={[styles.headline, { color: ink, fontSize, lineHeight, writingDirection: direction }]}>
+          {lines.join('\n')}
         </Text>
-      ))}
-      <View style={[styles.badge, { height: label.badgeHeight, marginTop: label.gap }]}>
-        <MaterialCommunityIcons name={CATEGORY_ICONS[category]} size={label.badgeFontSize} color={ink} />
-        <Text allowFontScaling={false} numberOfLines={1} style={{ color: ink, fontSize: label.badgeFontSize }}>
-          {label.badge}
+      )}
+      <View style={[styles.badge, pill]}>
+        <MaterialCommunityIcons name={CATEGORY_ICONS[category]} size={badgeFontSize} color={ink} />
+        <Text allowFontScaling={false} style={{ color: ink, fontSize: badgeFontSize }}>
+          {label.badge.slice(ICON_ROOM.length)}
         </Text>
       </View>
     </View>
@@ -44,6 +45,6 @@ export function BubbleLabel({ headline, sourceCount, category, radius, fontScale
 
 const styles = StyleSheet.create({
   label: { alignItems: 'center', pointerEvents: 'none' },
-  text: { fontWeight: '500', textAlign: 'center' },
-  badge: { flexDirection: 'row', alignItems: 'center', gap: 3 }
+  headline: { alignSelf: 'stretch', fontWeight: '500', textAlign: 'center' },
+  badge: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', borderRadius: 999 }
 })

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button } from 'react-native-paper'
-import { useAnimatedReaction, type SharedValue } from 'react-native-reanimated'
+import { useAnimatedReaction } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { centreOf, type Stage } from '@/src/hooks/useScene'
@@ -9,22 +9,15 @@ import { t } from '@/src/locales/translate'
 import { TOUCH_SIZE, useAppTheme } from '@/src/theme'
 import type { RankedStory } from '@/src/types'
 
-interface Props extends Stage {
+interface Props {
   lead: RankedStory
-  scrollY: SharedValue<number>
-  viewportHeight: number
+  stage: Stage
   onScrollTo: (offset: number) => void
 }
 
 /** Names the lead story whenever its centre is below the viewport. */
-export function LeadMarker({
-  lead: { id, headline, category },
-  scene,
-  progress,
-  scrollY,
-  viewportHeight,
-  onScrollTo
-}: Props): ReactElement | null {
+export function LeadMarker({ lead: { id, headline, category }, stage, onScrollTo }: Props): ReactElement | null {
+  const { scene, progress, scrollY, viewportHeight } = stage
   const { colors, tints } = useAppTheme()
   const [below, setBelow] = useState(false)
 

@@ -21,8 +21,7 @@ export const feed = (id, fields = {}) => ({
 })
 
 /** A headline that shares no word with that of another number. */
-export const headline = (number) =>
-  [0, 1, 2, 3].map((word) => `${'bdfg'[word]}${[...String(number)].map((digit) => 'klmnprstvz'[digit] + 'o').join('')}x`).join(' ')
+export const headline = (number) => [...'bdfg'].map((letter) => number + letter).join(' ')
 
 /** Items are headlines, or `{ title, age }` with any other field. */
 export function rssOf(id, items, now) {

@@ -1,0 +1,80 @@
+import type { Locator, Page } from '@playwright/test'
+
+export const BUBBLE = '[data-testid=bubble]'
+const FRAME_BUDGET_MS = 17
+const DRIFT_SAMPLE_MS = 8000
+
+interface Probes {
+  /** When the first frame that satisfies `isShown` has been drawn. */
+  whenDrawn(isShown: () => boolean): Promise<number>
+  boardDrawn: Promise<number>
+  reaction: Promise<number>
+  /** Durations of the tasks over 50 ms, the only ones that a browser reports. */
+  blocks: number[]
+}
+
+declare const probes: Probes
+
+export async function installProbes(page: Page): Promise<void> {
+  // tsx wraps named functions in this helper, which a page does not have.
+  await page.addInitScript('globalThis.__name = (value) => value')
+  await page.addInitScript((bubble) => {
+    async function whenDrawn(isShown: () => boolean): Promise<number> {
+      do await new Promise(requestAnimationFrame)
+      while (!isShown())
+      // A message is handled once the frame's layout and paint are done.
+      await new Promise((resume) => {
+        const { port1, port2 } = new MessageChannel()
+        port1.onmessage = resume
+        port2.postMessage(null)
+      })
+      return performance.now()
+    }
+    const blocks: number[] = []
+    new PerformanceObserver((list) => blocks.push(...list.getEntries().map(({ duration }) => duration))).observe({ type: 'longtask' })
+    Object.assign(globalThis, { probes: { whenDrawn, blocks, boardDrawn: whenDrawn(() => document.querySelector(bubble) !== null) } })
+  }, BUBBLE)
+}
+
+export const timeToBoard = (page: Page): Promise<number> => page.evaluate(() => probes.boardDrawn)
+
+/** From the finger lifting to the first frame with the other view's bubbles, or with the sheet on screen. */
+export async function timeTap(page: Page, target: Locator, awaited: 'board' | 'sheet'): Promise<number> {
+  const { x, y, width, height } = (await target.boundingBox())!
+  await page.evaluate(
+    ([bubble, what]) => {
+      const old = document.querySelector(bubble)
+      const isShown = (): boolean =>
+        what === 'board'
+          ? ![old, null].includes(document.querySelector(bubble))
+          : (document.querySelector('[data-testid=story]')?.getBoundingClientRect().top ?? Infinity) < innerHeight
+      probes.reaction = new Promise((resolve) => {
+        const time = async ({ timeStamp }: Event): Promise<void> => resolve((await probes.whenDrawn(isShown)) - timeStamp)
+        addEventListener('pointerup', time, { once: true, capture: true })
+      })
+    },
+    [BUBBLE, awaited]
+  )
+  const devtools = await page.context().newCDPSession(page)
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: x + width / 2, y: y + height / 2 }] })
+  // As long as a real finger stays down.
+  await page.waitForTimeout(80)
+  await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
+  return page.evaluate(() => probes.reaction)
+}
+
+export async function shareOfFramesInBudget(page: Page): Promise<number> {
+  const gaps = await page.evaluate(async (duration) => {
+    const times = [await new Promise(requestAnimationFrame)]
+    while (times[times.length - 1] - times[0] < duration) times.push(await new Promise(requestAnimationFrame))
+    return times.slice(1).map((time, index) => time - times[index])
+  }, DRIFT_SAMPLE_MS)
+  return gaps.filter((gap) => gap <= FRAME_BUDGET_MS).length / gaps.length
+}
+
+/** The longest block of the main thread during `action`, or 0 if none passes 50 ms. */
+export async function longestBlock(page: Page, action: () => Promise<void>): Promise<number> {
+  await page.evaluate(() => void probes.blocks.splice(0))
+  await action()
+  return page.evaluate(() => Math.max(0, ...probes.blocks))
+}
