@@ -94,11 +94,12 @@ export class Grouping {
   private add(article: Article): Story {
     const feed = this.feeds.get(article.sourceId)!
     const lexicon = this.lexicons.forArticle(article, feed)
-    const { words, titleTerms, summaryTerms, lowerCaseTerms } = lexicon.read(article)
+    const reading = lexicon.read(article)
+    const { words, titleTerms } = reading
     const joined = article.clusterId ? this.stories.get(article.clusterId) : this.titles.storyFor(words, article.publishedAt)
     const story = joined ?? this.open(article.id)
-    const entry: Entry = { article, feed, lexicon, story, words, titleTerms, summaryTerms, lowerCaseTerms, mark: 0, shared: 0 }
-    story.add(entry)
+    const entry: Entry = { article, feed, lexicon, story, words: words.slice(), titleTerms: titleTerms.slice(), mark: 0, shared: 0 }
+    story.add(entry, reading)
     this.titles.add(entry)
     this.entries.set(article.id, entry)
     this.touched.add(story)

@@ -4,7 +4,7 @@ import { fold } from './folding'
 import { stemOf } from './stem'
 import { stopwordsOf } from './stopwords'
 import { newMark, type Term } from './terms'
-import { isUnspaced, slicesOf, wordsOf } from './words'
+import { isCapitalTelling, isUnspaced, slicesOf, wordsOf } from './words'
 
 /** An article's text as the two steps see it. No list repeats itself. */
 export interface Reading {
@@ -13,6 +13,8 @@ export interface Reading {
   titleTerms: Term[]
   /** Those that the title lacks. */
   summaryTerms: Term[]
+  /** Of both lists, those written as names are, and those written without a capital. */
+  nameTerms: Term[]
   lowerCaseTerms: Term[]
 }
 
@@ -25,6 +27,8 @@ interface Token {
 }
 
 const EVERYDAY_SCALE = 0.5
+/** With more capitals than this, a title gives every word one. */
+const TITLE_CASE_SHARE = 0.8
 
 /** The vocabulary of one language. Stories in two languages share no term, so they never merge. */
 export class Lexicon {
@@ -45,17 +49,20 @@ export class Lexicon {
   }
 
   read({ title, summary }: Article): Reading {
-    const words: string[] = []
+    const reading: Reading = { words: [], titleTerms: [], summaryTerms: [], nameTerms: [], lowerCaseTerms: [] }
     const chunks = title.split(' ')
+    let capitals = 0
     for (let index = 0; index < chunks.length; index++) {
       for (let token = this.tokensOf(chunks[index]); token; token = token.next) {
-        if (token.word && !words.includes(token.word)) words.push(token.word)
+        if (!token.word || reading.words.includes(token.word)) continue
+        reading.words.push(token.word)
+        if (!token.lowerCase) capitals++
       }
     }
     const mark = newMark()
-    const lowerCaseTerms: Term[] = []
-    const titleTerms = this.termsOf(withoutSuffix(title), mark, lowerCaseTerms)
-    return { words, titleTerms, summaryTerms: this.termsOf(summary, mark, lowerCaseTerms), lowerCaseTerms }
+    this.addTerms(withoutSuffix(title), reading.titleTerms, reading, mark, capitals > TITLE_CASE_SHARE * reading.words.length)
+    this.addTerms(summary, reading.summaryTerms, reading, mark, false)
+    return reading
   }
 
   /** How much the text looks like this language. */
@@ -70,8 +77,7 @@ export class Lexicon {
     this.terms.forEach((term, stem) => term.articles === 0 && this.terms.delete(stem))
   }
 
-  private termsOf(text: string, mark: number, lowerCaseTerms: Term[]): Term[] {
-    const terms: Term[] = []
+  private addTerms(text: string, terms: Term[], { nameTerms, lowerCaseTerms }: Reading, mark: number, isTitleCase: boolean): void {
     const chunks = text.split(' ')
     for (let index = 0; index < chunks.length; index++) {
       for (let token = this.tokensOf(chunks[index]); token; token = token.next) {
@@ -80,9 +86,9 @@ export class Lexicon {
         term.mark = mark
         terms.push(term)
         if (token.lowerCase) lowerCaseTerms.push(term)
+        else if (!isTitleCase && isCapitalTelling(chunks, index)) nameTerms.push(term)
       }
     }
-    return terms
   }
 
   private tokensOf(chunk: string): Token | null {
@@ -116,7 +122,7 @@ export class Lexicon {
     let term = this.terms.get(stem)
     if (!term) {
       if (this.everydayStems.has(stem)) scale = EVERYDAY_SCALE
-      term = { scale, corpus: this.corpus, uses: [], articles: 0, inLowerCase: 0, weight: 0, mark: 0, use: undefined }
+      term = { scale, corpus: this.corpus, uses: [], articles: 0, nameVotes: 0, weight: 0, mark: 0, use: undefined }
       this.terms.set(stem, term)
     }
     return term

@@ -1,11 +1,12 @@
 import { compareText } from './order'
 import type { Story } from './story'
-import { newMark } from './terms'
+import { newMark, UNIT } from './terms'
 
 /** A term in more stories than this finds none, which keeps the cost of an article the same however many there are. */
-const MOST_STORIES_PER_TERM = 100
+const MOST_STORIES_PER_TITLE_TERM = 80
+const MOST_STORIES_PER_SUMMARY_TERM = 20
 /** Far under what a merge takes. In squared term weights, as the rough measure below is. */
-const LEAST_OVERLAP = 2
+const LEAST_OVERLAP = 1.5 * UNIT * UNIT
 const SPARE_NEIGHBOURS = 4
 
 /** The few stories that are worth an exact comparison with this one. */
@@ -15,10 +16,10 @@ export function neighboursOf(story: Story): Story[] {
   const uses = story.uses
   story.mark = mark
   for (let index = 0; index < uses.length; index++) {
-    const { term, strength } = uses[index]
+    const { term, titles, strength } = uses[index]
     const others = term.uses
     const count = others.length
-    if (count === 1 || count > MOST_STORIES_PER_TERM) continue
+    if (count === 1 || count > (titles > 0 ? MOST_STORIES_PER_TITLE_TERM : MOST_STORIES_PER_SUMMARY_TERM)) continue
     const value = strength * term.weight * term.weight
     for (let at = 0; at < count; at++) {
       const use = others[at]

@@ -1,14 +1,15 @@
 import { millisecondsInHour } from 'date-fns/constants'
 import type { Story } from './story'
-import { coarse, type Term, type Use } from './terms'
+import type { Term, Use } from './terms'
 import { STORY_WINDOW } from './titleIndex'
 
 // These values were fitted together. docs/stories.md gives the figures that a change must keep.
 const LEAST_SHARED_TERMS = 2
 const LONE_TERM_SCALE = 0.2
+const LONE_NAME_SCALE = 0.4
 const FEW_ARTICLES = 20
-const NAME_LOWER_CASE_SHARE = 0.25
 const NAME_CONFLICT_COST = 0.35
+const NO_SHARED_NAME_SCALE = 0.65
 const MOST_SUMMARY_RATIO = 2
 const ONE_PUBLISHER_SCALE = 0.9
 const BIGGER_SIZE_POWER = 0.065
@@ -29,13 +30,14 @@ export interface Subject {
 }
 
 function isName(term: Term): boolean {
-  return term.inLowerCase < term.articles * NAME_LOWER_CASE_SHARE
+  return term.nameVotes > 0
 }
 
 /** A word that no other article has is mostly a turn of phrase, unless there are hardly any other articles. */
 function loneValueOf({ term, strength }: Use): number {
+  const scale = isName(term) ? LONE_NAME_SCALE : LONE_TERM_SCALE
   const doubt = FEW_ARTICLES / (FEW_ARTICLES + term.corpus.articles)
-  return coarse(strength * term.weight * (LONE_TERM_SCALE + (1 - LONE_TERM_SCALE) * doubt))
+  return Math.round(strength * term.weight * (scale + (1 - scale) * doubt))
 }
 
 function sizeOf({ uses }: Story): Size {
@@ -64,6 +66,11 @@ function shareAPhrase({ story, mark }: Subject, other: Story): boolean {
   return ownStart >= 0 && start + 1 < theirs.length && own[ownStart + 1] === theirs[start + 1]
 }
 
+/** `conflict` is high when each story has names that the other lacks, as the same kind of event in two towns has. */
+function nameAgreement(conflict: number, mayShareName: boolean): number {
+  return (1 - NAME_CONFLICT_COST * conflict) * (conflict > 0 && !mayShareName ? NO_SHARED_NAME_SCALE : 1)
+}
+
 /** A stray article is likelier to belong to a big story, but two big stories on one topic have many words in common by chance. */
 function plausibility(a: Story, b: Story): number {
   const bigger = Math.max(a.entries.length, b.entries.length)
@@ -76,6 +83,7 @@ export function similarity(subject: Subject, other: Story): number {
   const { story, mark, size } = subject
   if (Math.max(story.earliestAt - other.latestAt, other.earliestAt - story.latestAt) > STORY_WINDOW) return 0
 
+  let mayShareName = false
   let titleTerms = 0
   let inTitles = 0
   let inSummaries = 0
@@ -92,6 +100,7 @@ export function similarity(subject: Subject, other: Story): number {
       ownNames += ownValue * ownValue
       otherNames += otherValue * otherValue
     }
+    if (term.nameVotes >= 0) mayShareName = true
     if (term.use!.titles + use.titles === 0) inSummaries += ownValue * otherValue
     else {
       inTitles += ownValue * otherValue
@@ -104,8 +113,7 @@ export function similarity(subject: Subject, other: Story): number {
   const onePublisher = story.solePublisher !== null && story.solePublisher === other.solePublisher
   const shared = onePublisher ? inTitles * ONE_PUBLISHER_SCALE : inTitles + Math.min(inSummaries, MOST_SUMMARY_RATIO * inTitles)
   const otherSize = sizeOf(other)
-  // High when each has names that the other lacks, such as two towns.
-  const conflict = Math.sqrt((size.names - ownNames) * (otherSize.names - otherNames))
   const norm = Math.sqrt(size.total * otherSize.total)
-  return (shared / norm) * (1 - (NAME_CONFLICT_COST * conflict) / norm) * plausibility(story, other)
+  const conflict = Math.sqrt((size.names - ownNames) * (otherSize.names - otherNames)) / norm
+  return (shared / norm) * nameAgreement(conflict, mayShareName) * plausibility(story, other)
 }

@@ -3,7 +3,7 @@ import type { Lexicon, Reading } from './lexicon'
 import { newMark, strengthOf, weightOf, type Term, type Use } from './terms'
 
 /** An article with what was read from it. */
-export interface Entry extends Reading {
+export interface Entry extends Pick<Reading, 'words' | 'titleTerms'> {
   article: Article
   feed: Feed
   lexicon: Lexicon
@@ -35,15 +35,18 @@ export class Story {
     public shown: StoryCluster | undefined
   ) {}
 
-  add(entry: Entry): void {
-    this.entries.push(entry)
-    this.tally(entry, 1)
+  add(entry: Entry, reading: Reading): void {
+    this.entries = this.entries.concat(entry)
+    this.tally(entry.lexicon, reading, 1)
+    // Most stories never grow, and a copy has no spare room.
+    if (this.entries.length === 1) this.uses = this.uses.slice()
     this.summarise()
   }
 
   remove(entry: Entry): void {
     removeFrom(this.entries, entry)
-    this.tally(entry, -1)
+    // Reading it again is cheaper than holding every summary's terms for two days.
+    this.tally(entry.lexicon, entry.lexicon.read(entry.article), -1)
     this.uses = this.uses.filter((use) => use.strength > 0)
     this.summarise()
   }
@@ -76,10 +79,11 @@ export class Story {
     return mark
   }
 
-  private tally({ lexicon, titleTerms, summaryTerms, lowerCaseTerms }: Entry, change: 1 | -1): void {
+  private tally(lexicon: Lexicon, { titleTerms, summaryTerms, nameTerms, lowerCaseTerms }: Reading, change: 1 | -1): void {
     lexicon.corpus.articles += change
     const mark = this.markTerms()
-    for (let index = 0; index < lowerCaseTerms.length; index++) lowerCaseTerms[index].inLowerCase += change
+    for (let index = 0; index < lowerCaseTerms.length; index++) lowerCaseTerms[index].nameVotes -= change
+    for (let index = 0; index < nameTerms.length; index++) nameTerms[index].nameVotes += change
     for (let index = 0; index < titleTerms.length; index++) {
       titleTerms[index].articles += change
       this.count(titleTerms[index], mark, change, 0)
@@ -95,7 +99,8 @@ export class Story {
     if (!use) {
       use = { term, story: this, titles: 0, summaries: 0, strength: 0 }
       this.uses.push(use)
-      term.uses.push(use)
+      if (term.uses.length === 0) term.uses = [use]
+      else term.uses.push(use)
     }
     use.titles += titles
     use.summaries += summaries

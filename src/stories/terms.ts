@@ -8,8 +8,8 @@ export interface Term {
   corpus: { articles: number }
   uses: Use[]
   articles: number
-  /** How many of those articles write it without a capital. */
-  inLowerCase: number
+  /** How many more of those articles write it as a name than without a capital. */
+  nameVotes: number
   /** How well it tells stories apart. */
   weight: number
   /** Scratch space that spares the hot loops a Map: `use` holds only while `mark` is the current one. */
@@ -29,9 +29,11 @@ export interface Use {
 
 /** Fixed, since the true number says too little in a country with 150 headlines. */
 const STORIES_IN_A_DAY = 3000
-const SUMMARY_SHARE = 0.7
+const TITLE_POINTS = 10
+const SUMMARY_POINTS = 7
 /** Under 1, so that neither one rare word nor one much repeated word decides alone. */
-const DAMPING = 0.75
+const RARITY_POWER = 0.8
+const REPETITION_POWER = 0.75
 
 let lastMark = 0
 
@@ -39,16 +41,23 @@ export function newMark(): number {
   return ++lastMark
 }
 
-/** Sums of such values are exact, so no result depends on the order in which a restart rebuilt the index. */
-export function coarse(value: number): number {
-  return Math.round(value * 32) / 32
-}
+/**
+ * Weights and strengths are whole multiples of 1/UNIT. Their sums are then exact, so no result depends on the order
+ * in which a restart rebuilt the index, and engines store them without boxing.
+ */
+export const UNIT = 32
+
+const rarities: number[] = []
 
 /** Counts stories, not articles, or the key words of the day's biggest story would be the weakest. */
 export function weightOf({ uses, scale }: Term): number {
-  return coarse(scale * Math.log(1 + STORIES_IN_A_DAY / (uses.length + 1)) ** DAMPING)
+  const rarity = (rarities[uses.length] ??= UNIT * Math.log(1 + STORIES_IN_A_DAY / (uses.length + 1)) ** RARITY_POWER)
+  return (scale * rarity + 0.5) | 0
 }
 
+const strengths: number[] = []
+
 export function strengthOf({ titles, summaries }: Use): number {
-  return coarse((titles + SUMMARY_SHARE * summaries) ** DAMPING)
+  const points = titles * TITLE_POINTS + summaries * SUMMARY_POINTS
+  return (strengths[points] ??= Math.round(UNIT * (points / TITLE_POINTS) ** REPETITION_POWER))
 }

@@ -49,3 +49,12 @@ export function slicesOf(run: string): Slice[] {
   // A Chinese character means something by itself, and headlines shorten words to one.
   return HAS_HAN.test(run) ? [...cut(run, 2, 1), ...cut(run, 1, HAN_CHARACTER_SCALE, run.length === 1)] : cut(run, 2, 1)
 }
+
+function endsSentence(chunk: string): boolean {
+  return '.:?!'.includes(chunk.slice(-1))
+}
+
+/** A sentence starts with a capital anyway, but a word that stands alone there is a dateline, as in "Marlow: bridge reopens". */
+export function isCapitalTelling(chunks: string[], index: number): boolean {
+  return (index > 0 && !endsSentence(chunks[index - 1])) || endsSentence(chunks[index])
+}
