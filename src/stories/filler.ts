@@ -14,6 +14,7 @@ const ENGLISH_EVERYDAY = `add agree allow announce ask become begin best big bri
   see seek set share show sign start state stop take talk tell thing think three top try turn use want warn way win woman work world`
 
 const LAST_SEGMENT = /(?: [-–—] |[|｜])([^|｜–—]{2,40})$/
+const LAST_BRACKETS = /(?:[(（][^()（）]{1,30}[)）] ?){1,2}$/
 const MOST_WORDS_IN_OUTLET = 5
 
 /** Words that count in a title's overlap, but are no evidence that two stories are one. */
@@ -26,9 +27,9 @@ export function everydayWordsOf(language: string): string[] {
   return language === 'en' ? ENGLISH_EVERYDAY.split(/\s+/) : []
 }
 
-/** "Harbour reopens | The Example Post" without the outlet or the columnist. */
+/** "Harbour reopens (video) | The Example Post" without the outlet, columnist, credit or date at its end. */
 export function withoutSuffix(title: string): string {
   const match = LAST_SEGMENT.exec(title)
   const isSuffix = match && match[1].trim().split(' ').length <= MOST_WORDS_IN_OUTLET && match.index > match[1].length / 2
-  return isSuffix ? title.slice(0, match.index) : title
+  return (isSuffix ? title.slice(0, match.index) : title).replace(LAST_BRACKETS, '')
 }

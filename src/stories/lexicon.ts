@@ -109,20 +109,25 @@ export class Lexicon {
       return slicesOf(word)
         .filter(({ text }) => !this.stopwords.has(text))
         .reduceRight(
-          (rest, { text, scale, isWord }) => ({ word: isWord ? text : null, term: this.termOf(text, scale), lowerCase: true, next: rest }),
+          (rest, { text, scale, isWord }) => ({
+            word: isWord ? text : null,
+            term: this.termOf(text, scale, true),
+            lowerCase: true,
+            next: rest
+          }),
           next
         )
     }
     const isFiller = this.filler.has(word) || (word.length === 1 && word > '9')
-    const term = isFiller ? null : this.termOf(stemOf(word, this.language), 1)
+    const term = isFiller ? null : this.termOf(stemOf(word, this.language), 1, false)
     return { word, term, lowerCase: written === word || written[0] === written[0].toLowerCase(), next }
   }
 
-  private termOf(stem: string, scale: number): Term {
+  private termOf(stem: string, scale: number, isSlice: boolean): Term {
     let term = this.terms.get(stem)
     if (!term) {
       if (this.everydayStems.has(stem)) scale = EVERYDAY_SCALE
-      term = { scale, corpus: this.corpus, uses: [], articles: 0, nameVotes: 0, weight: 0, mark: 0, use: undefined }
+      term = { scale, isSlice, corpus: this.corpus, uses: [], articles: 0, nameVotes: 0, weight: 0, mark: 0, use: undefined }
       this.terms.set(stem, term)
     }
     return term

@@ -2,9 +2,9 @@ import type { Work } from '@/src/work'
 import { neighboursOf } from './neighbours'
 import { compareText } from './order'
 import { similarity, subjectOf } from './similarity'
-import type { Story } from './story'
+import { byStanding, type Story } from './story'
 
-const LEAST_SIMILARITY = 0.345
+const LEAST_SIMILARITY = 0.34
 /** A match that earlier merges have weakened below this share waits for the next round, where a better one may win. */
 const LEAST_SHARE_LEFT = 0.85
 const TERMS_PER_STEP = 300
@@ -17,16 +17,6 @@ interface Match {
 
 function bestFirst(a: Match, b: Match): number {
   return b.similarity - a.similarity || compareText(a.story.id, b.story.id) || compareText(a.other.id, b.other.id)
-}
-
-/** The reader is likeliest to be looking at the one that was bigger in the last snapshot. */
-function byStanding(a: Story, b: Story): number {
-  return (
-    (b.shown?.sourceCount ?? 0) - (a.shown?.sourceCount ?? 0) ||
-    b.entries.length - a.entries.length ||
-    a.earliestAt - b.earliestAt ||
-    compareText(a.id, b.id)
-  )
 }
 
 function survivorOf(story: Story): Story {

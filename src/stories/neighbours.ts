@@ -2,10 +2,10 @@ import { compareText } from './order'
 import type { Story } from './story'
 import { newMark, UNIT } from './terms'
 
-/** A term in more stories than this finds none, which keeps the cost of an article the same however many there are. */
+/** A term in more stories than this is not followed, which bounds the cost of an article however many there are. */
 const MOST_STORIES_PER_TITLE_TERM = 80
 const MOST_STORIES_PER_SUMMARY_TERM = 20
-/** Far under what a merge takes. In squared term weights, as the rough measure below is. */
+/** Far under what a merge takes. The rough measure below is a cosine times a typical squared weight. */
 const LEAST_OVERLAP = 1.5 * UNIT * UNIT
 const SPARE_NEIGHBOURS = 4
 

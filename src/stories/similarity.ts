@@ -3,18 +3,20 @@ import type { Story } from './story'
 import type { Term, Use } from './terms'
 import { STORY_WINDOW } from './titleIndex'
 
-// These values were fitted together. docs/stories.md gives the figures that a change must keep.
+// These values were fitted together. docs/stories.md has the figures that a change must keep.
 const LEAST_SHARED_TERMS = 2
-const LONE_TERM_SCALE = 0.2
-const LONE_NAME_SCALE = 0.4
+const LONE_TERM_SCALE = 0.17
+const LONE_NAME_SCALE = 0.35
 const FEW_ARTICLES = 20
-const NAME_CONFLICT_COST = 0.35
+const NAME_CONFLICT_COST = 0.3
 const NO_SHARED_NAME_SCALE = 0.65
+/** Slices overlap, so one shared word shows up as several. */
+const SHARED_SLICE_SCALE = 0.8
 const MOST_SUMMARY_RATIO = 2
 const ONE_PUBLISHER_SCALE = 0.9
-const BIGGER_SIZE_POWER = 0.065
+const BIGGER_SIZE_POWER = 0.07
 const SMALLER_SIZE_POWER = -0.2
-const TIME_CONSTANT = 100 * millisecondsInHour
+const TIME_CONSTANT = 115 * millisecondsInHour
 
 /** Sums of squared term values. */
 interface Size {
@@ -100,10 +102,12 @@ export function similarity(subject: Subject, other: Story): number {
       ownNames += ownValue * ownValue
       otherNames += otherValue * otherValue
     }
+    // A word that has only ever begun a sentence may be a name.
     if (term.nameVotes >= 0) mayShareName = true
-    if (term.use!.titles + use.titles === 0) inSummaries += ownValue * otherValue
+    const product = term.isSlice ? Math.round(SHARED_SLICE_SCALE * ownValue * otherValue) : ownValue * otherValue
+    if (term.use!.titles + use.titles === 0) inSummaries += product
     else {
-      inTitles += ownValue * otherValue
+      inTitles += product
       titleTerms++
     }
   }

@@ -1,5 +1,7 @@
+import { millisecondsInMinute } from 'date-fns/constants'
 import type { Article, Feed, StoryCluster, Time } from '@/src/types'
 import type { Lexicon, Reading } from './lexicon'
+import { compareText } from './order'
 import { newMark, strengthOf, weightOf, type Term, type Use } from './terms'
 
 /** An article with what was read from it. */
@@ -19,11 +21,11 @@ export class Story {
   uses: Use[] = []
   earliestAt: Time = Infinity
   latestAt: Time = -Infinity
-  meanAt: Time = 0
   /** The one publisher of all its articles, if there is only one. */
   solePublisher: string | null = null
   /** The sum of its squared strengths. */
   mass = 0
+  private sumOfMinutes = 0
   mergedInto: Story | null = null
   /** Scratch space for the search for neighbours. */
   mark = 0
@@ -35,20 +37,27 @@ export class Story {
     public shown: StoryCluster | undefined
   ) {}
 
+  get meanAt(): Time {
+    return (this.sumOfMinutes / this.entries.length) * millisecondsInMinute
+  }
+
   add(entry: Entry, reading: Reading): void {
-    this.entries = this.entries.concat(entry)
+    this.include(entry)
     this.tally(entry.lexicon, reading, 1)
     // Most stories never grow, and a copy has no spare room.
     if (this.entries.length === 1) this.uses = this.uses.slice()
-    this.summarise()
   }
 
   remove(entry: Entry): void {
-    removeFrom(this.entries, entry)
     // Reading it again is cheaper than holding every summary's terms for two days.
     this.tally(entry.lexicon, entry.lexicon.read(entry.article), -1)
     this.uses = this.uses.filter((use) => use.strength > 0)
-    this.summarise()
+    const others = this.entries.filter((other) => other !== entry)
+    this.entries = []
+    this.earliestAt = Infinity
+    this.latestAt = -Infinity
+    this.sumOfMinutes = 0
+    for (const other of others) this.include(other)
   }
 
   absorb(other: Story): void {
@@ -57,14 +66,10 @@ export class Story {
       removeFrom(use.term.uses, use)
       this.count(use.term, mark, use.titles, use.summaries)
     }
-    for (const entry of other.entries) {
-      entry.story = this
-      this.entries.push(entry)
-    }
+    for (const entry of other.entries) this.include(entry)
     other.entries = []
     other.uses = []
     other.mergedInto = this
-    this.summarise()
   }
 
   /** Until the next mark, each of its terms points at its use here. */
@@ -99,8 +104,7 @@ export class Story {
     if (!use) {
       use = { term, story: this, titles: 0, summaries: 0, strength: 0 }
       this.uses.push(use)
-      if (term.uses.length === 0) term.uses = [use]
-      else term.uses.push(use)
+      term.uses = pushed(term.uses, use)
     }
     use.titles += titles
     use.summaries += summaries
@@ -111,19 +115,32 @@ export class Story {
     term.weight = weightOf(term)
   }
 
-  private summarise(): void {
-    let total = 0
-    this.earliestAt = Infinity
-    this.latestAt = -Infinity
-    this.solePublisher = this.entries.length > 0 ? this.entries[0].feed.publisher : null
-    for (const { article, feed } of this.entries) {
-      total += article.publishedAt
-      this.earliestAt = Math.min(this.earliestAt, article.publishedAt)
-      this.latestAt = Math.max(this.latestAt, article.publishedAt)
-      if (feed.publisher !== this.solePublisher) this.solePublisher = null
-    }
-    this.meanAt = total / this.entries.length
+  private include(entry: Entry): void {
+    const { article, feed } = entry
+    entry.story = this
+    this.solePublisher = this.entries.length === 0 || feed.publisher === this.solePublisher ? feed.publisher : null
+    this.earliestAt = Math.min(this.earliestAt, article.publishedAt)
+    this.latestAt = Math.max(this.latestAt, article.publishedAt)
+    this.sumOfMinutes += Math.floor(article.publishedAt / millisecondsInMinute)
+    this.entries = pushed(this.entries, entry)
   }
+}
+
+/** The reader is likeliest to be looking at the one that was bigger in the last snapshot. */
+export function byStanding(a: Story, b: Story): number {
+  return (
+    (b.shown?.sourceCount ?? 0) - (a.shown?.sourceCount ?? 0) ||
+    b.entries.length - a.entries.length ||
+    a.earliestAt - b.earliestAt ||
+    compareText(a.id, b.id)
+  )
+}
+
+/** Most lists here never get a second item, and pushing the first would reserve room for many. */
+function pushed<Item>(items: Item[], item: Item): Item[] {
+  if (items.length === 0) return [item]
+  items.push(item)
+  return items
 }
 
 /** Does not keep the order. */

@@ -4,6 +4,8 @@ import type { Story } from './story'
 export interface Term {
   /** How much it says beside an ordinary word. */
   scale: number
+  /** Cut from a script without spaces. */
+  isSlice: boolean
   /** Shared by all the terms of its language. */
   corpus: { articles: number }
   uses: Use[]
@@ -32,8 +34,8 @@ const STORIES_IN_A_DAY = 3000
 const TITLE_POINTS = 10
 const SUMMARY_POINTS = 7
 /** Under 1, so that neither one rare word nor one much repeated word decides alone. */
-const RARITY_POWER = 0.8
-const REPETITION_POWER = 0.75
+const RARITY_POWER = 0.77
+const REPETITION_POWER = 0.72
 
 let lastMark = 0
 

@@ -5,8 +5,7 @@ import { TitleIndex } from './titleIndex'
 const words = (prefix, count) => Array.from({ length: count }, (_, index) => `${prefix}${index}`)
 const entry = (titleWords, story = { latestAt: NOON }) => ({
   words: titleWords,
-  story,
-  article: { publishedAt: NOON, link: titleWords.join() }
+  story
 })
 
 function indexOf(...entries) {

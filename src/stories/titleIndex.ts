@@ -1,7 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants'
 import type { Time } from '@/src/types'
-import { byTimeThenLink } from './order'
-import { removeFrom, type Entry, type Story } from './story'
+import { byStanding, removeFrom, type Entry, type Story } from './story'
 import { newMark } from './terms'
 
 const LEAST_JACCARD = 0.45
@@ -26,43 +25,43 @@ export class TitleIndex {
   }
 
   storyFor(words: string[], publishedAt: Time): Story | undefined {
-    const lists = words.map((word) => this.entriesByWord.get(word) ?? []).sort((a, b) => a.length - b.length)
-    // A match shares at least this many words, so it has one of the rarer ones, and the long lists of the commonest need no search.
-    const leastShared = Math.ceil(words.length * LEAST_JACCARD)
-    const searched = words.length - leastShared + 1
-    const mark = newMark()
-    const candidates: Entry[] = []
-    for (let rank = 0; rank < searched && rank < lists.length; rank++) {
-      const entries = lists[rank]
-      for (let index = 0; index < entries.length; index++) {
-        const entry = entries[index]
-        if (entry.mark !== mark) {
-          entry.mark = mark
-          entry.shared = 0
-          candidates.push(entry)
-        }
-        entry.shared++
-      }
-    }
+    // A match shares more than this many words, so the long lists of that many common ones need no search.
+    const unsearched = Math.ceil(words.length * LEAST_JACCARD) - 1
+    const lists = words.map((word) => this.entriesByWord.get(word) ?? []).sort((a, b) => b.length - a.length)
+    const candidates = countShared(lists.slice(unsearched))
 
-    let best: Entry | undefined
+    let best: Story | undefined
     let bestSimilarity = LEAST_JACCARD
     for (let index = 0; index < candidates.length; index++) {
-      const entry = candidates[index]
-      const total = words.length + entry.words.length
-      if (
-        jaccard(Math.min(entry.shared + leastShared - 1, entry.words.length), total) < bestSimilarity ||
-        publishedAt - entry.story.latestAt > STORY_WINDOW
-      )
-        continue
-      const similarity = jaccard(words.filter((word) => entry.words.includes(word)).length, total)
-      if (similarity < bestSimilarity || (best && similarity === bestSimilarity && byTimeThenLink(best.article, entry.article) > 0))
-        continue
-      best = entry
+      const { words: theirs, shared, story } = candidates[index]
+      const total = words.length + theirs.length
+      const atMost = jaccard(Math.min(shared + unsearched, theirs.length), total)
+      if (atMost < bestSimilarity || (atMost === bestSimilarity && story === best) || publishedAt - story.latestAt > STORY_WINDOW) continue
+      const similarity = jaccard(words.filter((word) => theirs.includes(word)).length, total)
+      if (similarity < bestSimilarity || (similarity === bestSimilarity && best && byStanding(best, story) < 0)) continue
+      best = story
       bestSimilarity = similarity
     }
-    return best?.story
+    return best
   }
+}
+
+/** The entries in these lists, each with the number of lists that hold it in `shared`. */
+function countShared(lists: Entry[][]): Entry[] {
+  const mark = newMark()
+  const found: Entry[] = []
+  for (const entries of lists) {
+    for (let index = 0; index < entries.length; index++) {
+      const entry = entries[index]
+      if (entry.mark !== mark) {
+        entry.mark = mark
+        entry.shared = 0
+        found.push(entry)
+      }
+      entry.shared++
+    }
+  }
+  return found
 }
 
 function jaccard(shared: number, total: number): number {

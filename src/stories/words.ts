@@ -44,7 +44,7 @@ function cut(run: string, length: number, scale: number, isWord: boolean = true)
 
 /** Finding the words in such a run takes a dictionary, so overlapping slices of about a word's length stand in. */
 export function slicesOf(run: string): Slice[] {
-  if (HAS_THAI_LIKE.test(run)) return cut(run, 4, 1)
+  if (HAS_THAI_LIKE.test(run)) return cut(run, 3, 1)
   if (HAS_HIRAGANA.test(run)) return cut(run, 2, HIRAGANA_SCALE)
   // A Chinese character means something by itself, and headlines shorten words to one.
   return HAS_HAN.test(run) ? [...cut(run, 2, 1), ...cut(run, 1, HAN_CHARACTER_SCALE, run.length === 1)] : cut(run, 2, 1)
