@@ -13,7 +13,7 @@ test.describe('on a full board', () => {
   const waysToClose = {
     Back: (page) => page.goBack(),
     'the backdrop': (page) => page.touchscreen.tap(195, 60),
-    'a swipe down': async (_page, reader) => reader.drag({ x: 195, y: (await reader.sheet.boundingBox()).y - 12 }, { y: 500 })
+    'a swipe down': async (_page, reader) => reader.drag({ x: 195, y: (await reader.sheet.boundingBox()).y + 12 }, { y: 500 })
   }
   for (const [name, close] of Object.entries(waysToClose)) {
     test(`${name} closes the sheet, and another can open`, async ({ page, reader }) => {

@@ -53,3 +53,11 @@ test('the storage limit is raised under the name that AsyncStorage reads', () =>
   expect(android.gradleProperties).toContainEqual({ type: 'property', key: 'AsyncStorage_db_size_in_MB', value: '100' })
   expect(readFileSync(`${LIBRARY}/android/config.gradle`, 'utf8')).toContain("'AsyncStorage_db_size_in_MB'")
 })
+
+test('a right-to-left phone does not mirror the board, whose positions count from the left', () => {
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false)
+  expect(android.strings.resources.string).toContainEqual({
+    $: expect.objectContaining({ name: 'ExpoLocalization_supportsRTL' }),
+    _: 'false'
+  })
+})

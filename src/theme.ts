@@ -1,6 +1,6 @@
 import { getMaterial3Theme } from '@pchmn/expo-material3-theme'
 import { useColorScheme } from 'react-native'
-import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper'
+import { useTheme, type MD3Theme } from 'react-native-paper'
 
 import { CATEGORY_TINTS, FALLBACK_SOURCE_COLOUR, type Tint } from './palette'
 import type { Category } from './types'
@@ -29,9 +29,13 @@ const SCHEMES = getMaterial3Theme(FALLBACK_SOURCE_COLOUR)
 
 export function useSystemTheme(): AppTheme {
   const mode = useColorScheme() === 'dark' ? 'dark' : 'light'
+  // Above the provider this is Paper's own theme. Importing it by name would bundle every component.
+  const base = useTheme()
   const colors = SCHEMES[mode]
-  const World = { soft: colors.secondaryContainer, ink: colors.onSecondaryContainer, bold: colors.primary }
-  return { ...(mode === 'dark' ? MD3DarkTheme : MD3LightTheme), colors, tints: { World, ...CATEGORY_TINTS[mode] } }
+  // On a dark ground, a whole bubble of `primary` glares.
+  const bold = mode === 'dark' ? colors.secondary : colors.primary
+  const World = { soft: colors.secondaryContainer, ink: colors.onSecondaryContainer, bold }
+  return { ...base, dark: mode === 'dark', colors, tints: { World, ...CATEGORY_TINTS[mode] } }
 }
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>()

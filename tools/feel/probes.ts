@@ -22,13 +22,8 @@ export async function installProbes(page: Page): Promise<void> {
     async function whenDrawn(isShown: () => boolean): Promise<number> {
       do await new Promise(requestAnimationFrame)
       while (!isShown())
-      // A message is handled once the frame's layout and paint are done.
-      await new Promise((resume) => {
-        const { port1, port2 } = new MessageChannel()
-        port1.onmessage = resume
-        port2.postMessage(null)
-      })
-      return performance.now()
+      // The first task after the frame's layout and paint.
+      return scheduler.postTask(() => performance.now(), { priority: 'user-blocking' })
     }
     const blocks: number[] = []
     new PerformanceObserver((list) => blocks.push(...list.getEntries().map(({ duration }) => duration))).observe({ type: 'longtask' })

@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router'
-import { useLayoutEffect, type ReactElement } from 'react'
+import { useLayoutEffect, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Text } from 'react-native-paper'
 import Animated, { useAnimatedRef, useSharedValue } from 'react-native-reanimated'
@@ -35,19 +35,20 @@ export function BubbleBoard({ board, viewportHeight }: Props): ReactElement {
   const focused = useIsFocused()
   const foreground = useForeground()
   const screenReader = useScreenReader()
-  const scrollY = useSharedValue(offsetOfView.get(viewKey) ?? 0)
+  const [startAt] = useState(offsetOfView.get(viewKey) ?? 0)
+  const scrollY = useSharedValue(startAt)
   const stage = useScene(board, scrollY, viewportHeight, focused && foreground && !held && !reduceMotion && !screenReader)
   const scroller = useAnimatedRef<Animated.ScrollView>()
 
   useLayoutEffect(() => {
-    const y = offsetOfView.get(viewKey)
-    if (y) scroller.current?.scrollTo({ y, animated: false })
+    // A browser ignores `contentOffset`.
+    if (startAt > 0) scroller.current?.scrollTo({ y: startAt, animated: false })
     return () => void offsetOfView.set(viewKey, scrollY.get())
-  }, [viewKey, scroller, scrollY])
+  }, [viewKey, startAt, scroller, scrollY])
 
   return (
     <>
-      <PullScroller scroller={scroller} scrollY={scrollY}>
+      <PullScroller scroller={scroller} scrollY={scrollY} startAt={startAt}>
         {screenReader ? <RankedList stories={stories} /> : <BubbleCanvas board={board} stage={stage} />}
         <Text variant="bodyMedium" style={[styles.end, { color: colors.onSurfaceVariant }]}>
           {t('board.end', { count: stories.length })}

@@ -12,15 +12,16 @@ import { PullIndicator } from './PullIndicator'
 interface Props {
   scroller?: AnimatedRef<Animated.ScrollView>
   scrollY: SharedValue<number>
+  startAt?: number
   children: ReactNode
 }
 
 /** A browser keeps for itself a drag in any direction that `touchAction` names, so at the top it is left only one. */
 const LEAVES_PULLS = Platform.select({ web: { touchAction: 'pan-down' } as ViewStyle })
 
-export function PullScroller({ scroller, scrollY, children }: Props): ReactElement {
+export function PullScroller({ scroller, scrollY, startAt = 0, children }: Props): ReactElement {
   const { gesture, scrolling, distance, waiting } = usePullGesture(scrollY)
-  const [atTop, setAtTop] = useState(true)
+  const [atTop, setAtTop] = useState(startAt <= 0)
   const [height, setHeight] = useState(0)
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y))
 
@@ -35,6 +36,7 @@ export function PullScroller({ scroller, scrollY, children }: Props): ReactEleme
         <Animated.ScrollView
           ref={scroller}
           testID="board"
+          contentOffset={{ x: 0, y: startAt }}
           bounces={false}
           overScrollMode="never"
           scrollEventThrottle={16}
