@@ -78,7 +78,10 @@ test('5. Category filter', async ({ page, reader, network }) => {
   await expect(reader.bubbles).toHaveAccessibleName(`${CUP}, 1 source, Sports`)
   await reader.choose('Health')
   await expect(page.getByText('No stories match these filters')).toBeVisible()
+  await reader.restart()
+  await expect(page.getByRole('radio', { name: 'Health', checked: true })).toBeInViewport()
   await page.getByRole('button', { name: 'Clear filters' }).tap()
+  await expect(page.getByRole('radio', { name: 'All', checked: true })).toBeInViewport()
   await expect(reader.bubbles).toHaveCount(40)
 })
 

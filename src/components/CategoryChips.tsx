@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react'
-import { ScrollView, StyleSheet } from 'react-native'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
 
 import { t } from '@/src/locales/translate'
 import { CATEGORY_ICONS, useAppTheme } from '@/src/theme'
@@ -16,8 +16,32 @@ const FILTERS: CategoryFilter[] = ['All', ...CATEGORIES]
 
 export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
   const { colors, tints } = useAppTheme()
+  const { width } = useWindowDimensions()
+  const [contentWidth, setContentWidth] = useState(0)
+  const row = useRef<ScrollView>(null)
+  const tapped = useRef<CategoryFilter>(null)
+
+  // A filter restored by a restart or by Clear filters must be in sight. One that was tapped already is.
+  useEffect(() => {
+    if (chosen === tapped.current) return
+    tapped.current = null
+    row.current?.scrollTo({ x: ((contentWidth - width) * FILTERS.indexOf(chosen)) / CATEGORIES.length, animated: false })
+  }, [chosen, contentWidth, width])
+
+  function choose(category: CategoryFilter): void {
+    tapped.current = category
+    onChoose(category)
+  }
+
   return (
-    <ScrollView horizontal role="radiogroup" showsHorizontalScrollIndicator={false} style={styles.row} contentContainerStyle={styles.chips}>
+    <ScrollView
+      ref={row}
+      onContentSizeChange={setContentWidth}
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={styles.chips}>
       {FILTERS.map((category) => (
         <FilterChip
           key={category}
@@ -27,7 +51,7 @@ export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
           colour={category === 'All' ? colors.primary : tints[category].bold}
           chosen={category === chosen}
           value={category}
-          onChoose={onChoose}
+          onChoose={choose}
         />
       ))}
     </ScrollView>

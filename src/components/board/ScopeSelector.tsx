@@ -32,7 +32,10 @@ export function ScopeSelector(): ReactElement {
             aria-checked={chosen}
             aria-label={scope === 'global' ? place : t(`board.scope.${scope}`, { place })}
             onPress={() => press(scope)}
-            style={[styles.segment, scope !== 'global' && styles.shrinking, chosen && { backgroundColor: colors.primary }]}>
+            style={[
+              styles.segment,
+              chosen ? [styles.chosen, { backgroundColor: colors.primary }] : scope !== 'global' && styles.shrinking
+            ]}>
             <View style={styles.name}>
               <Text variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={1.4} style={[styles.shrinking, { color }]}>
                 {place}
@@ -49,6 +52,7 @@ export function ScopeSelector(): ReactElement {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', marginHorizontal: 16, borderRadius: TOUCH_SIZE / 2 },
   segment: { flexGrow: 1, minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 10, borderRadius: TOUCH_SIZE / 2 },
+  chosen: { maxWidth: '55%' },
   shrinking: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' }
 })
