@@ -5,11 +5,10 @@ export const STEP_MS = 100
 /** How far below the starting layout a bubble may drift, in points. */
 export const DRIFT_ROOM = 24
 
-/** How hard the second story tries to rise, where the lead is 1, and how that fades with each rank after it. */
-const RUNNER_UP_DRIVE = 0.7
-const DRIVE_FADE = 0.6
+/** How hard a story tries to rise, against the one ranked above it. The next lead is nearly always one of the first few. */
+const DRIVE_FADE = 0.7
 /** The lead is content above this share of the first screen. */
-const LEAD_GOAL = 0.4
+const LEAD_GOAL = 0.35
 
 export interface Body extends Point {
   radius: number
@@ -56,7 +55,7 @@ export function createWorld({ circles, width }: ViewLayout, viewportHeight: numb
     heading: randomSigned(world) * Math.PI,
     turn: randomSigned(world),
     goal: Math.max(viewportHeight * LEAD_GOAL, focus.y + radius) + heightToFill(circles.slice(0, rank), width, 1),
-    drive: rank === 0 ? 1 : RUNNER_UP_DRIVE * DRIVE_FADE ** (rank - 1),
+    drive: DRIVE_FADE ** rank,
     urge: 0
   }))
   return world

@@ -1,26 +1,30 @@
 import { type Body, randomSigned, STEP_MS, type World } from './bodies'
 
 // Bubbles move as if through syrup: each force is a speed in points a second, so nothing bounces or gathers momentum.
-const WANDER = 2.5
+const WANDER = 3.2
 /** The fastest that a wandering direction turns, in radians a second. */
 const TURN = 0.7
 const STEPS_PER_TURN = 40
-const LIFT = 0.3
+const LIFT = 0.8
 /** Further lift, in full from this depth down. It closes holes without pressing hard on the first screen. */
 const DEEP_LIFT = 0.9
 const DEPTH = 2000
 /** Further pull on a few bubbles, which have no crowd to keep them together. */
-const CLUSTER_PULL = 1.2
+const CLUSTER_PULL = 1.8
 const FOCUS_RADIUS = 60
-const RISE = 12
+const RISE = 8
 const URGE_RAMP = 170
 const CUSHION = 12
 const WALL_CUSHION = 5
 /** Speed for each point of cushion squeezed. Six neighbours at much more than this would overshoot in one step, and tremble. */
 const STIFFNESS = 2.4
-const ROLL = 20
+/** The lower of two bubbles gives way by this much more, or the lift of the whole column would press the top still. */
+const YIELD = 0.11
+const ROLL = 13
+/** Neighbours on the open side are rolled this much harder, so that they clear the way first. */
+const OPEN_SIDE_BIAS = 0.8
 /** The widest gap across which two bubbles act on each other. */
-export const REACH = 32
+export const REACH = 80
 
 function wallPush(gapBefore: number, gapAfter: number): number {
   'worklet'
@@ -52,10 +56,13 @@ export function applyOwnForces(world: World): void {
  * Lift alone cannot raise a big bubble: those above it wedge into an arch. So it also turns like a wheel,
  * climbing the nearer wall and rolling its neighbours over its top and down the open side.
  */
-function rollOf(riser: Body, towardsOtherX: number, width: number): number {
+function rollOf(riser: Body, other: Body, normalX: number, normalY: number, width: number): number {
   'worklet'
+  const cannotPass = 2 * (riser.radius + other.radius) >= width
+  if (cannotPass) return 0
   const side = Math.max(-1, Math.min(1, (riser.x - width / 2) / CUSHION))
-  return ROLL * side * Math.max(0, 1 - 1.5 * side * towardsOtherX)
+  const notYetPassed = normalY > 0 ? 1 - normalY : 1
+  return ROLL * (riser.urge - other.urge) * side * (1 - OPEN_SIDE_BIAS * side * normalX) * notYetPassed
 }
 
 /** Adds the soft collisions between neighbours, and the rolling of one that is rising. */
@@ -68,15 +75,17 @@ export function applyPairForces({ bodies, pairs, width }: World): void {
     const dy = minor.y - major.y
     const distance = Math.sqrt(dx * dx + dy * dy) || 1
     const gap = distance - major.radius - minor.radius
-    if (gap >= REACH) continue
+    const rolls = gap < REACH && major.urge > minor.urge
+    if (gap >= CUSHION && !rolls) continue
+    const normalX = dx / distance
+    const normalY = dy / distance
     const push = gap < CUSHION ? STIFFNESS * (CUSHION - gap) : 0
-    const urge = major.urge - minor.urge
-    const roll = urge > 0.01 ? urge * (1 - gap / REACH) * rollOf(major, dx / distance, width) : 0
-    const vx = (dx * push + dy * roll) / distance
-    const vy = (dy * push - dx * roll) / distance
-    minor.vx += vx
-    minor.vy += vy
-    major.vx -= vx
-    major.vy -= vy
+    const roll = rolls ? (1 - gap / REACH) * rollOf(major, minor, normalX, normalY, width) : 0
+    const onMinor = push * (1 + YIELD * normalY)
+    const onMajor = push * (1 - YIELD * normalY)
+    minor.vx += normalX * onMinor + normalY * roll
+    minor.vy += normalY * onMinor - normalX * roll
+    major.vx -= normalX * onMajor + normalY * roll
+    major.vy -= normalY * onMajor - normalX * roll
   }
 }

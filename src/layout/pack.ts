@@ -10,7 +10,8 @@ const COLUMN_TRIES = [
   { gap: 3, lean: -0.02 },
   { gap: 2, lean: -0.25 },
   { gap: 1, lean: 0.1 },
-  { gap: 0.5, lean: -0.02 }
+  { gap: 0.5, lean: -0.02 },
+  { gap: 0.5, lean: 0.6 }
 ]
 
 const above = (width: number, lean: number): Point => ({ x: width / 2 + lean * FAR, y: -FAR })

@@ -5,7 +5,7 @@ import { betweenWalls } from './geometry'
 const UNSEEN_OVERLAP = 0.1
 /** Circles that had to be parted end this far apart, which also ends the passes sooner. */
 const CLEARANCE = 1
-const EVEN_PASSES = 12
+const EVEN_PASSES = 40
 const MAX_PASSES = 120
 
 function keepOnCanvas(circle: Circle, width: number): void {

@@ -46,16 +46,20 @@ function limitSpeeds({ bodies, width, floor, steps }: World): void {
   }
 }
 
-function brake(body: Body, normalX: number, normalY: number, allowed: number): void {
+/** Sliding keeps a body moving past a neighbour, but may turn it into another. Braking only slows it, so it never undoes a limit. */
+type Restraint = 'slide' | 'brake'
+
+function restrain(body: Body, normalX: number, normalY: number, allowed: number, restraint: Restraint): void {
   'worklet'
   const approach = body.vx * normalX + body.vy * normalY
-  if (approach <= allowed) return
-  body.vx *= allowed / approach
-  body.vy *= allowed / approach
+  const excess = approach - allowed
+  if (excess < 1e-9) return
+  body.vx -= excess * (restraint === 'slide' ? normalX : body.vx / approach)
+  body.vy -= excess * (restraint === 'slide' ? normalY : body.vy / approach)
 }
 
-/** Each of two bodies may use half of the gap between them. Braking only slows a body, so it never undoes an earlier limit. */
-function preventOverlap({ bodies, pairs }: World): void {
+/** Each of two bodies may use half of the gap between them. */
+function preventOverlap({ bodies, pairs }: World, restraint: Restraint): void {
   'worklet'
   for (let index = 0; index < pairs.length; index += 2) {
     const a = bodies[pairs[index]]
@@ -66,8 +70,8 @@ function preventOverlap({ bodies, pairs }: World): void {
     if (dx * dx + dy * dy > (touching + CLOSING) * (touching + CLOSING)) continue
     const distance = Math.sqrt(dx * dx + dy * dy) || 1
     const allowed = Math.max(0, distance - touching) / 2 / STEP
-    brake(a, dx / distance, dy / distance, allowed)
-    brake(b, -dx / distance, -dy / distance, allowed)
+    restrain(a, dx / distance, dy / distance, allowed, restraint)
+    restrain(b, -dx / distance, -dy / distance, allowed, restraint)
   }
 }
 
@@ -76,8 +80,9 @@ export function stepWorld(world: World): void {
   if (world.steps % STEPS_PER_PAIRING === 0) findPairs(world)
   applyOwnForces(world)
   applyPairForces(world)
+  preventOverlap(world, 'slide')
   limitSpeeds(world)
-  preventOverlap(world)
+  preventOverlap(world, 'brake')
   const { bodies } = world
   for (let index = 0; index < bodies.length; index++) {
     const body = bodies[index]
