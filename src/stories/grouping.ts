@@ -8,7 +8,7 @@ import { byTimeThenLink } from './order'
 import { Story, type Entry } from './story'
 import { TitleIndex } from './titleIndex'
 
-const ARTICLES_PER_STEP = 8
+const ARTICLES_PER_STEP = 2
 const STORIES_PER_STEP = 40
 
 /** The index behind the clusters, for one set of feeds. It keeps in step with one line of snapshots. */
@@ -51,7 +51,9 @@ export class Grouping {
       if (done++ % ARTICLES_PER_STEP === 0) yield
       grown.add(this.add(article))
     }
+    yield
     this.lexicons.tidy()
+    yield
     yield* mergeStories(grown, this.touched)
     return yield* this.snapshot(news, intake)
   }

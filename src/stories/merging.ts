@@ -7,7 +7,7 @@ import { byStanding, type Story } from './story'
 const LEAST_SIMILARITY = 0.34
 /** A match that earlier merges have weakened below this share waits for the next round, where a better one may win. */
 const LEAST_SHARE_LEFT = 0.85
-const TERMS_PER_STEP = 300
+const TERMS_PER_STEP = 150
 
 interface Match {
   story: Story

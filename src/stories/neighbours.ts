@@ -1,26 +1,51 @@
 import { compareText } from './order'
 import type { Story } from './story'
-import { newMark, UNIT } from './terms'
+import { newMark, UNIT, type Use } from './terms'
 
-/** A term in more stories than this is not followed, which bounds the cost of an article however many there are. */
-const MOST_STORIES_PER_TITLE_TERM = 80
-const MOST_STORIES_PER_SUMMARY_TERM = 20
-/** Far under what a merge takes. The rough measure below is a cosine times a typical squared weight. */
-const LEAST_OVERLAP = 1.5 * UNIT * UNIT
+/** How many uses of its terms a story may follow, which bounds the cost of an article however many there are. */
+const VISITS_PER_ARTICLE = 150
+/** A term in the summary only is followed if it is this much rarer than one in a title. */
+const SUMMARY_COST = 4
+const MOST_STORIES_PER_TERM = 96
+/** Far under what a merge takes. The overlap, over both masses' roots, is about a cosine times a typical squared weight. */
+const LEAST_OVERLAP = 1.5
 const SPARE_NEIGHBOURS = 4
+
+function costOf({ term, titles }: Use): number {
+  return titles > 0 ? term.uses.length : term.uses.length * SUMMARY_COST
+}
+
+/** The uses of the rarest terms that other stories have too, as many as the budget allows. */
+function leadsOf({ uses, entries }: Story): Use[] {
+  for (let limit = MOST_STORIES_PER_TERM; ; limit *= 0.75) {
+    const leads: Use[] = []
+    let visits = 0
+    for (let index = 0; index < uses.length; index++) {
+      const count = uses[index].term.uses.length
+      if (count === 1 || costOf(uses[index]) > limit) continue
+      leads.push(uses[index])
+      visits += count
+    }
+    if (visits <= VISITS_PER_ARTICLE * entries.length) return leads
+  }
+}
+
+function nearness({ overlap, mass }: Story): number {
+  return (overlap * overlap) / mass
+}
 
 /** The few stories that are worth an exact comparison with this one. */
 export function neighboursOf(story: Story): Story[] {
   const mark = newMark()
   const found: Story[] = []
-  const uses = story.uses
+  const uses = leadsOf(story)
   story.mark = mark
   for (let index = 0; index < uses.length; index++) {
-    const { term, titles, strength } = uses[index]
+    const { term, strength } = uses[index]
     const others = term.uses
     const count = others.length
-    if (count === 1 || count > (titles > 0 ? MOST_STORIES_PER_TITLE_TERM : MOST_STORIES_PER_SUMMARY_TERM)) continue
-    const value = strength * term.weight * term.weight
+    // A small whole number, which engines add up without boxing.
+    const value = ((strength * term.weight * term.weight) / (UNIT * UNIT)) | 0
     for (let at = 0; at < count; at++) {
       const use = others[at]
       const other = use.story
@@ -36,10 +61,8 @@ export function neighboursOf(story: Story): Story[] {
   const near: Story[] = []
   const least = LEAST_OVERLAP * LEAST_OVERLAP * story.mass
   for (let index = 0; index < found.length; index++) {
-    const other = found[index]
-    other.overlap *= other.overlap / other.mass
-    if (other.overlap > least) near.push(other)
+    if (nearness(found[index]) > least) near.push(found[index])
   }
   const most = SPARE_NEIGHBOURS + story.entries.length
-  return near.length > most ? near.sort((a, b) => b.overlap - a.overlap || compareText(a.id, b.id)).slice(0, most) : near
+  return near.length > most ? near.sort((a, b) => nearness(b) - nearness(a) || compareText(a.id, b.id)).slice(0, most) : near
 }

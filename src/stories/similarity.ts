@@ -25,7 +25,7 @@ interface Size {
 }
 
 /** A story made ready to be compared with others. It holds until another story marks its terms. */
-export interface Subject {
+interface Subject {
   story: Story
   mark: number
   size: Size

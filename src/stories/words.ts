@@ -1,5 +1,5 @@
 /** A few characters of a script without spaces. */
-export interface Slice {
+interface Slice {
   text: string
   /** How much it says beside a whole word. */
   scale: number
