@@ -1,9 +1,7 @@
 import type { Entry, Story } from './story'
 
-/** Of the best title's typicality. */
-const TYPICAL_SHARE = 0.95
 /** The headline on show has a lower bar to clear, so that it does not flip between refreshes. */
-const SITTING_SHARE = 0.85
+const SITTING_SHARE = 0.9
 
 /** How much of what the story's other titles say is in this one. The story must have marked its terms. */
 function typicality({ titleTerms, words }: Entry): number {
@@ -18,7 +16,7 @@ export function leadOf(story: Story): Entry {
   story.markTerms()
   const scores = entries.map(typicality)
   // A few titles hardly show what is typical, so the bar rises with their number.
-  const bar = scores.reduce((best, score) => Math.max(best, score)) * TYPICAL_SHARE * (1 - 1 / entries.length)
+  const bar = scores.reduce((best, score) => Math.max(best, score)) * (1 - 1 / entries.length)
   const choice = entries
     .filter((_, index) => scores[index] >= bar)
     .reduce((lead, entry) => (entry.feed.priority < lead.feed.priority ? entry : lead))

@@ -32,7 +32,7 @@ function* matchesOf(stories: Set<Story>): Work<Match[]> {
       terms = 0
       yield
     }
-    const neighbours = neighboursOf(story)
+    const neighbours = neighboursOf(story, stories.size)
     if (neighbours.length === 0) continue
     const subject = subjectOf(story)
     for (const other of neighbours) {

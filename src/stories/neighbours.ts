@@ -3,10 +3,12 @@ import type { Story } from './story'
 import { newMark, UNIT, type Use } from './terms'
 
 /** How many uses of its terms a story may follow, which bounds the cost of an article however many there are. */
-const VISITS_PER_ARTICLE = 150
+const VISITS_PER_ARTICLE = 600
+/** When a whole day comes at once, the first pass is hasty: what it merges is searched again with care. */
+const HASTY_VISITS_PER_ARTICLE = 150
+const MOST_CAREFUL_SEARCHES = 500
 /** A term in the summary only is followed if it is this much rarer than one in a title. */
 const SUMMARY_COST = 4
-const MOST_STORIES_PER_TERM = 96
 /** Far under what a merge takes. The overlap, over both masses' roots, is about a cosine times a typical squared weight. */
 const LEAST_OVERLAP = 1.5
 const SPARE_NEIGHBOURS = 4
@@ -16,8 +18,8 @@ function costOf({ term, titles }: Use): number {
 }
 
 /** The uses of the rarest terms that other stories have too, as many as the budget allows. */
-function leadsOf({ uses, entries }: Story): Use[] {
-  for (let limit = MOST_STORIES_PER_TERM; ; limit *= 0.75) {
+function leadsOf({ uses, entries }: Story, visitsPerArticle: number): Use[] {
+  for (let limit = visitsPerArticle / 2; ; limit *= 0.75) {
     const leads: Use[] = []
     let visits = 0
     for (let index = 0; index < uses.length; index++) {
@@ -26,7 +28,7 @@ function leadsOf({ uses, entries }: Story): Use[] {
       leads.push(uses[index])
       visits += count
     }
-    if (visits <= VISITS_PER_ARTICLE * entries.length) return leads
+    if (visits <= visitsPerArticle * entries.length) return leads
   }
 }
 
@@ -34,11 +36,11 @@ function nearness({ overlap, mass }: Story): number {
   return (overlap * overlap) / mass
 }
 
-/** The few stories that are worth an exact comparison with this one. */
-export function neighboursOf(story: Story): Story[] {
+/** The few stories that are worth an exact comparison with this one, which is one of so many `searches` in its round. */
+export function neighboursOf(story: Story, searches: number): Story[] {
   const mark = newMark()
   const found: Story[] = []
-  const uses = leadsOf(story)
+  const uses = leadsOf(story, searches > MOST_CAREFUL_SEARCHES ? HASTY_VISITS_PER_ARTICLE : VISITS_PER_ARTICLE)
   story.mark = mark
   for (let index = 0; index < uses.length; index++) {
     const { term, strength } = uses[index]
