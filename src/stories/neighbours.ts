@@ -5,7 +5,7 @@ import { newMark, UNIT, type Use } from './terms'
 /** How many uses of its terms a story may follow, which bounds the cost of an article however many there are. */
 const VISITS_PER_ARTICLE = 600
 /** When a whole day comes at once, the first pass is hasty: what it merges is searched again with care. */
-const HASTY_VISITS_PER_ARTICLE = 150
+const HASTY_VISITS_PER_ARTICLE = 80
 const MOST_CAREFUL_SEARCHES = 500
 /** A term in the summary only is followed if it is this much rarer than one in a title. */
 const SUMMARY_COST = 4
