@@ -1,14 +1,14 @@
 import type { ViewLayout } from '@/src/types'
-import { canvasHeight, focusOf, heightToFill, type Point } from './geometry'
+import { canvasHeight, focusOf, type Point } from './geometry'
 
 export const STEP_MS = 100
-/** How far below the starting layout a bubble may drift, in points. */
-export const DRIFT_ROOM = 24
+/** How far below the starting layout a bubble may drift, in points. A tight board needs it to loosen. */
+export const DRIFT_ROOM = 64
 
 /** How hard a story tries to rise, against the one ranked above it. The next lead is nearly always one of the first few. */
-const DRIVE_FADE = 0.7
-/** The lead is content above this share of the first screen. */
-const LEAD_GOAL = 0.35
+const DRIVE_FADE = 0.72
+/** A story stops climbing at this share of the first screen. */
+const GOAL = 0.2
 
 export interface Body extends Point {
   radius: number
@@ -18,7 +18,7 @@ export interface Body extends Point {
   /** The direction of its wandering, in radians, and how fast that turns. */
   heading: number
   turn: number
-  /** Below this y the story is lower than its rank deserves. */
+  /** The y that it climbs to. */
   goal: number
   drive: number
   /** From 0 at its goal up to its drive when far below it. */
@@ -54,7 +54,7 @@ export function createWorld({ circles, width }: ViewLayout, viewportHeight: numb
     vy: 0,
     heading: randomSigned(world) * Math.PI,
     turn: randomSigned(world),
-    goal: Math.max(viewportHeight * LEAD_GOAL, focus.y + radius) + heightToFill(circles.slice(0, rank), width, 1),
+    goal: Math.max(viewportHeight * GOAL, focus.y + radius),
     drive: DRIVE_FADE ** rank,
     urge: 0
   }))

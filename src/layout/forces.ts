@@ -5,22 +5,22 @@ const WANDER = 3.2
 /** The fastest that a wandering direction turns, in radians a second. */
 const TURN = 0.7
 const STEPS_PER_TURN = 40
-const LIFT = 0.8
+const LIFT = 0.9
 /** Further lift, in full from this depth down. It closes holes without pressing hard on the first screen. */
-const DEEP_LIFT = 0.9
+const DEEP_LIFT = 1
 const DEPTH = 2000
 /** Further pull on a few bubbles, which have no crowd to keep them together. */
 const CLUSTER_PULL = 1.8
 const FOCUS_RADIUS = 60
 const RISE = 8
 const URGE_RAMP = 170
-const CUSHION = 12
+const CUSHION = 11
 const WALL_CUSHION = 5
 /** Speed for each point of cushion squeezed. Six neighbours at much more than this would overshoot in one step, and tremble. */
 const STIFFNESS = 2.4
 /** The lower of two bubbles gives way by this much more, or the lift of the whole column would press the top still. */
-const YIELD = 0.11
-const ROLL = 13
+const YIELD = 0.14
+const ROLL = 14
 /** Neighbours on the open side are rolled this much harder, so that they clear the way first. */
 const OPEN_SIDE_BIAS = 0.8
 /** The widest gap across which two bubbles act on each other. */

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { fitLabel } from './label'
 import { textWidth } from './textWidth'
 
