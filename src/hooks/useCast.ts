@@ -15,9 +15,8 @@ interface Staging {
   settled: boolean
 }
 
-/** A view that the reader chose shows what is in sight at once. One that a refresh has just filled fades in. */
+/** A view shows what is in sight at once. */
 function firstStaging(board: Board, top: number, height: number): Staging {
-  if (board.isRefreshed) return { board, drawn: new Map(), target: changingCast(new Map(), board), settled: false }
   const target = settledCast(board)
   const inSight = [...target].filter(([, { circle }]) => circle.y + circle.radius > top && circle.y - circle.radius < top + height)
   return { board, drawn: new Map(inSight), target, settled: true }

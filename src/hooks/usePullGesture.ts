@@ -41,7 +41,8 @@ export function usePullGesture(scrollY: SharedValue<number>): Pull {
     letGo()
     if (!pulled) return
     setWaiting(true)
-    void app.refresh('pull').finally(() => setWaiting(false))
+    // The spinner gets its frame before the requests go out.
+    setTimeout(() => app.refresh('pull').finally(() => setWaiting(false)))
   }
 
   useEffect(() => letGo, [])

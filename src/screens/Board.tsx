@@ -4,7 +4,6 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { BoardHeader } from '@/src/components/board/BoardHeader'
 import { BubbleBoard } from '@/src/components/board/BubbleBoard'
-import { EmptyBoard } from '@/src/components/board/EmptyBoard'
 import { NoticeBar } from '@/src/components/NoticeBar'
 import type { Viewport } from '@/src/store/board'
 import { app, useApp } from '@/src/store/instance'
@@ -25,13 +24,7 @@ export function BoardScreen(): ReactElement {
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
       <BoardHeader />
       <View style={styles.fill} onLayout={measure}>
-        {viewport &&
-          board &&
-          (board.stories.length > 0 ? (
-            <BubbleBoard key={board.viewKey} board={board} viewportHeight={viewport.height} />
-          ) : (
-            <EmptyBoard viewport={viewport} />
-          ))}
+        {viewport && board && <BubbleBoard key={board.viewKey} board={board} viewport={viewport} />}
       </View>
       <NoticeBar />
     </SafeAreaView>

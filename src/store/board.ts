@@ -52,7 +52,7 @@ export function createBoard(store: AppStore, { storage, now }: Services): BoardA
     if (drifted) layouts = { ...layouts, [board.viewKey]: drifted }
   }
 
-  function place({ news, lastRefresh }: RefreshResult, isRefreshed: boolean): Board | null {
+  function place({ news, lastRefresh }: RefreshResult): Board | null {
     const { loaded, preferences, awaitingSources } = store.getState()
     if (!loaded || !viewport) return null
     const viewKey = viewKeyOf(preferences)
@@ -61,12 +61,12 @@ export function createBoard(store: AppStore, { storage, now }: Services): BoardA
     const layout = arrange(stories, layouts[viewKey], viewport)
     layouts = withoutExpired({ ...layouts, [viewKey]: layout }, news)
     void storage.layouts.write(layouts)
-    return { viewKey, stories, layout, isRefreshed }
+    return { viewKey, stories, layout }
   }
 
   function compose(): void {
     notePositions()
-    store.setState((state) => ({ board: place(state, false) }))
+    store.setState((state) => ({ board: place(state) }))
   }
 
   function show(result: RefreshResult): void {
@@ -75,7 +75,7 @@ export function createBoard(store: AppStore, { storage, now }: Services): BoardA
     layouts = Object.fromEntries(Object.entries(layouts).filter(([key]) => !provisional.has(key)))
     provisional.clear()
     if (store.getState().news.clusters.size === 0) touched = false
-    store.setState({ ...result, heldRefresh: null, board: place(result, true) })
+    store.setState({ ...result, heldRefresh: null, board: place(result) })
   }
 
   store.subscribe(({ awaitingSources }) => awaitingSources || provisional.clear())

@@ -35,8 +35,6 @@ export interface Board {
   viewKey: string
   stories: RankedStory[]
   layout: ViewLayout
-  /** A refresh brought it, not the reader's choice of view or a restart. */
-  isRefreshed: boolean
 }
 
 /** Being offline is not stored: the last start says nothing of this one. */

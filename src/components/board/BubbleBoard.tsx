@@ -9,25 +9,26 @@ import { useReduceMotion } from '@/src/hooks/useReduceMotion'
 import { useScene } from '@/src/hooks/useScene'
 import { useScreenReader } from '@/src/hooks/useScreenReader'
 import { t } from '@/src/locales/translate'
-import { isHeld } from '@/src/store/board'
+import { isHeld, type Viewport } from '@/src/store/board'
 import { useApp } from '@/src/store/instance'
 import type { Board } from '@/src/store/state'
 import { useAppTheme } from '@/src/theme'
 
 import { BubbleCanvas } from './BubbleCanvas'
+import { EmptyBoard } from './EmptyBoard'
 import { LeadMarker } from './LeadMarker'
 import { PullScroller } from './PullScroller'
 import { RankedList } from './RankedList'
 
 interface Props {
   board: Board
-  viewportHeight: number
+  viewport: Viewport
 }
 
 const offsetOfView = new Map<string, number>()
 
 /** One view's bubbles. It is mounted anew for each view, and returns to where that view was scrolled. */
-export function BubbleBoard({ board, viewportHeight }: Props): ReactElement {
+export function BubbleBoard({ board, viewport }: Props): ReactElement {
   const { viewKey, stories } = board
   const { colors } = useAppTheme()
   const reduceMotion = useReduceMotion()
@@ -37,7 +38,8 @@ export function BubbleBoard({ board, viewportHeight }: Props): ReactElement {
   const screenReader = useScreenReader()
   const [startAt] = useState(offsetOfView.get(viewKey) ?? 0)
   const scrollY = useSharedValue(startAt)
-  const stage = useScene(board, scrollY, viewportHeight, focused && foreground && !held && !reduceMotion && !screenReader)
+  const hasBubbles = stories.length > 0 && !screenReader
+  const stage = useScene(board, scrollY, viewport.height, hasBubbles && focused && foreground && !held && !reduceMotion)
   const scroller = useAnimatedRef<Animated.ScrollView>()
 
   useLayoutEffect(() => {
@@ -48,13 +50,17 @@ export function BubbleBoard({ board, viewportHeight }: Props): ReactElement {
 
   return (
     <>
-      <PullScroller scroller={scroller} scrollY={scrollY} startAt={startAt}>
+      <PullScroller scroller={scroller} scrollY={scrollY} startAt={startAt} empty={stories.length === 0}>
         {screenReader ? <RankedList stories={stories} /> : <BubbleCanvas board={board} stage={stage} />}
-        <Text variant="bodyMedium" style={[styles.end, { color: colors.onSurfaceVariant }]}>
-          {t('board.end', { count: stories.length })}
-        </Text>
+        {stories.length === 0 ? (
+          <EmptyBoard viewport={viewport} />
+        ) : (
+          <Text variant="bodyMedium" style={[styles.end, { color: colors.onSurfaceVariant }]}>
+            {t('board.end', { count: stories.length })}
+          </Text>
+        )}
       </PullScroller>
-      {!screenReader && (
+      {hasBubbles && (
         <LeadMarker lead={stories[0]} stage={stage} onScrollTo={(y) => scroller.current?.scrollTo({ y, animated: !reduceMotion })} />
       )}
     </>

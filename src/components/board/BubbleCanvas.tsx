@@ -43,7 +43,7 @@ export function BubbleCanvas({ board, stage }: { board: Board; stage: Stage }): 
 
   return (
     <GestureDetector gesture={tap} touchAction="manipulation">
-      <View collapsable={false} style={{ height: canvasHeight(circles) + DRIFT_ROOM }}>
+      <View collapsable={false} style={{ height: circles.length > 0 ? canvasHeight(circles) + DRIFT_ROOM : 0 }}>
         {cast.map((member) => (
           <Bubble key={member.story.id} {...member} stage={stage} fontScale={fontScale} pressedId={pressedId} />
         ))}

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react'
-import { useSharedValue } from 'react-native-reanimated'
 
 import { EmptyState, type NextStep } from '@/src/components/EmptyState'
 import { placeName, t } from '@/src/locales/translate'
@@ -10,7 +9,6 @@ import { app, useApp } from '@/src/store/instance'
 import type { BoardView } from '@/src/types'
 
 import { BoardSkeleton } from './BoardSkeleton'
-import { PullScroller } from './PullScroller'
 
 function waysOut(reason: Exclude<EmptyReason, 'loading'>, view: BoardView): { icon: string; steps: NextStep[] } {
   const clear = { label: t('empty.clearFilters'), onPress: app.preferences.clearFilters }
@@ -34,13 +32,8 @@ function waysOut(reason: Exclude<EmptyReason, 'loading'>, view: BoardView): { ic
 export function EmptyBoard({ viewport }: { viewport: Viewport }): ReactElement {
   const reason = useApp(emptyReason)
   const view = useApp((state) => state.preferences)
-  const scrollY = useSharedValue(0)
   if (reason === 'loading') return <BoardSkeleton viewport={viewport} />
 
   const phrase = reason === 'sourcesOff' && view.scope === 'global' ? 'allSourcesOff' : reason
-  return (
-    <PullScroller scrollY={scrollY}>
-      <EmptyState message={t(`empty.${phrase}`, { place: placeName(view.scope, view) })} {...waysOut(reason, view)} />
-    </PullScroller>
-  )
+  return <EmptyState message={t(`empty.${phrase}`, { place: placeName(view.scope, view) })} {...waysOut(reason, view)} />
 }

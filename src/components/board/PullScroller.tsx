@@ -10,16 +10,17 @@ import { usePullGesture } from '@/src/hooks/usePullGesture'
 import { PullIndicator } from './PullIndicator'
 
 interface Props {
-  scroller?: AnimatedRef<Animated.ScrollView>
+  scroller: AnimatedRef<Animated.ScrollView>
   scrollY: SharedValue<number>
-  startAt?: number
+  startAt: number
+  empty: boolean
   children: ReactNode
 }
 
 /** A browser keeps for itself a drag in any direction that `touchAction` names, so at the top it is left only one. */
 const LEAVES_PULLS = Platform.select({ web: { touchAction: 'pan-down' } as ViewStyle })
 
-export function PullScroller({ scroller, scrollY, startAt = 0, children }: Props): ReactElement {
+export function PullScroller({ scroller, scrollY, startAt, empty, children }: Props): ReactElement {
   const { gesture, scrolling, distance, waiting } = usePullGesture(scrollY)
   const [atTop, setAtTop] = useState(startAt <= 0)
   const [height, setHeight] = useState(0)
@@ -47,7 +48,7 @@ export function PullScroller({ scroller, scrollY, startAt = 0, children }: Props
             <View
               collapsable={false}
               onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-              style={[styles.grow, !atTop && { minHeight: height }]}>
+              style={[styles.grow, !atTop && !empty && { minHeight: height }]}>
               {children}
             </View>
           </GestureDetector>
