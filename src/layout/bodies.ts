@@ -8,7 +8,7 @@ export const DRIFT_ROOM = 64
 /** How hard a story tries to rise, against the one ranked above it. The next lead is nearly always one of the first few. */
 const DRIVE_FADE = 0.72
 /** A story stops climbing at this share of the first screen. */
-const GOAL = 0.2
+const GOAL = 0.35
 
 export interface Body extends Point {
   radius: number
