@@ -1,13 +1,9 @@
 import { arrange } from '@/src/layout/arrange'
+import type { Viewport } from '@/src/layout/geometry'
 import { rankStories } from '@/src/stories/ranking'
 import type { BoardView, News, ViewLayout } from '@/src/types'
 
 import type { AppState, AppStore, Board, RefreshResult, Services } from './state'
-
-export interface Viewport {
-  width: number
-  height: number
-}
 
 /** Where the given board's bubbles have drifted to, or null if it is not the one being drawn. */
 export type DriftReader = (board: Board) => ViewLayout | null

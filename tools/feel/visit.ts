@@ -15,6 +15,7 @@ function gated(mode: Mode): { mode: Mode; letThrough(page: Page): Promise<void> 
     mode: { ...mode, answer: (...request) => gate.then(() => mode.answer(...request)).finally(() => (askedAt = Date.now())) },
     async letThrough(page) {
       open()
+      await page.waitForSelector(BUBBLE, { state: 'attached', timeout: 60_000 })
       // A refresh is over when feeds are no longer asked and nothing more is being stored.
       for (let stored = -1, before = -2; stored !== before || Date.now() - askedAt < 3 * REST_MS;) {
         await page.waitForTimeout(2 * REST_MS)

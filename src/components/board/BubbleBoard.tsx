@@ -8,8 +8,9 @@ import { useForeground } from '@/src/hooks/useForeground'
 import { useReduceMotion } from '@/src/hooks/useReduceMotion'
 import { useScene } from '@/src/hooks/useScene'
 import { useScreenReader } from '@/src/hooks/useScreenReader'
+import type { Viewport } from '@/src/layout/geometry'
 import { t } from '@/src/locales/translate'
-import { isHeld, type Viewport } from '@/src/store/board'
+import { isHeld } from '@/src/store/board'
 import { useApp } from '@/src/store/instance'
 import type { Board } from '@/src/store/state'
 import { useAppTheme } from '@/src/theme'
@@ -68,5 +69,5 @@ export function BubbleBoard({ board, viewport }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  end: { textAlign: 'center', paddingTop: 12, paddingBottom: 28 }
+  end: { textAlign: 'center', paddingBottom: 28 }
 })

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import { ActivityIndicator, Icon } from 'react-native-paper'
+import { ActivityIndicator, StyleSheet } from 'react-native'
+import { Icon } from 'react-native-paper'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { PULL_TO_REFRESH_PT, type Pull } from '@/src/hooks/usePullGesture'
@@ -20,7 +20,7 @@ export function PullIndicator({ distance, waiting }: Pick<Pull, 'distance' | 'wa
   return (
     <Animated.View aria-hidden={!waiting} style={[styles.disc, { backgroundColor: colors.elevation.level3 }, motion]}>
       {waiting ? (
-        <ActivityIndicator size={22} aria-label={t('board.updating')} />
+        <ActivityIndicator color={colors.primary} aria-label={t('board.updating')} />
       ) : (
         <Icon source="refresh" size={24} color={colors.primary} />
       )}
