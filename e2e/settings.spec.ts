@@ -36,15 +36,15 @@ test.describe('with one source', () => {
     network.publish('blog', COMET)
     await reader.openSources()
     for (const [typed, message] of [
-      ['http://blog.example/feed', 'must start with https://'],
-      ['courier.example/feed', 'This feed is already listed'],
+      ['http://blog.example/rss', 'must start with https://'],
+      ['courier.example/rss', 'This feed is already listed'],
       [urlOf('nowhere'), 'Feed unreachable']
     ]) {
       await reader.addFeed(typed)
       await expect(page.getByRole('alert')).toContainText(message)
       await expect(page.getByRole('textbox')).toHaveValue(typed)
     }
-    await reader.addFeed('  Blog.Example/feed ')
+    await reader.addFeed('  Blog.Example/rss ')
     await expect(page.getByRole('switch', { name: 'The blog' })).toContainText(/Europe · France.*OK/)
     await reader.restart()
     await expect(reader.bubbles).toHaveCount(2)

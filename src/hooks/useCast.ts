@@ -23,8 +23,8 @@ function firstStaging(board: Board, top: number, height: number): Staging {
 }
 
 /** The bubbles to draw, most important first. Changes spread outwards from the middle of the screen, a few each frame. */
-export function useCast(board: Board, { scrollY, viewportHeight }: Stage): CastMember[] {
-  const [staging, setStaging] = useState(() => firstStaging(board, scrollY.get(), viewportHeight))
+export function useCast(board: Board, { scrollY, viewportHeight }: Stage, startAt: number): CastMember[] {
+  const [staging, setStaging] = useState(() => firstStaging(board, startAt, viewportHeight))
   if (staging.board !== board) setStaging({ board, drawn: staging.drawn, target: changingCast(staging.drawn, board), settled: false })
 
   useEffect(() => {

@@ -70,7 +70,7 @@ test('the 51st source is refused, whether switched on or added', async () => {
 describe('adding a feed', () => {
   const custom = (phone) => phone.state().sources.filter(({ builtIn }) => !builtIn)
 
-  test.each(['https://blog.example/feed', '  https://blog.example/feed\n', 'HTTPS://Blog.Example/feed', 'blog.example/feed'])(
+  test.each(['https://blog.example/rss', '  https://blog.example/rss\n', 'HTTPS://Blog.Example/rss', 'blog.example/rss'])(
     '%j takes its name and articles from one fetch',
     async (typed) => {
       const phone = await travellingPhone()
@@ -89,9 +89,9 @@ describe('adding a feed', () => {
     ['invalid', urlOf('blog'), toRss('No items', [])],
     ['unreachable', urlOf('blog'), 'hang'],
     ['unreachable', urlOf('blog'), { status: 404 }],
-    ['not-https', 'http://blog.example/feed', ''],
+    ['not-https', 'http://blog.example/rss', ''],
     ['empty', '  ', ''],
-    ['listed', ' PE3.example/feed', '']
+    ['listed', ' PE3.example/rss', '']
   ])('acceptance 10: is refused as %s for %j answering %j', async (problem, typed, answer) => {
     const phone = await travellingPhone()
     phone.answer('blog', answer)

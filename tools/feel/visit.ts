@@ -60,7 +60,8 @@ export async function visit(browser: Browser, build: string, news: Mode): Promis
     const figures: Record<string, number> = { 'longest block, first refresh': await refresh() }
     await pull()
     figures['longest block, later refresh'] = await refresh()
-    await page.reload()
+    await page.goto('about:blank')
+    await page.goto(preview.url)
     figures['start to cached board'] = await timeToBoard(page)
     figures['longest block, refresh after restart'] = await refresh()
     figures['frames within 17 ms (%)'] = 100 * (await shareOfFramesInBudget(page))

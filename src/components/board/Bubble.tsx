@@ -1,5 +1,5 @@
 import { memo, useEffect, type ReactElement } from 'react'
-import { Platform, StyleSheet, type ViewStyle } from 'react-native'
+import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated'
 
 import type { CastMember } from '@/src/hooks/cast'
@@ -19,8 +19,6 @@ interface Props extends CastMember {
 }
 
 const PRESSED_OPACITY = 0.7
-/** Without it a browser paints the text again at every move. */
-const OWN_LAYER = Platform.select({ web: { willChange: 'transform' } as ViewStyle })
 
 export const Bubble = memo(function Bubble({
   story,
@@ -69,5 +67,5 @@ export const Bubble = memo(function Bubble({
 })
 
 const styles = StyleSheet.create({
-  bubble: { position: 'absolute', borderRadius: 999, alignItems: 'center', justifyContent: 'center', ...OWN_LAYER }
+  bubble: { position: 'absolute', borderRadius: 999, alignItems: 'center', justifyContent: 'center' }
 })

@@ -52,7 +52,7 @@ export function BubbleBoard({ board, viewport }: Props): ReactElement {
   return (
     <>
       <PullScroller scroller={scroller} scrollY={scrollY} startAt={startAt} empty={stories.length === 0}>
-        {screenReader ? <RankedList stories={stories} /> : <BubbleCanvas board={board} stage={stage} />}
+        {screenReader ? <RankedList stories={stories} /> : <BubbleCanvas board={board} stage={stage} startAt={startAt} />}
         {stories.length === 0 ? (
           <EmptyBoard viewport={viewport} />
         ) : (

@@ -17,10 +17,17 @@ const TAP_SLOP_PT = 10
 /** A slow press is still a tap: the board has no long press. */
 const LONGEST_TAP_MS = 5000
 
-export function BubbleCanvas({ board, stage }: { board: Board; stage: Stage }): ReactElement {
+interface Props {
+  board: Board
+  stage: Stage
+  /** The scroll offset that the view opens at. */
+  startAt: number
+}
+
+export function BubbleCanvas({ board, stage, startAt }: Props): ReactElement {
   const { scene, progress } = stage
   const { fontScale } = useWindowDimensions()
-  const cast = useCast(board, stage)
+  const cast = useCast(board, stage, startAt)
   const pressedId = useSharedValue<string | null>(null)
   const { circles } = board.layout
 

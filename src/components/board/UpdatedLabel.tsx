@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router'
 import { useEffect, useState, type ReactElement } from 'react'
 import { Text } from 'react-native-paper'
 
-import { updatedAgo } from '@/src/locales/times'
+import { updatedAgo } from '@/src/locales/updatedAgo'
 import { t } from '@/src/locales/translate'
 import { useApp } from '@/src/store/instance'
 import { preview } from '@/src/store/preview'

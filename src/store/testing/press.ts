@@ -1,24 +1,10 @@
+import { feed, HOUR, MINUTE } from '@/src/stories/testing/newsroom'
 import { toRss } from '@/tools/rss'
 
-export const MINUTE = 60_000
-export const HOUR = 60 * MINUTE
+export { feed, HOUR, MINUTE }
 export const START = Date.UTC(2026, 4, 12, 12)
 
-export const urlOf = (id) => `https://${id}.example/feed`
-
-export const feed = (id, fields = {}) => ({
-  id,
-  name: id,
-  url: urlOf(id),
-  publisher: id,
-  publisherCountry: 'FR',
-  region: 'global',
-  country: null,
-  language: 'en',
-  defaultCategory: null,
-  priority: 2,
-  ...fields
-})
+export const urlOf = (id) => feed(id).url
 
 /** A headline that shares no word with that of another number. */
 export const headline = (number) => [...'bdfg'].map((letter) => number + letter).join(' ')

@@ -1,4 +1,4 @@
-import { updatedAgo } from './times'
+import { updatedAgo } from './updatedAgo'
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }, { languageCode: 'en' }] }))
 
