@@ -31,7 +31,11 @@ export async function installProbes(page: Page): Promise<void> {
   }, BUBBLE)
 }
 
-export const timeToBoard = (page: Page): Promise<number> => page.evaluate(() => probes.boardDrawn)
+/** Unlike `evaluate`, it gives up if the screen never changes. */
+const timeOf = async (page: Page, probe: 'boardDrawn' | 'reaction'): Promise<number> =>
+  (await page.waitForFunction((name) => probes[name], probe)).jsonValue()
+
+export const timeToBoard = (page: Page): Promise<number> => timeOf(page, 'boardDrawn')
 
 /** From the finger lifting to the first frame with the other view's bubbles, or with the sheet on screen. */
 export async function timeTap(page: Page, target: Locator, awaited: 'board' | 'sheet'): Promise<number> {
@@ -41,7 +45,7 @@ export async function timeTap(page: Page, target: Locator, awaited: 'board' | 's
       const old = document.querySelector(bubble)
       const isShown = (): boolean =>
         what === 'board'
-          ? ![old, null].includes(document.querySelector(bubble))
+          ? document.querySelector(bubble) !== old
           : (document.querySelector('[data-testid=story]')?.getBoundingClientRect().top ?? Infinity) < innerHeight
       probes.reaction = new Promise((resolve) => {
         const time = async ({ timeStamp }: Event): Promise<void> => resolve((await probes.whenDrawn(isShown)) - timeStamp)
@@ -55,7 +59,7 @@ export async function timeTap(page: Page, target: Locator, awaited: 'board' | 's
   // As long as a real finger stays down.
   await page.waitForTimeout(80)
   await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] })
-  return page.evaluate(() => probes.reaction)
+  return timeOf(page, 'reaction')
 }
 
 export async function shareOfFramesInBudget(page: Page): Promise<number> {

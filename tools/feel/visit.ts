@@ -57,6 +57,7 @@ export async function visit(browser: Browser, build: string, news: Mode): Promis
 
   try {
     await page.goto(preview.url)
+    await page.waitForSelector('[data-testid=skeleton]')
     const figures: Record<string, number> = { 'longest block, first refresh': await refresh() }
     await pull()
     figures['longest block, later refresh'] = await refresh()
@@ -65,7 +66,7 @@ export async function visit(browser: Browser, build: string, news: Mode): Promis
     figures['start to cached board'] = await timeToBoard(page)
     figures['longest block, refresh after restart'] = await refresh()
     figures['frames within 17 ms (%)'] = 100 * (await shareOfFramesInBudget(page))
-    figures['chip, new view'] = await choose('Business')
+    figures['chip, new view'] = await choose('Tech')
     figures['chip, known view'] = await choose('All')
     figures['scope, new view'] = await choose('Country')
     figures['scope, known view'] = await choose('Global')
