@@ -1,4 +1,4 @@
-import { feed, HOUR, MINUTE, urlOf } from '@/src/store/testing/press'
+import { feed, HOUR, MINUTE, urlOf } from '@/src/store/testing/feedFixtures'
 
 import { BRIDGE, COMET, CUP, FERRY, outlets, publishCatalogue, publishFullDay } from './support/news'
 import { furthestMove } from './support/reader'

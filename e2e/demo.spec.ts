@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs'
 import { join } from 'node:path'
 
-import { feed, rssOf, START } from '@/src/store/testing/press'
+import { feed, rssOf, START } from '@/src/store/testing/feedFixtures'
 import { CATEGORIES } from '@/src/types'
 import { captureMode } from '@/tools/demo/captureMode'
 import { sampleMode } from '@/tools/demo/sampleMode'

@@ -1,4 +1,4 @@
-import { headline, MINUTE } from '@/src/store/testing/press'
+import { headline, MINUTE } from '@/src/store/testing/feedFixtures'
 
 import { BRIDGE, CUP, FERRY, publishFullDay } from './support/news'
 import { furthestMove } from './support/reader'

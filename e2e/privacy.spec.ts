@@ -1,4 +1,4 @@
-import { CATALOGUE } from '@/src/feeds/catalogue'
+import { CATALOGUE } from '@/src/feeds/catalogue/catalogue'
 
 import { publishCatalogue } from './support/news'
 import { expect, test } from './support/test'

@@ -1,4 +1,4 @@
-import { feed, MINUTE } from '@/src/store/testing/press'
+import { feed, MINUTE } from '@/src/store/testing/feedFixtures'
 import { contrast } from '@/src/testing/contrast'
 
 import { FERRY, outlets } from './support/news'

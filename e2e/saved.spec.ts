@@ -1,6 +1,6 @@
 import { createMemoryStore } from '@/src/storage/memory'
 import { openStorage } from '@/src/storage/storage'
-import { START } from '@/src/store/testing/press'
+import { START } from '@/src/store/testing/feedFixtures'
 
 import { expect, test } from './support/test'
 

@@ -1,4 +1,4 @@
-import { feed, urlOf } from '@/src/store/testing/press'
+import { feed, urlOf } from '@/src/store/testing/feedFixtures'
 
 import { COMET, FERRY, publishCatalogue } from './support/news'
 import { expect, test } from './support/test'

@@ -1,4 +1,4 @@
-import { feed, MINUTE, urlOf } from '@/src/store/testing/press'
+import { feed, MINUTE, urlOf } from '@/src/store/testing/feedFixtures'
 
 import { version } from '../package.json'
 import { COMET, FERRY, outlets } from './support/news'

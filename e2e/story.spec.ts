@@ -1,4 +1,4 @@
-import { feed, MINUTE } from '@/src/store/testing/press'
+import { feed, MINUTE } from '@/src/store/testing/feedFixtures'
 
 import { FERRY, outlets, publishFullDay } from './support/news'
 import { expect, test } from './support/test'

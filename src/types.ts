@@ -107,7 +107,7 @@ export interface News {
   articles: ReadonlyMap<string, Article>
   clusters: ReadonlyMap<string, StoryCluster>
   /** Expired articles that their feed cannot date, by id, with when a feed last listed them. They must not return as new. */
-  retired: ReadonlyMap<string, Time>
+  expiredIds: ReadonlyMap<string, Time>
 }
 
 /** Score and radius depend on the moment and the view, so they are worked out and never stored. */

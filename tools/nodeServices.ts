@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto'
 
-import type { FeedClient } from '@/src/feeds/client'
+import type { FeedClient } from '@/src/feeds/http/client'
 import { createMemoryStore } from '@/src/storage/memory'
 import { openStorage } from '@/src/storage/storage'
 import type { Services } from '@/src/store/state'

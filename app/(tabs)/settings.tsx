@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/src/screens/Settings'
+export { PreferencesScreen as default } from '@/src/screens/Preferences'

@@ -1,4 +1,4 @@
-import { rssOf, START, urlOf } from '@/src/store/testing/press'
+import { rssOf, START, urlOf } from '@/src/store/testing/feedFixtures'
 
 /** Nothing leaves the machine: an address with an answer gets it, and any other that is not loopback is aborted. */
 export async function interceptNetwork(context) {

@@ -1,5 +1,5 @@
-import { CATALOGUE } from '@/src/feeds/catalogue'
-import { feed, headline, MINUTE, rssOf } from '@/src/store/testing/press'
+import { CATALOGUE } from '@/src/feeds/catalogue/catalogue'
+import { feed, headline, MINUTE, rssOf } from '@/src/store/testing/feedFixtures'
 
 export const FERRY = 'Ferry strike halts island crossings'
 export const COMET = 'Comet lights up southern skies'

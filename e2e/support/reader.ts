@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test'
 
-import { MINUTE } from '@/src/store/testing/press'
+import { MINUTE } from '@/src/store/testing/feedFixtures'
 
 const REFRESH_ANIMATION_MS = 600
 

@@ -1,4 +1,4 @@
-import { COUNTRIES } from '@/src/feeds/countries'
+import { COUNTRIES } from '@/src/feeds/catalogue/countries'
 import { countryName } from './countryNames'
 
 test.each([

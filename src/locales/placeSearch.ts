@@ -1,4 +1,4 @@
-import { fold } from '@/src/stories/folding'
+import { fold } from '@/src/stories/text/folding'
 
 export interface Place {
   code: string

@@ -1,7 +1,7 @@
 import { router } from 'expo-router'
 import { openBrowserAsync } from 'expo-web-browser'
 
-import { isWebLink } from '@/src/feeds/links'
+import { isWebLink } from '@/src/feeds/links/links'
 import { app } from '@/src/store/instance'
 
 export type PlaceKind = 'region' | 'country'

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react'
 import { ScrollView, StyleSheet } from 'react-native'
 import { Divider, List, Text } from 'react-native-paper'
 
-import { Page } from '@/src/components/Page'
-import { SectionHeading } from '@/src/components/SectionHeading'
+import { Page } from '@/src/components/common/Page'
+import { SectionHeading } from '@/src/components/common/SectionHeading'
 import { t } from '@/src/locales/translate'
 import { useApp } from '@/src/store/instance'
-import { enabledSources } from '@/src/store/sourceList'
+import { enabledSources } from '@/src/store/sources/sourceList'
 
 export function AboutScreen(): ReactElement {
   const sources = useApp((state) => state.sources)

@@ -4,7 +4,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { BoardHeader } from '@/src/components/board/BoardHeader'
 import { BubbleBoard } from '@/src/components/board/BubbleBoard'
-import { NoticeBar } from '@/src/components/NoticeBar'
+import { NoticeBar } from '@/src/components/common/NoticeBar'
 import type { Viewport } from '@/src/layout/geometry'
 import { app, useApp } from '@/src/store/instance'
 

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit'
 
 /** What the reader made, which nothing can rebuild. */
-export interface Kept<Value> {
+export interface Durable<Value> {
   /** Rejects if the value cannot be read now. A later call tries again. */
   read(): Promise<Value>
   /** Changes apply in order, to what is really stored. Rejects, with nothing lost, if it cannot read or write. */
@@ -21,7 +21,7 @@ export interface Stored<Value> {
   save(value: Value): Promise<unknown>
 }
 
-export function kept<Value>(stored: Stored<Value>): Kept<Value> {
+export function durable<Value>(stored: Stored<Value>): Durable<Value> {
   const inTurn = pLimit(1)
   let known: { value: Value } | undefined
 

@@ -45,7 +45,7 @@ async function expectRecovery(store) {
   const { news: _, ...rest } = cacheWith(NEXT_NEWS)
   await expectToRead(restarted, { ...KEPT, ...rest, saved: [savedArticle(999), ...SAVED] })
   const rebuilt = await restarted.news.read()
-  expect([rebuilt.articles, rebuilt.retired]).toEqual([NEXT_NEWS.articles, NEXT_NEWS.retired])
+  expect([rebuilt.articles, rebuilt.expiredIds]).toEqual([NEXT_NEWS.articles, NEXT_NEWS.expiredIds])
   for (const { articleIds: _, ...summary } of NEXT_NEWS.clusters.values()) expect(rebuilt.clusters.get(summary.id)).toMatchObject(summary)
   return news
 }

@@ -1,4 +1,4 @@
-import { ARTICLES, CLUSTERS, RETIRED } from './newsTables'
+import { ARTICLES, CLUSTERS, EXPIRED_IDS } from './newsTables'
 import { SAVED } from './saved'
 import { LAST_REFRESH, LAYOUTS, PREFERENCES, SOURCE_CHOICES, STATUSES } from './tables'
 import { createFaultyStore } from './testing/faultyStore'
@@ -12,7 +12,7 @@ test.each(Object.keys(values))('format 1 opens whole: %s', async (name) => {
   expect(JSON.parse(plain)).toEqual(values[name])
 })
 
-test.each([ARTICLES, CLUSTERS, RETIRED, SAVED, LAST_REFRESH, LAYOUTS, PREFERENCES, SOURCE_CHOICES, STATUSES])(
+test.each([ARTICLES, CLUSTERS, EXPIRED_IDS, SAVED, LAST_REFRESH, LAYOUTS, PREFERENCES, SOURCE_CHOICES, STATUSES])(
   'every cell of $name is checked',
   (table) => {
     const [row] = JSON.parse(stored[`bubble/1/${table.name}/0`])

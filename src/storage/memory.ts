@@ -1,4 +1,4 @@
-import type { KeyValueStore } from './shelf'
+import type { KeyValueStore } from './pageStore'
 
 /** For the command-line tools, where AsyncStorage does not run. */
 export function createMemoryStore(): KeyValueStore {

@@ -1,5 +1,5 @@
 import type { Article, Category, StoryCluster, Time } from '@/src/types'
-import { areRegions, areTexts, isCategory, isNumber, isRegion, isText } from './cells'
+import { areRegions, areTexts, isCategory, isNumber, isRegion, isText } from './rowGuards'
 import type { Table } from './pages'
 
 type ArticleRow = [
@@ -120,7 +120,7 @@ export const CLUSTERS: Table<StoryCluster, ClusterRow> = {
   })
 }
 
-export const RETIRED: Table<Time, [id: string, listedAt: Time]> = {
+export const EXPIRED_IDS: Table<Time, [id: string, listedAt: Time]> = {
   name: 'retired',
   rowsPerPage: 100,
   isRow: (row): row is [string, Time] => isText(row[0]) && isNumber(row[1]),

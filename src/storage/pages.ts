@@ -1,5 +1,5 @@
 import type { Work, WorkRunner } from '@/src/work'
-import type { OpenShelf } from './shelf'
+import type { OpenPageStore } from './pageStore'
 
 /** How a collection is stored: as pages, each a JSON array of rows. A row starts with its item's id. */
 export interface Table<Item, Row extends [string, ...unknown[]]> {
@@ -30,10 +30,10 @@ const ITEMS_PER_STEP = 500
 /** An item stays on its page for life and new ones join the last, so every change to an item is one atomic write. */
 export function openPages<Item, Row extends [string, ...unknown[]]>(
   table: Table<Item, Row>,
-  openShelf: OpenShelf,
+  openPageStore: OpenPageStore,
   run: WorkRunner
 ): Pages<Item> {
-  const shelf = openShelf(table.name, parsePage)
+  const pageStore = openPageStore(table.name, parsePage)
   let pages: Page<Item>[] = []
   let loaded = false
 
@@ -51,8 +51,8 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
   }
 
   async function load(): Promise<Map<string, Item>> {
-    const numbers = await shelf.list()
-    const contents = await Promise.all(numbers.map(shelf.read))
+    const numbers = await pageStore.list()
+    const contents = await Promise.all(numbers.map(pageStore.read))
     pages = contents.map((items, index) => ({ number: numbers[index], items: items ?? new Map(), unsaved: !items }))
     const all = new Map<string, Item>()
     for (const page of pages) page.items.forEach((item, id) => all.set(id, item))
@@ -87,7 +87,7 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
 
   async function flush(page: Page<Item>): Promise<void> {
     const rows = Array.from(page.items, ([id, item]) => table.toRow(item, id))
-    await (rows.length > 0 ? shelf.write(page.number, JSON.stringify(rows)) : shelf.remove(page.number))
+    await (rows.length > 0 ? pageStore.write(page.number, JSON.stringify(rows)) : pageStore.remove(page.number))
     page.unsaved = false
   }
 
@@ -122,8 +122,8 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
       if (failures.length > 0) throw failures[0]
     },
     async evict(pageCount) {
-      const oldest = (await shelf.list()).slice(0, pageCount)
-      await Promise.all(oldest.map(shelf.remove))
+      const oldest = (await pageStore.list()).slice(0, pageCount)
+      await Promise.all(oldest.map(pageStore.remove))
       for (const page of pages) page.unsaved ||= oldest.includes(page.number)
     }
   }

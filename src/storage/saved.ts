@@ -1,6 +1,6 @@
 import type { Category, SavedArticle, Time } from '@/src/types'
 import type { Stored } from './access'
-import { isCategory, isNumber, isText } from './cells'
+import { isCategory, isNumber, isText } from './rowGuards'
 import type { Pages, Table } from './pages'
 
 type SavedRow = [

@@ -1,21 +1,21 @@
 import type { FeedStatus, News, Preferences, RefreshRecord, SavedArticle, SourceChoices, ViewLayout } from '@/src/types'
 import { finish, type WorkRunner } from '@/src/work'
-import { cached, kept, type Cached, type Kept, type Stored } from './access'
-import { mirroredShelves } from './mirror'
+import { cached, durable, type Cached, type Durable, type Stored } from './access'
+import { backedUpPageStores } from './backupCopy'
 import { linkClusters } from './news'
-import { ARTICLES, CLUSTERS, RETIRED } from './newsTables'
+import { ARTICLES, CLUSTERS, EXPIRED_IDS } from './newsTables'
 import { openPages, type Pages } from './pages'
 import { asSavedList, SAVED } from './saved'
-import { cacheShelves, type KeyValueStore } from './shelf'
+import { cachePageStores, type KeyValueStore } from './pageStore'
 import { LAST_REFRESH, LAYOUTS, PREFERENCES, SOURCE_CHOICES, STATUSES } from './tables'
 
-export type { Cached, Kept, KeyValueStore }
+export type { Cached, Durable, KeyValueStore }
 
 export interface Storage {
-  preferences: Kept<Preferences | null>
-  sourceChoices: Kept<SourceChoices>
+  preferences: Durable<Preferences | null>
+  sourceChoices: Durable<SourceChoices>
   /** Newest first. */
-  saved: Kept<SavedArticle[]>
+  saved: Durable<SavedArticle[]>
   news: Cached<News>
   /** By feed id. */
   statuses: Cached<Record<string, FeedStatus>>
@@ -47,30 +47,30 @@ function asRecord<Item>(pages: Pages<Item>): Stored<Record<string, Item>> {
 }
 
 export function openStorage(store: KeyValueStore, run: WorkRunner): Storage {
-  const cache = cacheShelves(store)
+  const cache = cachePageStores(store)
   const articlePages = openPages(ARTICLES, cache, run)
   const clusterPages = openPages(CLUSTERS, cache, run)
-  const retiredPages = openPages(RETIRED, cache, run)
-  const mirror = mirroredShelves(store, () => articlePages.evict(PAGES_TO_EVICT))
+  const expiredIdPages = openPages(EXPIRED_IDS, cache, run)
+  const backedUp = backedUpPageStores(store, () => articlePages.evict(PAGES_TO_EVICT))
 
   const news: Stored<News> = {
     async load() {
-      const [articles, clusters, retired] = await Promise.all([articlePages.load(), clusterPages.load(), retiredPages.load()])
-      return { articles, clusters: linkClusters(articles, clusters), retired }
+      const [articles, clusters, expiredIds] = await Promise.all([articlePages.load(), clusterPages.load(), expiredIdPages.load()])
+      return { articles, clusters: linkClusters(articles, clusters), expiredIds }
     },
-    async save({ articles, clusters, retired }) {
-      // An article is retired before it goes, or an interruption would let it return as new. A failure stops no later table.
-      await retiredPages.save(retired).catch(() => {})
+    async save({ articles, clusters, expiredIds }) {
+      // An id is remembered before its article goes, or an interruption would let it return as new. A failure stops no later table.
+      await expiredIdPages.save(expiredIds).catch(() => {})
       await clusterPages.save(clusters).catch(() => {})
       await articlePages.save(articles)
     }
   }
 
   return {
-    preferences: kept(asValue(openPages(PREFERENCES, mirror, atOnce), null)),
-    sourceChoices: kept(asValue(openPages(SOURCE_CHOICES, mirror, atOnce), { custom: [], switches: {} })),
-    saved: kept(asSavedList(openPages(SAVED, mirror, atOnce))),
-    news: cached(news, { articles: new Map(), clusters: new Map(), retired: new Map() }),
+    preferences: durable(asValue(openPages(PREFERENCES, backedUp, atOnce), null)),
+    sourceChoices: durable(asValue(openPages(SOURCE_CHOICES, backedUp, atOnce), { custom: [], switches: {} })),
+    saved: durable(asSavedList(openPages(SAVED, backedUp, atOnce))),
+    news: cached(news, { articles: new Map(), clusters: new Map(), expiredIds: new Map() }),
     statuses: cached(asRecord(openPages(STATUSES, cache, atOnce)), {}),
     layouts: cached(asRecord(openPages(LAYOUTS, cache, atOnce)), {}),
     lastRefresh: cached(asValue(openPages(LAST_REFRESH, cache, atOnce), NEVER_REFRESHED), NEVER_REFRESHED)

@@ -1,17 +1,17 @@
 import { createStore } from 'zustand/vanilla'
 
-import { createFeedReader } from '@/src/feeds/reader'
-import { NO_NEWS } from '@/src/stories/desk'
+import { createFeedReader } from '@/src/feeds/http/reader'
+import { NO_NEWS } from '@/src/stories/storyIndex'
 import { isExpired } from '@/src/stories/retention'
 
-import { createBoard, viewKeyOf, type BoardActions } from './board'
-import { createLander } from './landing'
+import { createBoard, viewKeyOf, type BoardActions } from './board/board'
+import { createLander } from './refresh/applyResults'
 import { createPreferences, defaultPreferences, type PreferenceActions } from './preferences'
-import { createRefresher, type Trigger } from './refresh'
+import { createRefresher, type Trigger } from './refresh/refresh'
 import { createSaved, type SavedActions } from './saved'
-import { createSchedule, type Schedule } from './schedule'
-import { listSources, NO_CHOICES } from './sourceList'
-import { createSources, type SourceActions } from './sources'
+import { createSchedule, type Schedule } from './refresh/schedule'
+import { listSources, NO_CHOICES } from './sources/sourceList'
+import { createSources, type SourceActions } from './sources/sources'
 import type { AppState, AppStore, Services } from './state'
 
 export interface App {

@@ -1,7 +1,7 @@
-import { regionOf } from '@/src/feeds/countries'
+import { regionOf } from '@/src/feeds/catalogue/countries'
 import { SCOPES, type Preferences } from '@/src/types'
 
-import { hasStories } from './emptyBoard'
+import { hasStories } from './board/emptyBoard'
 import type { AppStore, Services } from './state'
 
 export interface PreferenceActions {

@@ -1,5 +1,5 @@
-import { createPhone, stepTimeByHand, wait } from './testing/phone'
-import { feed, headline, START, urlOf } from './testing/press'
+import { createTestApp, stepTimeByHand, wait } from './testing/testApp'
+import { feed, headline, START, urlOf } from './testing/feedFixtures'
 
 stepTimeByHand()
 
@@ -8,7 +8,7 @@ const save = (phone, id) =>
 const savedIds = (phone) => phone.state().saved.map(({ articleId }) => articleId)
 
 async function phoneWithSaved(...ids) {
-  const phone = await createPhone([feed('a')]).start()
+  const phone = await createTestApp([feed('a')]).start()
   for (const id of ids) await save(phone, id)
   return phone
 }

@@ -1,6 +1,6 @@
 import type { Article, Category, SavedArticle } from '@/src/types'
 
-import { createMirror } from './mirror'
+import { createOptimisticValue } from './optimisticValue'
 import type { AppStore, Services } from './state'
 
 export interface SavedActions {
@@ -17,14 +17,14 @@ function withItem(list: SavedArticle[], item: SavedArticle, olderCount: number =
 }
 
 export function createSaved(store: AppStore, { storage, now }: Services): SavedActions {
-  const mirror = createMirror(storage.saved, [], (saved) => store.setState({ saved }))
+  const stored = createOptimisticValue(storage.saved, [], (saved) => store.setState({ saved }))
 
   async function insert(item: SavedArticle, olderCount?: number): Promise<void> {
-    if (!(await mirror.change((list) => withItem(list, item, olderCount)))) store.setState({ notice: { kind: 'saveFailed' } })
+    if (!(await stored.change((list) => withItem(list, item, olderCount)))) store.setState({ notice: { kind: 'saveFailed' } })
   }
 
   return {
-    load: mirror.load,
+    load: stored.load,
     save: ({ id, title, summary, link, publishedAt }, sourceName, category) =>
       insert({ articleId: id, title, summary, link, sourceName, category, publishedAt, savedAt: now() }),
     async remove(articleId) {
@@ -32,7 +32,7 @@ export function createSaved(store: AppStore, { storage, now }: Services): SavedA
       const index = saved.findIndex((item) => item.articleId === articleId)
       if (index < 0) return
       store.setState({ notice: { kind: 'removed', undo: () => insert(saved[index], saved.length - 1 - index) } })
-      const removed = await mirror.change((list) => list.filter((item) => item.articleId !== articleId))
+      const removed = await stored.change((list) => list.filter((item) => item.articleId !== articleId))
       if (!removed) store.setState({ notice: { kind: 'changeFailed' } })
     }
   }

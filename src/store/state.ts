@@ -1,6 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla'
 
-import type { FeedClient } from '@/src/feeds/client'
+import type { FeedClient } from '@/src/feeds/http/client'
 import type { Storage } from '@/src/storage/storage'
 import type {
   CatalogueEntry,

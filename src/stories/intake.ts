@@ -1,11 +1,11 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants'
 import type { Article, Feed, FeedItem, News, Time } from '@/src/types'
 import type { Work } from '@/src/work'
-import { labelOf, specificity } from './category'
+import { labelOf, specificity } from './categories/category'
 import { compareText } from './order'
 import { isExpired, isForgotten, isKept } from './retention'
 
-export interface Delivery {
+export interface FeedItems {
   feedId: string
   firstFetch: boolean
   items: (FeedItem & { id: string })[]
@@ -18,11 +18,11 @@ export interface Intake {
   gone: Set<string>
   /** New and altered articles. A new one has no cluster id yet. */
   written: Map<string, Article>
-  retired: News['retired']
+  expiredIds: News['expiredIds']
 }
 
 interface Refresh {
-  deliveries: Delivery[]
+  feedItems: FeedItems[]
   feeds: FeedsById
   /** Whether the articles may name feeds that are off. */
   feedsChanged: boolean
@@ -30,7 +30,7 @@ interface Refresh {
   retention: number
 }
 
-type Item = Delivery['items'][number]
+type Item = FeedItems['items'][number]
 
 /** A date further ahead than clocks differ is no better than none. */
 const CLOCK_TOLERANCE = 10 * millisecondsInMinute
@@ -78,16 +78,16 @@ function carriedBy(article: Article, feeds: FeedsById): Article | undefined {
 }
 
 /** The order in which feeds answered must not decide who is credited with a shared link. */
-function inCreditOrder(deliveries: Delivery[], feeds: FeedsById): (Delivery & { feed: Feed })[] {
-  return deliveries
-    .flatMap((delivery) => {
-      const feed = feeds.get(delivery.feedId)
-      return feed ? { ...delivery, feed } : []
+function inCreditOrder(feedItems: FeedItems[], feeds: FeedsById): (FeedItems & { feed: Feed })[] {
+  return feedItems
+    .flatMap((listing) => {
+      const feed = feeds.get(listing.feedId)
+      return feed ? { ...listing, feed } : []
     })
     .sort((a, b) => a.feed.priority - b.feed.priority || compareText(a.feedId, b.feedId))
 }
 
-export function* takeIn(news: News, { deliveries, feeds, feedsChanged, now, retention }: Refresh): Work<Intake> {
+export function* takeIn(news: News, { feedItems, feeds, feedsChanged, now, retention }: Refresh): Work<Intake> {
   const gone = new Set<string>()
   const written = new Map<string, Article>()
   const listedAt = new Map<string, Time>()
@@ -103,14 +103,14 @@ export function* takeIn(news: News, { deliveries, feeds, feedsChanged, now, rete
     if (++done % ARTICLES_PER_STEP === 0) yield
   }
 
-  for (const { feed, firstFetch, items } of inCreditOrder(deliveries, feeds)) {
+  for (const { feed, firstFetch, items } of inCreditOrder(feedItems, feeds)) {
     const seen = new Set<string>()
     for (const item of items) {
       if (++done % ITEMS_PER_STEP === 0) yield
       if (seen.has(item.id)) continue
       seen.add(item.id)
       const known = written.get(item.id) ?? (gone.has(item.id) ? undefined : news.articles.get(item.id))
-      const lastListedAt = listedAt.get(item.id) ?? news.retired.get(item.id)
+      const lastListedAt = listedAt.get(item.id) ?? news.expiredIds.get(item.id)
       if (known) {
         const article = listedAgain(known, item, feed)
         if (article !== known) written.set(item.id, article)
@@ -122,10 +122,10 @@ export function* takeIn(news: News, { deliveries, feeds, feedsChanged, now, rete
       }
     }
   }
-  return { gone, written, retired: sweptRetired(news.retired, listedAt, now) }
+  return { gone, written, expiredIds: sweptExpiredIds(news.expiredIds, listedAt, now) }
 }
 
-function sweptRetired(retired: News['retired'], listedAt: Map<string, Time>, now: Time): News['retired'] {
-  if (listedAt.size === 0 && ![...retired.values()].some((time) => isForgotten(time, now))) return retired
-  return new Map([...[...retired].filter(([, time]) => !isForgotten(time, now)), ...listedAt])
+function sweptExpiredIds(expiredIds: News['expiredIds'], listedAt: Map<string, Time>, now: Time): News['expiredIds'] {
+  if (listedAt.size === 0 && ![...expiredIds.values()].some((time) => isForgotten(time, now))) return expiredIds
+  return new Map([...[...expiredIds].filter(([, time]) => !isForgotten(time, now)), ...listedAt])
 }

@@ -12,7 +12,7 @@ export function isKept(time: Time, now: Time, retention: number = RETENTION): bo
   return Math.abs(now - time) <= retention
 }
 
-/** A retired article is remembered until no feed has listed it for a week. */
+/** An expired article is remembered until no feed has listed it for a week. */
 export function isForgotten(lastListedAt: Time, now: Time): boolean {
   return Math.abs(now - lastListedAt) > millisecondsInWeek
 }

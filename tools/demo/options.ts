@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util'
-import { CATALOGUE } from '@/src/feeds/catalogue'
+import { CATALOGUE } from '@/src/feeds/catalogue/catalogue'
 import { captureMode } from './captureMode'
 import { liveMode } from './liveMode'
 import { sampleMode } from './sampleMode'

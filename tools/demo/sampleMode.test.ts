@@ -1,7 +1,7 @@
-import { regionOf } from '@/src/feeds/countries'
-import { parseFeed } from '@/src/feeds/parser'
-import { createDesk, NO_NEWS } from '@/src/stories/desk'
-import { rankStories } from '@/src/stories/ranking'
+import { regionOf } from '@/src/feeds/catalogue/countries'
+import { parseFeed } from '@/src/feeds/xml/parser'
+import { createStoryIndex, NO_NEWS } from '@/src/stories/storyIndex'
+import { rankStories } from '@/src/stories/ranking/ranking'
 import { CATEGORIES, SCOPES } from '@/src/types'
 import { finish } from '@/src/work'
 import { stories } from './sample.json'
@@ -15,12 +15,12 @@ const FRANCE = { country: 'FR', region: 'europe' }
 
 async function boardsOf(home, mode = sampleMode(), now = NOW) {
   const feeds = sampleSources(home)
-  const deliveries = []
+  const feedItems = []
   for (const { id, url } of feeds) {
     const { items } = finish(parseFeed(await (await mode.answer(new Request(url), now)).text(), url))
-    deliveries.push({ feedId: id, firstFetch: true, items: items.map((item) => ({ ...item, id: item.link })) })
+    feedItems.push({ feedId: id, firstFetch: true, items: items.map((item) => ({ ...item, id: item.link })) })
   }
-  const news = finish(createDesk(NO_NEWS).update({ deliveries, feeds, now }))
+  const news = finish(createStoryIndex(NO_NEWS).update({ feedItems, feeds, now }))
   return (filters) => rankStories(news, { ...home, scope: 'global', category: 'All', liveOnly: false, ...filters }, now)
 }
 

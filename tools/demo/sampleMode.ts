@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants'
 import type { Time } from '@/src/types'
-import { toRss } from '../rss'
+import { toRss } from '@/src/feeds/testing/rss'
 import sample from './sample.json'
 import type { Mode } from './server'
 

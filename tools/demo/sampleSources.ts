@@ -1,4 +1,4 @@
-import { regionOf } from '@/src/feeds/countries'
+import { regionOf } from '@/src/feeds/catalogue/countries'
 import type { CatalogueEntry, Home } from '@/src/types'
 import { outlets } from './sample.json'
 

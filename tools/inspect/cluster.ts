@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { millisecondsInHour } from 'date-fns/constants'
-import { createDesk, NO_NEWS, type Delivery } from '@/src/stories/desk'
+import { createStoryIndex, NO_NEWS, type FeedItems } from '@/src/stories/storyIndex'
 import type { Feed, Time } from '@/src/types'
 import { finish } from '@/src/work'
 import type { InspectCommand } from './main'
@@ -15,7 +15,7 @@ interface Headline {
 
 interface Line {
   feed: Feed
-  item: Delivery['items'][number] & { publishedAt: Time }
+  item: FeedItems['items'][number] & { publishedAt: Time }
 }
 
 function readLine(text: string, index: number): Line {
@@ -57,12 +57,12 @@ export const run: InspectCommand = ([file]) => {
     .filter((text) => text.trim())
     .map(readLine)
   const feeds = [...new Map(lines.map(({ feed }) => [feed.id, feed])).values()]
-  const desk = createDesk(NO_NEWS, Infinity)
+  const storyIndex = createStoryIndex(NO_NEWS, Infinity)
   let news = NO_NEWS
   for (const refresh of inRefreshes(lines)) {
-    const deliveries = refresh.map(({ feed, item }) => ({ feedId: feed.id, firstFetch: false, items: [item] }))
+    const feedItems = refresh.map(({ feed, item }) => ({ feedId: feed.id, firstFetch: false, items: [item] }))
     const now = refresh.reduce((latest, { item }) => Math.max(latest, item.publishedAt), 0)
-    news = finish(desk.update({ deliveries, feeds, now }))
+    news = finish(storyIndex.update({ feedItems, feeds, now }))
   }
   return lines.map(({ item }) => ({ clusterId: news.articles.get(item.id)?.clusterId }))
 }

@@ -1,10 +1,10 @@
 import { readFileSync } from 'node:fs'
 import { parseArgs } from 'node:util'
 
-import { FeedRejection } from '@/src/feeds/client'
-import { COUNTRIES, regionOf } from '@/src/feeds/countries'
-import { decodeFeed } from '@/src/feeds/decode'
-import { advanceDrift, driftedLayout, startDrift } from '@/src/layout/drift'
+import { FeedRejection } from '@/src/feeds/http/client'
+import { COUNTRIES, regionOf } from '@/src/feeds/catalogue/countries'
+import { decodeFeed } from '@/src/feeds/http/decode'
+import { advanceDrift, driftedLayout, startDrift } from '@/src/layout/drift/drift'
 import { createApp } from '@/src/store/app'
 import { CATEGORIES, REGIONS, SCOPES, type BoardView, type ViewLayout } from '@/src/types'
 

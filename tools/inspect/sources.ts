@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util'
-import { CATALOGUE } from '@/src/feeds/catalogue'
-import { COUNTRIES, mainLanguageOf, regionOf } from '@/src/feeds/countries'
-import { defaultSources } from '@/src/feeds/defaults'
+import { CATALOGUE } from '@/src/feeds/catalogue/catalogue'
+import { COUNTRIES, mainLanguageOf, regionOf } from '@/src/feeds/catalogue/countries'
+import { defaultSources } from '@/src/feeds/catalogue/defaults'
 import type { InspectCommand } from './main'
 
 export const run: InspectCommand = (args) => {

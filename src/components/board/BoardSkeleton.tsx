@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import ContentLoader, { Circle } from 'react-content-loader/native'
 import { ActivityIndicator, StyleSheet, View } from 'react-native'
 
-import { arrange } from '@/src/layout/arrange'
+import { arrange } from '@/src/layout/placement/arrange'
 import { t } from '@/src/locales/translate'
 import type { Viewport } from '@/src/layout/geometry'
 import { useAppTheme } from '@/src/theme'

@@ -6,11 +6,11 @@ import Animated, { useAnimatedRef, useSharedValue } from 'react-native-reanimate
 
 import { useForeground } from '@/src/hooks/useForeground'
 import { useReduceMotion } from '@/src/hooks/useReduceMotion'
-import { useScene } from '@/src/hooks/useScene'
+import { useScene } from '@/src/hooks/board/useBoardMotion'
 import { useScreenReader } from '@/src/hooks/useScreenReader'
 import type { Viewport } from '@/src/layout/geometry'
 import { t } from '@/src/locales/translate'
-import { isHeld } from '@/src/store/board'
+import { isHeld } from '@/src/store/board/board'
 import { useApp } from '@/src/store/instance'
 import type { Board } from '@/src/store/state'
 import { useAppTheme } from '@/src/theme'

@@ -2,7 +2,7 @@ import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 import type { ReactElement } from 'react'
 import { StyleSheet, Text, View } from 'react-native'
 
-import { fitLabel } from '@/src/layout/label'
+import { fitLabel } from '@/src/layout/label/label'
 import { sourceCountText } from '@/src/locales/translate'
 import { CATEGORY_ICONS } from '@/src/theme'
 import type { Category } from '@/src/types'

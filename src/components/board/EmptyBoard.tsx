@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react'
 
-import { EmptyState, type NextStep } from '@/src/components/EmptyState'
+import { EmptyState, type NextStep } from '../common/EmptyState'
 import { placeName, t } from '@/src/locales/translate'
 import { openSources } from '@/src/navigation/actions'
 import type { Viewport } from '@/src/layout/geometry'
-import { emptyReason, type EmptyReason } from '@/src/store/emptyBoard'
+import { emptyReason, type EmptyReason } from '@/src/store/board/emptyBoard'
 import { app, useApp } from '@/src/store/instance'
 import type { BoardView } from '@/src/types'
 
 import { BoardSkeleton } from './BoardSkeleton'
 
-function waysOut(reason: Exclude<EmptyReason, 'loading'>, view: BoardView): { icon: string; steps: NextStep[] } {
+function emptyActions(reason: Exclude<EmptyReason, 'loading'>, view: BoardView): { icon: string; steps: NextStep[] } {
   const clear = { label: t('empty.clearFilters'), onPress: app.preferences.clearFilters }
   const retry = { label: t('empty.retry'), onPress: () => app.refresh('cycle') }
   const sources = { label: t('empty.openSources'), onPress: openSources }
@@ -35,5 +35,5 @@ export function EmptyBoard({ viewport }: { viewport: Viewport }): ReactElement {
   if (reason === 'loading') return <BoardSkeleton viewport={viewport} />
 
   const phrase = reason === 'sourcesOff' && view.scope === 'global' ? 'allSourcesOff' : reason
-  return <EmptyState message={t(`empty.${phrase}`, { place: placeName(view.scope, view) })} {...waysOut(reason, view)} />
+  return <EmptyState message={t(`empty.${phrase}`, { place: placeName(view.scope, view) })} {...emptyActions(reason, view)} />
 }

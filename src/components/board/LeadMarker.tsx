@@ -4,7 +4,7 @@ import { Button } from 'react-native-paper'
 import { useAnimatedReaction } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { centreOf, type Stage } from '@/src/hooks/useScene'
+import { centreOf, type Stage } from '@/src/hooks/board/useBoardMotion'
 import { t } from '@/src/locales/translate'
 import { TOUCH_SIZE, useAppTheme } from '@/src/theme'
 import type { RankedStory } from '@/src/types'

@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native'
 import { Icon } from 'react-native-paper'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
-import { PULL_TO_REFRESH_PT, type Pull } from '@/src/hooks/usePullGesture'
+import { PULL_TO_REFRESH_PT, type Pull } from '@/src/hooks/board/usePullGesture'
 import { t } from '@/src/locales/translate'
 import { useAppTheme } from '@/src/theme'
 

@@ -5,7 +5,7 @@ import { Divider } from 'react-native-paper'
 import Animated, { useAnimatedReaction, useAnimatedScrollHandler, type AnimatedRef, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { usePullGesture } from '@/src/hooks/usePullGesture'
+import { usePullGesture } from '@/src/hooks/board/usePullGesture'
 
 import { PullIndicator } from './PullIndicator'
 

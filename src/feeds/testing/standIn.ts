@@ -1,4 +1,4 @@
-import { FeedRejection, type FeedClient } from '../client'
+import { FeedRejection, type FeedClient } from '../http/client'
 
 /** A body, an HTTP error, or one of the words 'hang' and 'unreachable'. */
 type Answer = string | { status: number }

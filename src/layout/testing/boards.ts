@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { advanceDrift, driftedLayout, startDrift } from '../drift'
+import { advanceDrift, driftedLayout, startDrift } from '../drift/drift'
 
 export const PHONE = { width: 390, height: 580 }
 export const TABLET = { width: 1024, height: 1200 }

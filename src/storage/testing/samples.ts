@@ -32,7 +32,7 @@ export function article(number, fields = {}) {
   }
 }
 
-export function newsOf(articles, retired = []) {
+export function newsOf(articles, expiredIds = []) {
   const clusters = new Map()
   for (const { id, clusterId, title, fetchedAt, publishedAt, category, region } of articles) {
     const first = {
@@ -53,7 +53,7 @@ export function newsOf(articles, retired = []) {
       latestAt: publishedAt
     })
   }
-  return { articles: new Map(articles.map((each) => [each.id, each])), clusters, retired: new Map(retired) }
+  return { articles: new Map(articles.map((each) => [each.id, each])), clusters, expiredIds: new Map(expiredIds) }
 }
 
 export const range = (from, to) => Array.from({ length: to - from }, (_, index) => from + index)

@@ -1,0 +1,46 @@
+import type { Circle, ViewLayout } from '@/src/types'
+import { nearestFreeSpot } from './freeSpot'
+import { type Bubble, focusOf, type Viewport } from '../geometry'
+import { pack } from './pack'
+import { separate } from './separate'
+
+export { canvasHeight } from '../geometry'
+
+const STORED_ROUNDING = 0.01
+const NEWCOMER_GAP = 1
+/** As a share of the viewport's height. */
+const TALLEST_BLANK = 0.75
+
+function makeRoom(circles: Circle[], before: Map<string, Circle>, viewport: Viewport): void {
+  const placed = circles.filter(({ id }) => before.has(id))
+  separate(placed, viewport.width)
+  const focus = focusOf(circles, viewport)
+  for (const newcomer of circles.filter(({ id }) => !before.has(id))) {
+    placed.push(Object.assign(newcomer, nearestFreeSpot(focus, newcomer.radius + NEWCOMER_GAP, placed, viewport.width)))
+  }
+}
+
+/** When most of a view's stories have gone, the rest must not be left behind a blank screen. */
+function closeBlanks(circles: Circle[], viewport: Viewport): void {
+  let bottom = 0
+  let rise = 0
+  for (const circle of [...circles].sort((a, b) => a.y - a.radius - (b.y - b.radius))) {
+    const blank = circle.y - rise - circle.radius - bottom
+    if (blank > viewport.height * TALLEST_BLANK) rise += blank - NEWCOMER_GAP
+    circle.y -= rise
+    bottom = Math.max(bottom, circle.y + circle.radius)
+  }
+}
+
+/** Places `stories`, given best first. Those in `previous` stay where they are as far as the new radii allow. */
+export function arrange(stories: Bubble[], previous: ViewLayout | undefined, viewport: Viewport): ViewLayout {
+  const { width } = viewport
+  const before = new Map(previous?.width === width ? previous.circles.map((circle) => [circle.id, circle]) : [])
+  if (!stories.some(({ id }) => before.has(id))) return { width, circles: pack(stories, viewport) }
+
+  const circles = stories.map(({ id, radius }) => ({ id, x: before.get(id)?.x ?? 0, y: before.get(id)?.y ?? 0, radius }))
+  if (circles.some(({ id, radius }) => !before.has(id) || radius > before.get(id)!.radius + STORED_ROUNDING))
+    makeRoom(circles, before, viewport)
+  closeBlanks(circles, viewport)
+  return { width, circles }
+}

@@ -1,0 +1,51 @@
+type AsyncStorage = typeof import('@react-native-async-storage/async-storage').default
+
+/** Without `multiGet`: on a phone it pools all pending reads, and one bad key fails them all. */
+export type KeyValueStore = Pick<AsyncStorage, 'getItem' | 'setItem' | 'removeItem' | 'getAllKeys'>
+
+/** The numbered pages of one table. */
+export interface PageStore<Content> {
+  /** In rising order. */
+  list(): Promise<number[]>
+  /** Null if the page is damaged or gone. */
+  read(page: number): Promise<Content | null>
+  write(page: number, text: string): Promise<void>
+  remove(page: number): Promise<void>
+}
+
+/** `parse` gives null for damaged text. */
+export type OpenPageStore = <Content>(name: string, parse: (text: string | null) => Content | null) => PageStore<Content>
+
+/** The format is part of every key, so a release never reads, overwrites or removes the data of a newer one. */
+const FORMAT = 1
+
+/** Android stores a value over 2 MB but cannot read it back. A UTF-16 unit takes at most 3 bytes, so this is under 1 MB. */
+const MAX_PAGE_LENGTH = 333_333
+
+export function plainPageStores(store: KeyValueStore): OpenPageStore {
+  return (name, parse) => {
+    const prefix = `bubble/${FORMAT}/${name}/`
+    return {
+      list: async () =>
+        (await store.getAllKeys())
+          .filter((key) => key.startsWith(prefix))
+          .map((key) => Number(key.slice(prefix.length)))
+          .filter(Number.isInteger)
+          .sort((a, b) => a - b),
+      read: async (page) => parse(await store.getItem(prefix + page)),
+      write: async (page, text) => {
+        if (text.length > MAX_PAGE_LENGTH) throw new Error(`Page ${page} of ${name} is too large to store`)
+        await store.setItem(prefix + page, text)
+      },
+      remove: (page) => store.removeItem(prefix + page)
+    }
+  }
+}
+
+/** A page of the cache that cannot be read counts as damaged, since the feeds can fill it again. */
+export function cachePageStores(store: KeyValueStore): OpenPageStore {
+  return (name, parse) => {
+    const pageStore = plainPageStores(store)(name, parse)
+    return { ...pageStore, read: (page) => pageStore.read(page).catch(() => null) }
+  }
+}

@@ -1,0 +1,55 @@
+import { createTestApp, stepTimeByHand, wait } from '../testing/testApp'
+import { feed, headline } from '../testing/feedFixtures'
+
+stepTimeByHand()
+
+const FEEDS = [
+  feed('world'),
+  feed('sport', { defaultCategory: 'Sports' }),
+  feed('paris', { region: 'europe', country: 'FR' }),
+  feed('rome', { region: 'europe', country: 'IT' })
+]
+const everyFeed = (answer) => Object.fromEntries(FEEDS.map(({ id }) => [id, answer]))
+
+async function phoneWith({ view = {}, answers = {}, off = [] }) {
+  const phone = await createTestApp(FEEDS).start()
+  phone.publish('world', headline(1))
+  phone.publish('rome', headline(2))
+  for (const [id, answer] of Object.entries(answers)) phone.answer(id, answer)
+  for (const id of off) await phone.app.sources.setEnabled(id, false)
+  await phone.app.preferences.set(view)
+  await phone.refresh()
+  await wait()
+  return phone
+}
+
+test.each([
+  ['noMatch', { view: { category: 'Sports' } }],
+  ['noMatch', { view: { scope: 'country' } }],
+  ['noBreaking', { view: { liveOnly: true } }],
+  ['noSources', { view: { scope: 'country', country: 'AD' } }],
+  ['sourcesOff', { view: { scope: 'country' }, off: ['paris'] }],
+  ['sourcesOff', { off: FEEDS.map(({ id }) => id) }],
+  ['sourcesFailing', { view: { scope: 'country' }, answers: { paris: 'hang' } }],
+  ['sourcesFailing', { view: { category: 'Sports' }, answers: { sport: { status: 503 } } }],
+  ['sourcesFailing', { answers: everyFeed({ status: 500 }) }],
+  ['offline', { answers: everyFeed('unreachable') }],
+  ['offline', { view: { category: 'Sports' }, answers: everyFeed('unreachable') }],
+  ['nothingRecent', { answers: everyFeed({ status: 304 }) }]
+])('%s: %j', async (reason, situation) => {
+  const phone = await phoneWith(situation)
+  expect(phone.headlines()).toEqual([])
+  expect(phone.emptyReason()).toBe(reason)
+})
+
+test.each([
+  ['global', { category: 'Sports', liveOnly: true }],
+  ['country', { scope: 'country', country: 'IT', category: 'Sports' }],
+  ['region', { scope: 'country', country: 'FR' }],
+  ['global', { scope: 'country', country: 'JP', region: 'asia' }]
+])('Clear filters stops at the narrowest scope with stories, %s, from %j', async (scope, view) => {
+  const phone = await phoneWith({ view })
+  await phone.app.preferences.clearFilters()
+  expect(phone.state().preferences).toMatchObject({ scope, category: 'All', liveOnly: false })
+  expect(phone.headlines()).not.toEqual([])
+})
