@@ -67,7 +67,7 @@ test('4. Country scope', async ({ reader, network }) => {
   await expect(reader.bubbles).toHaveCount(4)
   await reader.choose('Country: France')
   await expect(reader.bubbles).toHaveCount(2)
-  expect((await reader.circles()).map(({ label }) => label)).toEqual([`${FERRY}, 2 sources, World`, `${BRIDGE}, 1 source, World`])
+  expect((await reader.circles()).map(({ label }) => label)).toEqual([`${FERRY}, 1 of 2 sources, World`, `${BRIDGE}, 1 source, World`])
 })
 
 test('5. Category filter', async ({ page, reader, network }) => {

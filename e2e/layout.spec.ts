@@ -44,15 +44,12 @@ test.describe('with drift', () => {
     expect(await transforms()).toEqual(hidden)
 
     await reader.openTab('Board')
-    await page.evaluate(() => {
-      Object.defineProperty(document, 'visibilityState', { value: 'hidden' })
-      document.dispatchEvent(new Event('visibilitychange'))
-    })
+    await reader.setForeground(false)
     await reader.settle()
     expect(await moveOverTwoSeconds(page, reader)).toBe(0)
   })
 
-  test('a tab round trip, a filter round trip and a restart each restore where the bubbles had drifted', async ({
+  test('a tab round trip, a filter round trip and a restart each restore the drift and the scroll offset', async ({
     page,
     reader,
     network
@@ -79,9 +76,10 @@ test.describe('with drift', () => {
     expect(furthestMove(scrolled, await reader.circles())).toBeLessThan(1)
 
     network.gate = new Promise(() => {})
+    await reader.setForeground(false)
     await reader.restart()
     await expect(reader.bubbles).toHaveCount(40)
-    expect(furthestMove(drifted, await reader.circles())).toBeLessThan(1)
+    expect(furthestMove(scrolled, await reader.circles())).toBeLessThan(1)
   })
 })
 
@@ -100,7 +98,7 @@ test.describe("with the system's reduced motion", () => {
     publishFullDay(network, (outlet) => (outlet === 7 ? [{ title: headline(5), age: 65 * MINUTE }] : []))
     const widths = page.evaluate(async (id) => {
       const seen = new Set()
-      new MutationObserver(([{ target }]) => seen.add(target.style.width)).observe(document.getElementById(id), { attributes: true })
+      new ResizeObserver(([{ contentRect }]) => seen.add(contentRect.width)).observe(document.getElementById(id))
       await new Promise((resolve) => addEventListener('counted', resolve))
       return seen.size
     }, before.id)
@@ -132,11 +130,27 @@ test.describe("with the system's reduced motion", () => {
     const lowest = (await reader.circles()).reduce((low, circle) => (circle.y > low.y ? circle : low))
     const [title] = lowest.label.split(',')
     const marker = page.getByRole('button', { name: `Top story, ${title}` })
-    publishFullDay(network, (outlet) => [{ title, link: `https://outlet${outlet}.example/update` }])
+    publishFullDay(network, (outlet) => [{ title: `${title} news`, link: `https://outlet${outlet}.example/update` }])
     await reader.pull()
     await marker.tap()
     await expect(reader.bubbles.first()).toBeInViewport({ ratio: 0.99 })
     await expect(marker).toHaveCount(0)
+  })
+
+  test('a scrolled view that shrinks to a few stories shows them, and can be pulled', async ({ page, reader, network }) => {
+    publishFullDay(network, (outlet) =>
+      outlet < 2 ? Array.from({ length: 20 }, (_, index) => ({ title: headline(500 + index), age: 58 * MINUTE })) : []
+    )
+    await reader.pull()
+    await page.getByRole('switch', { name: 'Live' }).tap()
+    await expect(reader.bubbles).toHaveCount(21)
+    await page.getByText("That's all 21 stories").scrollIntoViewIfNeeded()
+    await reader.settle()
+    await reader.pass(3 * MINUTE)
+    await expect(reader.bubbles).toHaveCount(1)
+    await expect(reader.bubbles).toBeInViewport({ ratio: 0.9 })
+    await reader.pull()
+    await expect(page.getByText('Nothing new')).toBeVisible()
   })
 
   test('the column ends, and screen readers get it in order of importance', async ({ page, reader }) => {

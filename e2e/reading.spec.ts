@@ -22,7 +22,7 @@ function badlySetText(bubbles) {
   return bubbles.flatMap((bubble) => {
     const circle = bubble.getBoundingClientRect()
     const [x, y, radius] = [circle.x + circle.width / 2, circle.y + circle.width / 2, circle.width / 2]
-    const lines = [...bubble.querySelectorAll('[dir]')]
+    const lines = [...bubble.querySelectorAll('[dir]')].filter(({ textContent }) => textContent)
     const faults = lines.filter((line) => {
       const range = document.createRange()
       range.selectNodeContents(line)

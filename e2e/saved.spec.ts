@@ -68,6 +68,21 @@ test('a long press offers Remove, and Undo puts the item back where it was', asy
   expect(network.requests).toEqual([])
 })
 
+test('a long press on the lowest item offers Remove in sight, and one Undo takes back two removals', async ({ page, reader }) => {
+  await installWithSaved(page, reader, 30)
+  await reader.touch('touchStart', { x: 100, y: 750 })
+  const remove = page.getByRole('button', { name: 'Remove' })
+  await expect(remove).toBeInViewport({ ratio: 1 })
+  await reader.touch('touchEnd')
+  await remove.tap()
+  await reader.swipeAway(page.getByTestId('saved').filter({ hasText: 'Story 0.' }))
+  await expect(page.getByText('2 removed from Saved')).toBeVisible()
+  await page.getByRole('button', { name: 'Undo' }).tap()
+  await expect
+    .poll(async () => (await titlesDownTheScreen(page)).slice(0, 9))
+    .toEqual([0, 1, 2, 3, 4, 5, 6, 7, 8].map((index) => `Story ${index}.`))
+})
+
 test('of 5,000 items, only those near the screen are drawn', async ({ page, reader }) => {
   await installWithSaved(page, reader, 5000)
   await reader.drag({ x: 195, y: 700 }, { y: -400 })

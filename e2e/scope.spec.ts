@@ -38,7 +38,7 @@ for (const { locale, country, region, names, global, search, move } of READERS) 
       await expect.poll(() => shown('region')).toEqual([region])
       await reader.choose(names[1])
       if (country) await expect.poll(() => shown('country')).toEqual([country])
-      else await expect(page.getByText(`We have no sources for ${names[1]} yet.`)).toBeVisible()
+      else await expect(page.getByText(`We have no sources for ${names[1]} yet. Add a feed to fill this board.`)).toBeVisible()
       expect(network.requests).toHaveLength(asked)
 
       let answer
@@ -92,4 +92,68 @@ test('a first run shows a skeleton, and with no network says so', async ({ page,
   network.publish('courier', FERRY)
   await page.getByRole('button', { name: 'Try again' }).tap()
   await expect(reader.bubble(FERRY)).toBeVisible()
+})
+
+test('a country whose feeds have nothing recent says so, and offers its region', async ({ page, reader, network }) => {
+  network.publish('paris')
+  network.publish('rome', FERRY)
+  await reader.install([feed('paris', { region: 'europe', country: 'FR' }), feed('rome', { region: 'europe', country: 'IT' })])
+  await reader.choose('France')
+  await expect(page.getByText('The sources for France have published nothing')).toBeVisible()
+  await expect(page.getByRole('button', { name: 'Show Europe' })).toBeVisible()
+})
+
+test('a scope’s badge and sheet keep the whole count in sight, with its own sources first', async ({ reader, network }) => {
+  for (const id of ['world', 'wire']) network.publish(id, FERRY)
+  network.publish('paris', { title: `${FERRY} in Brest`, age: 60_000 })
+  await reader.install([feed('world'), feed('wire'), feed('paris', { region: 'europe', country: 'FR' })])
+  await expect(reader.bubbles).toHaveCount(1)
+  await reader.choose('France')
+  await expect(reader.bubbles).toContainText('1 of 3 sources')
+  await reader.openStory(reader.bubble(`${FERRY} in Brest`))
+  await expect(reader.sheet.getByRole('link')).toContainText([/^paris/, /^w/, /^w/])
+})
+
+for (const [locale, width] of [
+  ['fr-DO', 390],
+  ['fr-DO', 320],
+  ['en-DO', 360],
+  ['en-GS', 360],
+  ['fr-PG', 320]
+]) {
+  test.describe(`${locale} at ${width} pt`, () => {
+    test.use({ locale, viewport: { width, height: 700 } })
+
+    test('no name in the selector is cut, whichever is chosen', async ({ page, reader }) => {
+      await reader.install([])
+      const segments = page.getByRole('radiogroup').first().getByRole('radio')
+      for (const index of [1, 2]) {
+        await segments.nth(index).tap()
+        const isCut = (segment) => {
+          const range = document.createRange()
+          range.selectNodeContents(segment.querySelector('[dir]'))
+          const [text, box] = [range, segment].map((one) => one.getBoundingClientRect())
+          return text.left < box.left || text.right > Math.min(box.right, innerWidth) || text.bottom > box.bottom + 1
+        }
+        for (const segment of await segments.all()) expect(await segment.evaluate(isCut)).toBe(false)
+      }
+    })
+  })
+}
+
+test.describe('in French', () => {
+  test.use({ locale: 'fr-FR' })
+
+  test('the sheet and the dialogs have no English labels', async ({ page, reader, network }) => {
+    const english = page.locator('[aria-label*="sheet" i], [aria-label*="modal" i], [aria-label*="close" i]')
+    network.publish('courier', FERRY)
+    await reader.install([feed('courier')])
+    await reader.openStory(reader.bubbles)
+    await expect(english).toHaveCount(0)
+    await page.goBack()
+    await page.getByRole('tab').last().tap()
+    await page.getByRole('button', { name: /5 minutes/ }).tap()
+    await expect(page.getByRole('radio', { name: '15 minutes' })).toBeVisible()
+    await expect(english).toHaveCount(0)
+  })
 })

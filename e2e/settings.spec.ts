@@ -1,7 +1,7 @@
 import { feed, MINUTE, urlOf } from '@/src/store/testing/feedFixtures'
 
 import { version } from '../package.json'
-import { COMET, FERRY, outlets } from './support/news'
+import { COMET, FERRY, outlets, publishCatalogue } from './support/news'
 import { expect, test } from './support/test'
 
 test.describe('with one source', () => {
@@ -34,28 +34,44 @@ test.describe('with one source', () => {
 
   test('a feed is added as people type it, reaches the board, and can be deleted', async ({ page, reader, network }) => {
     network.publish('blog', COMET)
+    network.publish('bare')
+    network.answers[urlOf('busy')] = { status: 429 }
     await reader.openSources()
     for (const [typed, message] of [
       ['http://blog.example/rss', 'must start with https://'],
       ['courier.example/rss', 'This feed is already listed'],
-      [urlOf('nowhere'), 'Feed unreachable']
+      [urlOf('nowhere'), 'Feed unreachable'],
+      [urlOf('busy'), 'Feed unreachable (HTTP 429)'],
+      [urlOf('bare'), 'Not a valid feed (it has no articles)']
     ]) {
       await reader.addFeed(typed)
       await expect(page.getByRole('alert')).toContainText(message)
       await expect(page.getByRole('textbox')).toHaveValue(typed)
     }
     await reader.addFeed('  Blog.Example/rss ')
-    await expect(page.getByRole('switch', { name: 'The blog' })).toContainText(/Europe · France.*OK/)
+    await expect(page.getByRole('switch', { name: 'The blog' })).toContainText(/blog.example\/rss.*Europe · France.*OK/)
+    await expect(page.getByRole('alert')).toHaveText('The blog was added. Its stories show under France, Europe and Global.')
     await reader.restart()
     await expect(reader.bubbles).toHaveCount(2)
 
     await reader.openSources()
     await page.getByRole('button', { name: 'Delete' }).tap()
+    await expect(page.getByText(urlOf('blog'))).toBeVisible()
     await page.getByRole('button', { name: 'Delete', exact: true }).tap()
     await expect(page.getByRole('switch', { name: 'The blog' })).toHaveCount(0)
     await page.getByRole('button', { name: 'Back' }).tap()
     await reader.openTab('Board')
     await expect(reader.bubbles).toHaveCount(1)
+  })
+
+  test('the address of a built-in feed that is off is named, and can be switched on', async ({ page, reader }) => {
+    await reader.openSources()
+    const row = page.getByRole('switch', { name: 'courier' })
+    await row.tap()
+    await reader.addFeed(`feed:${urlOf('courier')}?utm_source=mail`)
+    await expect(page.getByRole('alert')).toHaveText('This feed is already listed, but switched off: courier')
+    await page.getByRole('button', { name: 'Switch on' }).tap()
+    await expect(row).toBeChecked()
   })
 
   test('About gives the version, the sources in use and what leaves the device', async ({ page, reader }) => {
@@ -65,7 +81,7 @@ test.describe('with one source', () => {
   })
 })
 
-test('the 51st source is refused with the reason', async ({ page, reader, network }) => {
+test('the 51st source is refused with the reason, on that screen alone', async ({ page, reader, network }) => {
   network.publish('outlet0', FERRY)
   await reader.install(outlets(51), '/sources')
   await expect(page.getByText('50 of 50 on')).toBeVisible()
@@ -78,4 +94,31 @@ test('the 51st source is refused with the reason', async ({ page, reader, networ
   await last.tap()
   await expect(page.getByText('At most 50 sources can be on at once.')).toBeVisible()
   await expect(last).not.toBeChecked()
+  await page.getByRole('button', { name: 'Back' }).tap()
+  await expect(page.getByText('At most 50 sources can be on at once.')).toHaveCount(0, { timeout: 1500 })
+})
+
+test('Sources starts with the home country, by name, and is searched by name or country', async ({ page, reader, network }) => {
+  publishCatalogue(network)
+  await reader.install(undefined, '/sources')
+  const rows = () =>
+    page
+      .getByTestId('source-list')
+      .getByRole('switch')
+      .evaluateAll((all) =>
+        all.sort((a, b) => a.getBoundingClientRect().y - b.getBoundingClientRect().y).map(({ innerText }) => innerText.split('\n'))
+      )
+  await expect
+    .poll(async () => (await rows()).slice(0, 5).map(([, place]) => place))
+    .toEqual(Array(5).fill(expect.stringContaining('France')))
+  const names = (await rows()).slice(0, 5).map(([name]) => name)
+  expect(names).toEqual([...names].sort((a, b) => a.localeCompare(b)))
+
+  const search = page.getByPlaceholder('Search by name or country')
+  await search.fill('japan')
+  await expect.poll(async () => (await rows()).filter((row) => !/japan/i.test(row.join())).length).toBe(0)
+  await search.fill('le monde')
+  await expect.poll(async () => (await rows())[0][0]).toMatch(/^Le Monde/)
+  await search.fill('zzzz')
+  await expect(page.getByText('No source has that name or country.')).toBeVisible()
 })

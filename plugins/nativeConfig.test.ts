@@ -3,7 +3,7 @@ import { existsSync, readFileSync } from 'node:fs'
 import { join } from 'node:path'
 
 const LIBRARY = 'node_modules/@react-native-async-storage/async-storage'
-const USED_PERMISSIONS = ['android.permission.INTERNET', 'android.permission.VIBRATE']
+const USED_PERMISSIONS = ['android.permission.ACCESS_NETWORK_STATE', 'android.permission.INTERNET', 'android.permission.VIBRATE']
 
 function ask(command, ...args) {
   const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' }

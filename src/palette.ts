@@ -3,31 +3,80 @@ import type { Category } from './types'
 /** The source of the Material 3 scheme where the phone offers no dynamic colours. */
 export const FALLBACK_SOURCE_COLOUR = '#00696E'
 
-export interface Tint {
-  /** A bubble's fill. */
-  soft: string
-  /** Text on `soft`. */
+/** A category's colours, in Material 3's roles. */
+export interface Hue {
+  container: string
+  /** Text on `container`, and on every tone between it and the background. */
   ink: string
   /** The lead story's fill, and a chosen chip's. Text on it takes the scheme's `onPrimary`. */
   bold: string
 }
 
-/** World is missing: it is most of the board, so it takes the scheme's own colour. */
-export const CATEGORY_TINTS: Record<'light' | 'dark', Record<Exclude<Category, 'World'>, Tint>> = {
+export interface BubbleTone {
+  fill: string
+  ring: string
+  ink: string
+}
+
+export type Freshness = 'fresh' | 'recent' | 'older'
+
+/** World is missing: it is most of the board, so it takes the scheme's own primary colours. */
+export const CATEGORY_HUES: Record<'light' | 'dark', Record<Exclude<Category, 'World'>, Hue>> = {
   light: {
-    Business: { soft: '#F8E3B4', ink: '#553E00', bold: '#7A5900' },
-    Tech: { soft: '#D7E2FF', ink: '#1C3C74', bold: '#385CA3' },
-    Sports: { soft: '#D3EBBF', ink: '#25480F', bold: '#3F6A26' },
-    Entertainment: { soft: '#FBD9EA', ink: '#6A2149', bold: '#934071' },
-    Science: { soft: '#E8DDFF', ink: '#45307E', bold: '#6750A4' },
-    Health: { soft: '#FFDBCE', ink: '#722A10', bold: '#9C4426' }
+    Business: { container: '#F6BD56', ink: '#271900', bold: '#7D5700' },
+    Tech: { container: '#ACC7FF', ink: '#001A40', bold: '#3A5E9C' },
+    Sports: { container: '#9ED586', ink: '#042100', bold: '#3C692B' },
+    Entertainment: { container: '#FFAFD6', ink: '#3C0128', bold: '#8E466D' },
+    Science: { container: '#D6BAFF', ink: '#26074F', bold: '#6C5196' },
+    Health: { container: '#FFB59F', ink: '#3A0A00', bold: '#954830' }
   },
   dark: {
-    Business: { soft: '#4D3D16', ink: '#F8E3B4', bold: '#EBC16B' },
-    Tech: { soft: '#2A3D63', ink: '#D7E2FF', bold: '#B0C6FF' },
-    Sports: { soft: '#2E4720', ink: '#D3EBBF', bold: '#A5D388' },
-    Entertainment: { soft: '#5A2E45', ink: '#FBD9EA', bold: '#FFAFD5' },
-    Science: { soft: '#433767', ink: '#E8DDFF', bold: '#CFBCFF' },
-    Health: { soft: '#5E3323', ink: '#FFDBCE', bold: '#FFB59C' }
+    Business: { container: '#7D5700', ink: '#FFEFD7', bold: '#F6BD56' },
+    Tech: { container: '#3A5E9C', ink: '#EDF0FF', bold: '#ACC7FF' },
+    Sports: { container: '#3C692B', ink: '#E4F7D8', bold: '#9ED586' },
+    Entertainment: { container: '#8E466D', ink: '#FFECF2', bold: '#FFAFD6' },
+    Science: { container: '#6C5196', ink: '#F7EDFF', bold: '#D6BAFF' },
+    Health: { container: '#954830', ink: '#FFEDE8', bold: '#FFB59F' }
   }
 }
+
+const FRESH_MINUTES = 30
+const RECENT_MINUTES = 180
+
+/** A story of unknown time counts as older. */
+export function freshnessOf(ageMinutes: number | null): Freshness {
+  return ageMinutes === null || ageMinutes >= RECENT_MINUTES ? 'older' : ageMinutes >= FRESH_MINUTES ? 'recent' : 'fresh'
+}
+
+/** `share` of the way from one `#RRGGBB` colour to another. */
+export function mix(from: string, to: string, share: number): string {
+  const channel = (colour: string, at: number): number => parseInt(colour.slice(at, at + 2), 16)
+  const blend = (at: number): number => Math.round(channel(from, at) * (1 - share) + channel(to, at) * share)
+  return `#${[1, 3, 5].map((at) => blend(at).toString(16).padStart(2, '0')).join('')}`
+}
+
+/** A bubble fades into the background as its story ages: full, pale, then little more than an outline. */
+export function tonesOf({ container, ink, bold }: Hue, background: string, onBold: string): Record<Freshness | 'lead', BubbleTone> {
+  const toned = (share: number, ringShare: number = share): BubbleTone => ({
+    fill: mix(background, container, share),
+    ring: mix(background, container, ringShare),
+    ink
+  })
+  return { lead: { fill: bold, ring: bold, ink: onBold }, fresh: toned(1), recent: toned(0.5), older: toned(0.14, 0.6) }
+}
+
+/** Takes the glare out of a vivid primary colour, which a whole board of World would have. */
+const LIGHT_GREY = '#C8D0D0'
+
+interface Scheme {
+  primary: string
+  inversePrimary: string
+  onPrimaryContainer: string
+}
+
+/** `inversePrimary` has the same tone as the other categories' containers. Text on it in the dark must be nearly white. */
+export const worldHueOf = ({ primary, inversePrimary, onPrimaryContainer }: Scheme, mode: 'light' | 'dark'): Hue => ({
+  container: mode === 'dark' ? inversePrimary : mix(inversePrimary, LIGHT_GREY, 0.3),
+  ink: mode === 'dark' ? mix(onPrimaryContainer, '#FFFFFF', 0.75) : onPrimaryContainer,
+  bold: mode === 'dark' ? mix(primary, LIGHT_GREY, 0.3) : primary
+})

@@ -2,18 +2,19 @@ import { getMaterial3Theme } from '@pchmn/expo-material3-theme'
 import { useColorScheme } from 'react-native'
 import { useTheme, type MD3Theme } from 'react-native-paper'
 
-import { CATEGORY_TINTS, FALLBACK_SOURCE_COLOUR, type Tint } from './palette'
+import { CATEGORY_HUES, FALLBACK_SOURCE_COLOUR, tonesOf, worldHueOf, type Hue } from './palette'
 import type { Category } from './types'
 
 export interface AppTheme extends MD3Theme {
-  tints: Record<Category, Tint>
+  hues: Record<Category, Hue>
+  tones: Record<Category, ReturnType<typeof tonesOf>>
 }
 
-/** Shown wherever a category's colour is, so that colour never stands alone. */
+/** Shown with a category's colour, so that colour never stands alone. World's bubbles need none. */
 export const CATEGORY_ICONS = {
   World: 'earth',
   Business: 'chart-line',
-  Tech: 'chip',
+  Tech: 'laptop',
   Sports: 'soccer',
   Entertainment: 'movie-open-outline',
   Science: 'flask-outline',
@@ -23,6 +24,9 @@ export const CATEGORY_ICONS = {
 /** Lists and text stop widening here, so that lines stay readable on a tablet. */
 export const READING_WIDTH = 640
 export const TOUCH_SIZE = 44
+/** The board's controls stop growing with the system font here, so that the bubbles keep most of the screen. */
+export const HEADER_FONT_SCALE = 1.4
+export const BUBBLE_FONT = 'RobotoCondensed_500Medium'
 
 /** Once, since working the schemes out takes tens of milliseconds. */
 const SCHEMES = getMaterial3Theme(FALLBACK_SOURCE_COLOUR)
@@ -32,10 +36,11 @@ export function useSystemTheme(): AppTheme {
   // Above the provider this is Paper's own theme. Importing it by name would bundle every component.
   const base = useTheme()
   const colors = SCHEMES[mode]
-  // On a dark ground, a whole bubble of `primary` glares.
-  const bold = mode === 'dark' ? colors.secondary : colors.primary
-  const World = { soft: colors.secondaryContainer, ink: colors.onSecondaryContainer, bold }
-  return { ...base, dark: mode === 'dark', colors, tints: { World, ...CATEGORY_TINTS[mode] } }
+  const hues = { World: worldHueOf(colors, mode), ...CATEGORY_HUES[mode] }
+  const tones = Object.fromEntries(
+    Object.entries(hues).map(([category, hue]) => [category, tonesOf(hue, colors.background, colors.onPrimary)])
+  )
+  return { ...base, dark: mode === 'dark', colors, hues, tones: tones as AppTheme['tones'] }
 }
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>()

@@ -31,7 +31,10 @@ export interface CatalogueEntry extends Feed {
   publisherCountry: string
 }
 
-export type FeedFault = { reason: 'unreachable' | 'invalid' | 'too-large' } | { reason: 'http'; status: number }
+export type FeedFault = { reason: 'unreachable' | 'invalid' | 'too-large' | 'insecure-redirect' } | { reason: 'http'; status: number }
+
+/** The request headers that ask a host whether its feed has changed. */
+export type Validators = Record<string, string>
 
 export interface FeedStatus {
   kind: 'rss' | 'atom'
@@ -41,12 +44,25 @@ export interface FeedStatus {
   /** A value, not words, so that it shows in the reader's language. */
   lastError: FeedFault | null
   consecutiveFailures: number
+  /** The first of the consecutive failures. */
+  failingSince: Time | null
+  lastTriedAt: Time | null
   retryAt: Time | null
+  /** Null if the articles held may not be those of the feed's last answer. */
+  validators: Validators | null
+  /** How long the last success took. */
+  responseMs: number | null
+  /** When it last published, as far as is known. */
+  newestItemAt: Time | null
+  /** The host that most of its items link to. */
+  site: string | null
 }
 
 export interface Source extends Feed, FeedStatus {
   builtIn: boolean
   enabled: boolean
+  /** A default feed that is off because it stopped working. */
+  replaced: boolean
 }
 
 /** What the reader did by hand, which the default set never overrides. */
@@ -88,30 +104,50 @@ export interface Article {
   clusterId: string
 }
 
-export interface StoryCluster {
+/** The articles about one event, oldest first, whether or not their feeds are on. */
+export interface Cluster {
   id: string
-  headline: string
-  /** The article that the headline comes from. */
-  leadArticleId: string
-  articleIds: string[]
-  sourceCount: number
-  firstSeenAt: Time
-  latestAt: Time
-  category: Category
-  regions: (Region | 'global')[]
-  countries: string[]
+  articles: Article[]
+}
+
+/** Stops an article that its feed still lists from returning as new. */
+export interface ExpiredArticle {
+  publishedAt: Time
+  forgetAt: Time
 }
 
 /** An immutable snapshot. An article or cluster that did not change keeps its identity from one snapshot to the next. */
 export interface News {
   articles: ReadonlyMap<string, Article>
-  clusters: ReadonlyMap<string, StoryCluster>
-  /** Expired articles that their feed cannot date, by id, with when a feed last listed them. They must not return as new. */
-  expiredIds: ReadonlyMap<string, Time>
+  clusters: ReadonlyMap<string, Cluster>
+  /** By article id, or by a fingerprint of the article's text. */
+  expired: ReadonlyMap<string, ExpiredArticle>
 }
 
-/** Score and radius depend on the moment and the view, so they are worked out and never stored. */
-export interface RankedStory extends StoryCluster {
+export type FeedsById = ReadonlyMap<string, Feed>
+
+/** An article with the feed that it is shown under. */
+export interface SourcedArticle {
+  article: Article
+  feed: Feed
+}
+
+/** A cluster as one view shows it, from the articles of the feeds that are on. */
+export interface Story {
+  id: string
+  headline: string
+  /** The article that the headline comes from. */
+  leadArticleId: string
+  sourceCount: number
+  /** How many of the sources are the scope's own. */
+  scopeSourceCount: number
+  latestAt: Time
+  /** No article has a time of its own, so `latestAt` is only when the app first saw one. */
+  timeUnknown: boolean
+  category: Category
+}
+
+export interface RankedStory extends Story {
   score: number
   radius: number
 }
@@ -127,6 +163,22 @@ export interface Circle {
 export interface ViewLayout {
   width: number
   circles: Circle[]
+}
+
+/** What the reader finds on coming back to a view. */
+export interface ViewState {
+  layout: ViewLayout
+  scrollY: number
+  /** When the reader last had it on screen and up to date. */
+  seenAt: Time | null
+  /** Those of its top five that have been in sight since they got there. */
+  sightedIds: string[]
+}
+
+/** The stories of the view in use, so that a start can draw them before it has read the articles. */
+export interface BoardRecord {
+  viewKey: string
+  stories: RankedStory[]
 }
 
 export interface SavedArticle {
@@ -158,8 +210,10 @@ export interface Preferences extends BoardView {
 }
 
 export interface RefreshRecord {
-  /** When a feed last answered. */
+  /** When most working sources had last answered. */
   updatedAt: Time | null
   /** The moment that scores are worked out for, so that a view comes back exactly as it was left. */
   rankedAt: Time | null
+  /** How many articles the stored statuses describe. If fewer are read back, no validator can be trusted. */
+  articleCount: number | null
 }

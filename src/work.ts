@@ -16,21 +16,39 @@ export function finish<Result>(work: Work<Result>): Result {
   }
 }
 
-let queue: Promise<unknown> = Promise.resolve()
+export const runAtOnce: WorkRunner = async (work) => finish(work)
 
-/** One slice per timer, and one timer at a time: a phone runs all due timers back to back, which would join slices into one block. */
-function nextSlice(): Promise<unknown> {
-  queue = queue.then(() => new Promise((resume) => setTimeout(resume)))
-  return queue
+interface Job {
+  work: Work<unknown>
+  resolve(result: unknown): void
+  reject(error: unknown): void
 }
 
-export const finishInSlices: WorkRunner = async (work) => {
-  for (;;) {
-    await nextSlice()
-    const deadline = performance.now() + SLICE_MS
-    do {
-      const step = work.next()
-      if (step.done) return step.value
-    } while (performance.now() < deadline)
+/** Runs work in the order given, a slice on each timer. One timer at a time, since a phone runs all due timers back to back. */
+export function createSlicedRunner(): WorkRunner {
+  const jobs: Job[] = []
+
+  function stepFirstJob(): void {
+    const [job] = jobs
+    try {
+      const step = job.work.next()
+      if (!step.done) return
+      job.resolve(step.value)
+    } catch (error) {
+      job.reject(error)
+    }
+    jobs.shift()
   }
+
+  function runSlice(): void {
+    const deadline = performance.now() + SLICE_MS
+    do stepFirstJob()
+    while (jobs.length > 0 && performance.now() < deadline)
+    if (jobs.length > 0) setTimeout(runSlice)
+  }
+
+  return <Result>(work: Work<Result>) =>
+    new Promise<Result>((resolve, reject) => {
+      if (jobs.push({ work, resolve, reject }) === 1) setTimeout(runSlice)
+    })
 }

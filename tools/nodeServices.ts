@@ -5,9 +5,7 @@ import { createMemoryStore } from '@/src/storage/memory'
 import { openStorage } from '@/src/storage/storage'
 import type { Services } from '@/src/store/state'
 import type { CatalogueEntry, Time } from '@/src/types'
-import { finish, type WorkRunner } from '@/src/work'
-
-const runAtOnce: WorkRunner = async (work) => finish(work)
+import { runAtOnce } from '@/src/work'
 
 /** What the app needs to run in Node, with all the given sources on. */
 export const nodeServices = (client: FeedClient, sources: CatalogueEntry[], now: () => Time): Services => ({
@@ -17,5 +15,7 @@ export const nodeServices = (client: FeedClient, sources: CatalogueEntry[], now:
   hash: async (text) => createHash('sha256').update(text).digest('hex'),
   run: runAtOnce,
   deviceCountry: 'US',
-  builtInFeeds: () => ({ catalogue: sources, defaults: sources })
+  language: 'en',
+  catalogue: () => sources,
+  defaults: () => sources
 })

@@ -6,6 +6,8 @@ export async function interceptNetwork(context) {
     /** By address: a body, or `{ status }`. */
     answers: {},
     offline: false,
+    /** Added to every answer. */
+    headers: {},
     requests: [],
     now: START,
     /** While this is pending, no feed answers. */
@@ -21,7 +23,12 @@ export async function interceptNetwork(context) {
       await network.gate
       const answer = network.answers[request.url()]
       if (network.offline || answer === undefined) return route.abort()
-      const headers = { 'access-control-allow-origin': '*', 'set-cookie': 'visitor=1; SameSite=None; Secure' }
+      const headers = {
+        ...network.headers,
+        'access-control-expose-headers': '*',
+        'access-control-allow-origin': '*',
+        'set-cookie': 'visitor=1; SameSite=None; Secure'
+      }
       return route.fulfill({ headers, ...(typeof answer === 'string' ? { body: answer } : answer) })
     }
   )

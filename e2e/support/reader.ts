@@ -23,6 +23,16 @@ export async function createReader(page, site, network) {
       if (sources) await page.addInitScript((list) => (globalThis.bubblePreview = { sources: () => list }), sources)
       await page.goto(site + path)
     },
+    async setForeground(foreground) {
+      await page.evaluate(
+        (value) => {
+          Object.defineProperty(document, 'visibilityState', { value, configurable: true })
+          document.dispatchEvent(new Event('visibilitychange'))
+        },
+        foreground ? 'visible' : 'hidden'
+      )
+      await page.waitForTimeout(100)
+    },
     async restart() {
       await reader.settle()
       await page.goto(site)
@@ -69,7 +79,7 @@ export async function createReader(page, site, network) {
     async openStory(bubble) {
       await reader.tap(bubble)
       await expect(sheet.getByRole('heading')).toBeInViewport()
-      await page.waitForTimeout(400)
+      await expect(page.getByTestId('tap-guard')).toHaveCount(0)
     },
     async closeStory() {
       await sheet.getByRole('button', { name: 'Close' }).tap()

@@ -1,4 +1,5 @@
-import type { FeedFault, Source } from '@/src/types'
+import type { AddFeedResult } from '@/src/store/sources/sources'
+import type { Feed, FeedFault, Source, Time } from '@/src/types'
 
 import { countryName } from './countryNames'
 import { dayAndTime } from './times'
@@ -6,7 +7,7 @@ import { LANGUAGE, t } from './translate'
 
 const faultText = (fault: FeedFault): string => t(`sources.problems.${fault.reason}`, fault)
 
-export const placeText = ({ region, country }: Source): string =>
+export const placeText = ({ region, country }: Feed): string =>
   [t(`regions.${region}`), country && countryName(country, LANGUAGE)].filter(Boolean).join(' · ')
 
 export const coverageText = (source: Source): string =>
@@ -14,8 +15,27 @@ export const coverageText = (source: Source): string =>
     .filter(Boolean)
     .join(' · ')
 
-export function statusText({ lastStatus, lastError, lastFetchedAt }: Source): string {
+export function statusText({ lastStatus, lastError, lastFetchedAt, replaced }: Source, now: Time): string {
   if (lastStatus === 'never') return t('sources.never')
-  const lastSuccess = lastFetchedAt !== null && t('sources.lastSuccess', { time: dayAndTime(lastFetchedAt) })
-  return [lastError ? faultText(lastError) : t('sources.ok'), lastSuccess].filter(Boolean).join(' · ')
+  const lastSuccess = lastFetchedAt !== null && t('sources.lastSuccess', { time: dayAndTime(lastFetchedAt, now) })
+  return [replaced && t('sources.replaced'), lastError ? faultText(lastError) : !replaced && t('sources.ok'), lastSuccess]
+    .filter(Boolean)
+    .join(' · ')
+}
+
+/** A feed's name is joined on, never passed as a value, since it is feed text. */
+export function addFeedText(outcome: AddFeedResult): string {
+  switch (outcome.result) {
+    case 'added': {
+      const { name, country, region } = outcome.feed
+      const places = { country: countryName(country!, LANGUAGE), region: t(`regions.${region}`) }
+      return `${name} ${t(outcome.hasRecentItems ? 'sources.added' : 'sources.addedEmpty', places)}`
+    }
+    case 'listed':
+      return `${t(outcome.source.enabled ? 'sources.listedOn' : 'sources.listedOff')} ${outcome.source.name}`
+    case 'failed':
+      return faultText(outcome.fault)
+    default:
+      return t(outcome.result === 'limit' ? 'notices.sourceLimit' : `sources.problems.${outcome.result}`)
+  }
 }

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization'
 import { I18n, type TranslateOptions } from 'i18n-js'
 
-import type { Home, Scope, StoryCluster } from '@/src/types'
+import type { Home, Scope, Story } from '@/src/types'
 
 import { countryName } from './countryNames'
 import en from './en.json'
@@ -22,6 +22,9 @@ export const placeName = (scope: Scope, home: Home): string =>
 
 export const sourceCountText = (count: number): string => t('board.sourceCount', { count })
 
+/** "7 sources", or "3 of 21 sources" where only some are the scope's own. */
+export const sourcesText = ({ scopeSourceCount: own, sourceCount: count }: Story): string =>
+  own === count ? sourceCountText(count) : t('board.scopeSourceCount', { own, count })
+
 /** What a screen reader says for a story. */
-export const describeStory = ({ headline, sourceCount, category }: StoryCluster): string =>
-  [headline, sourceCountText(sourceCount), t(`categories.${category}`)].join(', ')
+export const describeStory = (story: Story): string => [story.headline, sourcesText(story), t(`categories.${story.category}`)].join(', ')

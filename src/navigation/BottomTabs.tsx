@@ -8,7 +8,7 @@ import { t } from '@/src/locales/translate'
 import { useApp } from '@/src/store/instance'
 
 const TABS = [
-  { key: 'index', title: t('tabs.board'), focusedIcon: 'chart-bubble' },
+  { key: '(board)', title: t('tabs.board'), focusedIcon: 'chart-bubble' },
   { key: 'saved', title: t('tabs.saved'), focusedIcon: 'bookmark', unfocusedIcon: 'bookmark-outline' },
   { key: 'settings', title: t('tabs.settings'), focusedIcon: 'cog', unfocusedIcon: 'cog-outline' }
 ].map((tab) => ({ ...tab, accessibilityLabel: tab.title }))

@@ -1,11 +1,24 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactElement } from 'react'
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 
 import { useAppLifecycle } from '@/src/hooks/useAppLifecycle'
+import { StoryScreen } from '@/src/screens/Story'
+import { useApp } from '@/src/store/instance'
 import { useSystemTheme } from '@/src/theme'
+
+/** TalkBack has no modal views, so what lies under the sheet must be hidden from it. */
+function HiddenUnderStory({ children }: { children: ReactNode }): ReactElement {
+  const covered = useApp((state) => state.openStoryId !== null)
+  return (
+    <View collapsable={false} importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'} style={styles.fill}>
+      {children}
+    </View>
+  )
+}
 
 export function RootStack(): ReactElement {
   useAppLifecycle()
@@ -17,15 +30,16 @@ export function RootStack(): ReactElement {
       <PaperProvider theme={theme}>
         <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>
           <StatusBar />
-          <Stack screenOptions={{ headerShown: false }}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen
-              name="story/[id]"
-              options={{ presentation: 'transparentModal', animation: 'none', contentStyle: { backgroundColor: 'transparent' } }}
-            />
-          </Stack>
+          <HiddenUnderStory>
+            <Stack screenOptions={{ headerShown: false }} />
+          </HiddenUnderStory>
+          <StoryScreen />
         </ThemeProvider>
       </PaperProvider>
     </GestureHandlerRootView>
   )
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 }
+})

@@ -10,11 +10,11 @@ export const goBack = (): void => (router.canGoBack() ? router.back() : router.r
 export const openSources = (): void => router.navigate('/sources')
 export const openPlacePicker = (kind: PlaceKind): void => router.navigate(`/place/${kind}`)
 
+export const showStoryRoute = (id: string): void => router.push(`/story/${encodeURIComponent(id)}`)
+
+/** The sheet follows the store at once, and the route follows the sheet. */
 export function openStory(id: string): void {
-  if (app.store.getState().holds.sheet) return
-  // Held from the tap, since the sheet mounts a moment later.
-  app.board.setHold('sheet', true)
-  router.push(`/story/${id}`)
+  if (app.store.getState().openStoryId === null) app.board.setOpenStory(id)
 }
 
 export function openArticle(link: string): void {

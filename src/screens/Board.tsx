@@ -1,16 +1,35 @@
-import { useState, type ReactElement } from 'react'
+import { RobotoCondensed_500Medium } from '@expo-google-fonts/roboto-condensed/500Medium'
+import { useFonts } from 'expo-font'
+import { Slot } from 'expo-router'
+import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { BoardHeader } from '@/src/components/board/BoardHeader'
 import { BubbleBoard } from '@/src/components/board/BubbleBoard'
-import { NoticeBar } from '@/src/components/common/NoticeBar'
+import { BOARD_NOTICES, NoticeBar } from '@/src/components/common/NoticeBar'
+import { useOnScreen } from '@/src/hooks/useOnScreen'
 import type { Viewport } from '@/src/layout/geometry'
 import { app, useApp } from '@/src/store/instance'
+import { BUBBLE_FONT } from '@/src/theme'
 
+function BoardNotices(): ReactElement | null {
+  return useApp((state) => state.openStoryId === null) ? <NoticeBar aboveTabs own={BOARD_NOTICES} /> : null
+}
+
+/** The layout of its two routes, the board alone and the board under a story. Neither draws anything itself. */
 export function BoardScreen(): ReactElement {
   const board = useApp((state) => state.board)
+  const onScreen = useOnScreen()
   const [viewport, setViewport] = useState<Viewport | null>(null)
+  // A phone does not lay text out again when its font arrives.
+  const [hasFont, fontError] = useFonts({ [BUBBLE_FONT]: RobotoCondensed_500Medium })
+
+  useEffect(() => {
+    if (!onScreen) return
+    app.board.setVisible(true)
+    return () => app.board.setVisible(false)
+  }, [onScreen])
 
   function measure({ nativeEvent: { layout } }: LayoutChangeEvent): void {
     // A hidden tab measures nothing, which is no change of width.
@@ -23,10 +42,11 @@ export function BoardScreen(): ReactElement {
   return (
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
       <BoardHeader />
-      <View style={styles.fill} onLayout={measure}>
-        {viewport && board && <BubbleBoard key={board.viewKey} board={board} viewport={viewport} />}
+      <View testID="board-area" style={styles.fill} onLayout={measure}>
+        {viewport && board && (hasFont || fontError) && <BubbleBoard board={board} viewport={viewport} onScreen={onScreen} />}
       </View>
-      <NoticeBar />
+      {onScreen && <BoardNotices />}
+      <Slot />
     </SafeAreaView>
   )
 }

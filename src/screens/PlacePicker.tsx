@@ -1,12 +1,11 @@
 import { FlashList } from '@shopify/flash-list'
 import { useLocalSearchParams } from 'expo-router'
 import { useState, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import { Searchbar } from 'react-native-paper'
 
 import { ChoiceRow } from '@/src/components/common/ChoiceRow'
 import { EmptyState } from '@/src/components/common/EmptyState'
 import { Page } from '@/src/components/common/Page'
+import { SearchField } from '@/src/components/common/SearchField'
 import { COUNTRIES } from '@/src/feeds/catalogue/countries'
 import { countryName } from '@/src/locales/countryNames'
 import { searchPlaces, type Place } from '@/src/locales/placeSearch'
@@ -24,6 +23,8 @@ export function PlacePickerScreen(): ReactElement {
   const kind: PlaceKind = useLocalSearchParams().kind === 'region' ? 'region' : 'country'
   const chosen = useApp((state) => state.preferences[kind])
   const [query, setQuery] = useState('')
+  const sources = useApp((state) => state.sources)
+  const covered = new Set(sources.map((source) => source[kind]))
   const places = searchPlaces(placesOf(kind), query, chosen)
 
   function choose(code: string): void {
@@ -33,29 +34,24 @@ export function PlacePickerScreen(): ReactElement {
 
   return (
     <Page pushed title={t(`settings.${kind}`)}>
-      <Searchbar
-        value={query}
-        onChangeText={setQuery}
-        placeholder={t('place.search')}
-        aria-label={t('place.search')}
-        searchAccessibilityLabel={t('place.search')}
-        clearAccessibilityLabel={t('place.clear')}
-        autoCorrect={false}
-        style={styles.search}
-      />
+      <SearchField label={t('place.search')} query={query} onChange={setQuery} />
       <FlashList
         key={query}
         data={places}
         keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyExtractor={({ code }) => code}
         ListEmptyComponent={<EmptyState icon="map-search-outline" message={t('place.noMatch')} />}
-        renderItem={({ item }) => <ChoiceRow label={item.name} chosen={item.code === chosen} onPress={() => choose(item.code)} />}
+        renderItem={({ item }) => (
+          <ChoiceRow
+            label={item.name}
+            hint={covered.has(item.code) ? undefined : t('place.noFeeds')}
+            chosen={item.code === chosen}
+            onPress={() => choose(item.code)}
+          />
+        )}
       />
     </Page>
   )
 }
-
-const styles = StyleSheet.create({
-  search: { marginHorizontal: 16, marginBottom: 8 }
-})

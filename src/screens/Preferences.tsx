@@ -60,7 +60,7 @@ export function PreferencesScreen(): ReactElement {
         />
         <List.Item role="link" title={t('about.title')} right={drawChevron} onPress={() => router.navigate('/about')} />
       </ScrollView>
-      <IntervalDialog visible={choosingInterval} onClose={() => setChoosingInterval(false)} />
+      {choosingInterval && <IntervalDialog onClose={() => setChoosingInterval(false)} />}
     </Page>
   )
 }

@@ -4,15 +4,17 @@ import { useState, type ReactElement } from 'react'
 import { CategoryChips } from '@/src/components/common/CategoryChips'
 import { EmptyState } from '@/src/components/common/EmptyState'
 import { Page } from '@/src/components/common/Page'
+import { PromptDialog } from '@/src/components/common/PromptDialog'
 import { SavedRow } from '@/src/components/saved/SavedRow'
 import { t } from '@/src/locales/translate'
-import { useApp } from '@/src/store/instance'
-import type { CategoryFilter } from '@/src/types'
+import { app, useApp } from '@/src/store/instance'
+import type { CategoryFilter, SavedArticle } from '@/src/types'
 
 export function SavedScreen(): ReactElement {
   const loaded = useApp((state) => state.loaded)
   const saved = useApp((state) => state.saved)
   const [category, setCategory] = useState<CategoryFilter>('All')
+  const [offered, setOffered] = useState<SavedArticle | null>(null)
   const shown = saved.filter((item) => category === 'All' || item.category === category)
 
   const empty =
@@ -37,10 +39,17 @@ export function SavedScreen(): ReactElement {
           // Anchored, the list would keep a new or restored first item out of sight above the top.
           maintainVisibleContentPosition={{ disabled: true }}
           keyExtractor={({ articleId }) => articleId}
-          renderItem={({ item }) => <SavedRow item={item} />}
+          renderItem={({ item }) => <SavedRow item={item} onLongPress={setOffered} />}
         />
       ) : (
         loaded && empty
+      )}
+      {offered && (
+        <PromptDialog
+          title={offered.title}
+          action={{ label: t('saved.remove'), onPress: () => app.saved.remove(offered.articleId) }}
+          onClose={() => setOffered(null)}
+        />
       )}
     </Page>
   )

@@ -5,48 +5,41 @@ import { Text } from 'react-native-paper'
 
 import { AddFeedField } from '@/src/components/sources/AddFeedField'
 import { DeleteFeedDialog } from '@/src/components/sources/DeleteFeedDialog'
+import { EmptyState } from '@/src/components/common/EmptyState'
+import { SOURCES_NOTICES } from '@/src/components/common/NoticeBar'
+import { SearchField } from '@/src/components/common/SearchField'
 import { Page } from '@/src/components/common/Page'
 import { SectionHeading } from '@/src/components/common/SectionHeading'
 import { SourceRow } from '@/src/components/sources/SourceRow'
-import { placeText } from '@/src/locales/sourceText'
+import { sourceRows } from '@/src/locales/sourceRows'
 import { t } from '@/src/locales/translate'
 import { useApp } from '@/src/store/instance'
 import { enabledSources, MAX_ENABLED_SOURCES } from '@/src/store/sources/sourceList'
-import { fold } from '@/src/stories/text/folding'
 import type { Source } from '@/src/types'
-
-/** Headings and rows in one list: the reader's feeds, those that are on, then the rest by region and country. */
-function listRows(sources: Source[], listedAsOn: Set<string>): (string | Source)[] {
-  const groups = new Map<string, { order: string; members: Source[] }>()
-  for (const source of sources) {
-    const [tier, heading] = !source.builtIn
-      ? [0, t('sources.custom')]
-      : listedAsOn.has(source.id)
-        ? [1, t('sources.on')]
-        : [source.region === 'global' ? 2 : 3, placeText(source)]
-    if (!groups.has(heading)) groups.set(heading, { order: tier + fold(heading), members: [] })
-    groups.get(heading)!.members.push(source)
-  }
-  return [...groups].sort(([, a], [, b]) => (a.order < b.order ? -1 : 1)).flatMap(([heading, { members }]) => [heading, ...members])
-}
 
 function SourceList(): ReactElement {
   const sources = useApp((state) => state.sources)
   // Fixed while the screen is open, so that a row does not leap away from the finger that switched it.
   const [listedAsOn] = useState(() => new Set(enabledSources(sources).map(({ id }) => id)))
+  const homeCountry = useApp((state) => state.preferences.country)
+  const [query, setQuery] = useState('')
   const [deleting, setDeleting] = useState<Source | null>(null)
 
   return (
     <>
       <AddFeedField />
+      <SearchField label={t('sources.search')} query={query} onChange={setQuery} />
       <Text variant="bodySmall" style={styles.count}>
         {t('sources.count', { count: enabledSources(sources).length, limit: MAX_ENABLED_SOURCES })}
       </Text>
       <FlashList
+        key={query}
         testID="source-list"
-        data={listRows(sources, listedAsOn)}
+        data={sourceRows(sources, homeCountry, listedAsOn, query.trim())}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
+        automaticallyAdjustKeyboardInsets
+        ListEmptyComponent={<EmptyState icon="magnify" message={t('sources.noMatch')} />}
         keyboardDismissMode="on-drag"
         getItemType={(row) => typeof row}
         keyExtractor={(row) => (typeof row === 'string' ? row : row.id)}
@@ -62,7 +55,7 @@ function SourceList(): ReactElement {
 export function SourcesScreen(): ReactElement {
   const loaded = useApp((state) => state.loaded)
   return (
-    <Page pushed title={t('sources.title')}>
+    <Page pushed ownNotices={SOURCES_NOTICES} title={t('sources.title')}>
       {loaded && <SourceList />}
     </Page>
   )

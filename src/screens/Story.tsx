@@ -1,44 +1,52 @@
-import type BottomSheet from '@gorhom/bottom-sheet'
-import { useLocalSearchParams } from 'expo-router'
-import { useEffect, useRef, type ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, useState, type ReactElement } from 'react'
 
 import { EmptyState } from '@/src/components/common/EmptyState'
 import { NoticeBar } from '@/src/components/common/NoticeBar'
-import { StoryDetails } from '@/src/components/story/StoryDetails'
-import { StorySheet } from '@/src/components/story/StorySheet'
+import { CoverageList } from '@/src/components/story/CoverageList'
+import { StoryHead } from '@/src/components/story/StoryHead'
+import { SLIDE_MS, StorySheet } from '@/src/components/story/StorySheet'
+import { useStoryRoute } from '@/src/hooks/useStoryRoute'
 import { t } from '@/src/locales/translate'
-import { goBack } from '@/src/navigation/actions'
-import { app, useApp } from '@/src/store/instance'
+import { useApp } from '@/src/store/instance'
+import { detailsOf } from '@/src/stories/ranking/details'
 
-export function StoryScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>()
+/** Once the board is drawn and the articles are read, the thread is free to mount the sheet ahead of the first tap. */
+const READY_DELAY_MS = 400
+const MOST_SOURCES_IN_SHORT_SHEET = 2
+
+/** The story sheet, over the whole app. It shows the news that the board was ranked from, so it keeps still with the board. */
+export function StoryScreen(): ReactElement | null {
+  const id = useApp((state) => state.openStoryId)
   const loaded = useApp((state) => state.loaded)
-  const story = useApp((state) => state.news.clusters.get(id))
-  const sheet = useRef<BottomSheet>(null)
-  const close = (): void => sheet.current?.close()
+  const board = useApp((state) => (state.openStoryId === null ? null : state.board))
+  const { closing, close } = useStoryRoute(id, SLIDE_MS)
+  const [ready, setReady] = useState(false)
 
   useEffect(() => {
-    app.board.setHold('sheet', true)
-    return () => app.board.setHold('sheet', false)
-  }, [])
+    if (!loaded) return
+    const timer = setTimeout(setReady, READY_DELAY_MS, true)
+    return () => clearTimeout(timer)
+  }, [loaded])
+
+  const rankedFrom = board?.rankedFrom
+  const cluster = id === null ? undefined : rankedFrom?.news.clusters.get(id)
+  const details = cluster && board && rankedFrom ? detailsOf(cluster, board.view, rankedFrom.ranker) : null
+  const sourceCount = (details?.story ?? board?.stories.find((story) => story.id === id))?.sourceCount ?? 0
+  const size = sourceCount > MOST_SOURCES_IN_SHORT_SHEET ? 'tall' : 'short'
+  if (!ready && id === null) return null
 
   return (
-    <View aria-modal style={styles.fill} onAccessibilityEscape={close}>
-      {loaded && (
-        <StorySheet ref={sheet} rowCount={story?.sourceCount ?? 0} onClose={goBack}>
-          {story ? (
-            <StoryDetails story={story} onClose={close} />
-          ) : (
-            <EmptyState icon="timer-sand-complete" message={t('story.gone')} steps={[{ label: t('story.toBoard'), onPress: close }]} />
-          )}
-        </StorySheet>
+    <StorySheet size={id === null || closing ? null : size} inUse={id !== null} onDismiss={close} overlay={id !== null && <NoticeBar />}>
+      {details ? (
+        <>
+          <StoryHead details={details} onClose={close} />
+          <CoverageList details={details} />
+        </>
+      ) : (
+        rankedFrom && (
+          <EmptyState icon="timer-sand-complete" message={t('story.gone')} steps={[{ label: t('story.toBoard'), onPress: close }]} />
+        )
       )}
-      <NoticeBar />
-    </View>
+    </StorySheet>
   )
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 }
-})

@@ -12,8 +12,8 @@ export interface Durable<Value> {
 export interface Cached<Value> {
   /** What is damaged is left out. */
   read(): Promise<Value>
-  /** Writes only what changed. The latest value wins, and the next call makes up for a failure. */
-  write(value: Value): Promise<void>
+  /** Writes only what changed, and answers whether all of it is stored. The latest value wins, and the next call makes up for a failure. */
+  write(value: Value): Promise<boolean>
 }
 
 export interface Stored<Value> {
@@ -50,9 +50,12 @@ export function cached<Value>(stored: Stored<Value>, empty: Value): Cached<Value
 
   return {
     read: () => inTurn(stored.load).catch(() => empty),
-    async write(value) {
+    write(value) {
       latest = value
-      await inTurn(() => stored.save(latest)).catch(() => {})
+      return inTurn(() => stored.save(latest)).then(
+        () => true,
+        () => false
+      )
     }
   }
 }

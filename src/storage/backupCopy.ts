@@ -2,15 +2,18 @@ import { plainPageStores, type KeyValueStore, type OpenPageStore, type PageStore
 
 type Texts = PageStore<string>
 
-/** Shelves for what cannot be fetched again. Each page has a second copy, and damaged text is set aside, never destroyed. */
+/** How SQLite on Android, Foundation on iOS and browsers word it. */
+const DISK_FULL = /disk is full|SQLITE_FULL|No space left|ENOSPC|Code=640|quota/i
+
+/** For what cannot be fetched again. Each page has a second copy, and damaged text is set aside, never destroyed. */
 export function backedUpPageStores(store: KeyValueStore, makeRoom: () => Promise<void>): OpenPageStore {
   const openTexts = (name: string): Texts => plainPageStores(store)(name, (text) => text)
 
   async function put(pageStore: Texts, page: number, text: string): Promise<void> {
     try {
       await pageStore.write(page, text)
-    } catch {
-      // Each platform words a full disk in its own way, so any failure is taken for one.
+    } catch (error) {
+      if (!DISK_FULL.test(String(error))) throw error
       await makeRoom()
       await pageStore.write(page, text)
     }

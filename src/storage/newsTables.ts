@@ -1,5 +1,6 @@
-import type { Article, Category, StoryCluster, Time } from '@/src/types'
-import { areRegions, areTexts, isCategory, isNumber, isRegion, isText } from './rowGuards'
+import { millisecondsInWeek } from 'date-fns/constants'
+import type { Article, Category, ExpiredArticle, Time } from '@/src/types'
+import { areTexts, isCategory, isNumber, isRegion, isText } from './rowGuards'
 import type { Table } from './pages'
 
 type ArticleRow = [
@@ -15,17 +16,6 @@ type ArticleRow = [
   country: string | null,
   region: Article['region'],
   flags: number
-]
-
-type ClusterRow = [
-  id: string,
-  leadArticleId: string,
-  sourceCount: number,
-  firstSeenAt: Time,
-  latestAfter: number,
-  category: Category,
-  regions: StoryCluster['regions'],
-  countries: string[]
 ]
 
 const TIME_UNKNOWN = 1
@@ -83,47 +73,14 @@ export const ARTICLES: Table<Article, ArticleRow> = {
   })
 }
 
-/** A cluster's headline and members are not stored: its articles have them. */
-export const CLUSTERS: Table<StoryCluster, ClusterRow> = {
-  name: 'clusters',
-  rowsPerPage: 50,
-  isRow: (row): row is ClusterRow =>
-    isText(row[0]) &&
-    isText(row[1]) &&
-    isNumber(row[2]) &&
-    isNumber(row[3]) &&
-    isNumber(row[4]) &&
-    isCategory(row[5]) &&
-    areRegions(row[6]) &&
-    areTexts(row[7]),
-  toRow: (cluster) => [
-    cluster.id,
-    unlessSame(cluster.leadArticleId, cluster.id),
-    cluster.sourceCount,
-    cluster.firstSeenAt,
-    cluster.latestAt - cluster.firstSeenAt,
-    cluster.category,
-    cluster.regions,
-    cluster.countries
-  ],
-  fromRow: ([id, leadArticleId, sourceCount, firstSeenAt, latestAfter, category, regions, countries]) => ({
-    id,
-    headline: '',
-    leadArticleId: leadArticleId || id,
-    articleIds: [],
-    sourceCount,
-    firstSeenAt,
-    latestAt: firstSeenAt + latestAfter,
-    category,
-    regions,
-    countries
-  })
-}
+/** Release 1.0 stored only when a feed last listed the article, and forgot it a week later. */
+type ExpiredRow = [key: string, listedAt: Time] | [key: string, forgetAt: Time, publishedAt: Time]
 
-export const EXPIRED_IDS: Table<Time, [id: string, listedAt: Time]> = {
+export const EXPIRED: Table<ExpiredArticle, ExpiredRow> = {
   name: 'retired',
-  rowsPerPage: 100,
-  isRow: (row): row is [string, Time] => isText(row[0]) && isNumber(row[1]),
-  toRow: (listedAt, id) => [id, listedAt],
-  fromRow: ([, listedAt]) => listedAt
+  rowsPerPage: 200,
+  isRow: (row): row is ExpiredRow => isText(row[0]) && isNumber(row[1]) && (row.length === 2 || isNumber(row[2])),
+  toRow: ({ forgetAt, publishedAt }, key) => [key, forgetAt, publishedAt],
+  fromRow: (row) =>
+    row.length === 2 ? { forgetAt: row[1] + millisecondsInWeek, publishedAt: 0 } : { forgetAt: row[1], publishedAt: row[2] }
 }

@@ -1,3 +1,5 @@
+import { inOneStep, type WorkRunner } from '@/src/work'
+
 type AsyncStorage = typeof import('@react-native-async-storage/async-storage').default
 
 /** Without `multiGet`: on a phone it pools all pending reads, and one bad key fails them all. */
@@ -43,9 +45,13 @@ export function plainPageStores(store: KeyValueStore): OpenPageStore {
 }
 
 /** A page of the cache that cannot be read counts as damaged, since the feeds can fill it again. */
-export function cachePageStores(store: KeyValueStore): OpenPageStore {
+export function cachePageStores(store: KeyValueStore, run: WorkRunner): OpenPageStore {
   return (name, parse) => {
-    const pageStore = plainPageStores(store)(name, parse)
-    return { ...pageStore, read: (page) => pageStore.read(page).catch(() => null) }
+    const texts = plainPageStores(store)(name, (text) => text)
+    const read = async (page: number): Promise<ReturnType<typeof parse>> => {
+      const text = await texts.read(page).catch(() => null)
+      return run(inOneStep(() => parse(text)))
+    }
+    return { ...texts, read }
   }
 }

@@ -36,6 +36,7 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
   const pageStore = openPageStore(table.name, parsePage)
   let pages: Page<Item>[] = []
   let loaded = false
+  let saved: ReadonlyMap<string, Item> | undefined
 
   function parsePage(text: string | null): Map<string, Item> | null {
     try {
@@ -57,6 +58,7 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
     const all = new Map<string, Item>()
     for (const page of pages) page.items.forEach((item, id) => all.set(id, item))
     loaded = true
+    saved = undefined
     return all
   }
 
@@ -117,6 +119,8 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
     async save(items) {
       const failures: unknown[] = []
       if (!loaded) await load()
+      if (items === saved && !pages.some((page) => page.unsaved)) return
+      saved = items
       await Promise.all(await run(startSaving(items, failures)))
       pages = pages.filter((page) => page.items.size > 0 || page.unsaved)
       if (failures.length > 0) throw failures[0]

@@ -7,4 +7,3 @@ export const isNumber = (cell: unknown): cell is number => typeof cell === 'numb
 export const isCategory = (cell: unknown): cell is Category => CATEGORIES.includes(cell as Category)
 export const isRegion = (cell: unknown): cell is Article['region'] => cell === 'global' || REGIONS.includes(cell as Region)
 export const areTexts = (cell: unknown): cell is string[] => Array.isArray(cell) && cell.every(isText)
-export const areRegions = (cell: unknown): cell is Article['region'][] => Array.isArray(cell) && cell.every(isRegion)

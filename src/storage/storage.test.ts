@@ -11,7 +11,8 @@ import {
   PREFERENCES,
   range,
   savedArticle,
-  savedList
+  savedList,
+  viewOf
 } from './testing/samples'
 
 const keysWritten = (store) => store.writes.splice(0).map(({ key }) => key.replace('bubble/1/', ''))
@@ -26,7 +27,8 @@ test('a fresh install reads as empty and writes nothing', async () => {
     newsOf([]),
     {},
     {},
-    { updatedAt: null, rankedAt: null }
+    null,
+    { updatedAt: null, rankedAt: null, articleCount: null }
   ])
   expect(store.contents).toEqual({})
 })
@@ -41,7 +43,7 @@ test('the memory store serves a restart', async () => {
 describe('size', () => {
   test('7,000 ordinary articles fit the 5 million characters of a browser', async () => {
     const store = createFaultyStore()
-    const news = newsOf(articles(0, 7000), [['gone', 5]])
+    const news = newsOf(articles(0, 7000), ['gone'])
     await open(store).news.write(news)
     expect(store.size()).toBeLessThan(4_600_000)
     expect(await open(store).news.read()).toEqual(news)
@@ -83,27 +85,27 @@ describe('the cache', () => {
     await news.write(newsOf(articles(0, 1000)))
     expect(keysWritten(store)).toEqual([])
     await news.write(newsOf(articles(5, 1005)))
-    expect(keysWritten(store).sort()).toEqual(['articles/0', 'articles/40', 'clusters/0', 'clusters/12'])
+    expect(keysWritten(store).sort()).toEqual(['articles/0', 'articles/40'])
   })
 
   test('of writes that pile up, the latest wins and the others are skipped', async () => {
     const store = createFaultyStore()
     const { lastRefresh } = open(store)
-    await Promise.all(range(0, 20).map((updatedAt) => lastRefresh.write({ updatedAt, rankedAt: 1 })))
+    await Promise.all(range(0, 20).map((updatedAt) => lastRefresh.write({ updatedAt, rankedAt: 1, articleCount: 0 })))
     expect(store.writes).toHaveLength(1)
-    expect(await open(store).lastRefresh.read()).toEqual({ updatedAt: 19, rankedAt: 1 })
+    expect(await open(store).lastRefresh.read()).toEqual({ updatedAt: 19, rankedAt: 1, articleCount: 0 })
   })
 
   test('positions are kept to 0.01 pt, a view to a page, without waiting for the work runner', async () => {
     const store = createFaultyStore()
-    const { layouts } = openStorage(store, () => new Promise(() => {}))
-    const layout = (x) => ({ width: 411.4285, circles: [{ id: 'a', x, y: 1 / 3, radius: 28.004 }] })
-    await layouts.write({ all: layout(100.126), sports: layout(50) })
+    const { views } = openStorage(store, () => new Promise(() => {}))
+    const layout = (x) => viewOf([{ id: 'a', x, y: 1 / 3, radius: 28.004 }], 411.4285)
+    await views.write({ all: layout(100.126), sports: layout(50) })
     keysWritten(store)
 
-    await layouts.write({ all: layout(100.127), sports: layout(51) })
+    await views.write({ all: layout(100.127), sports: layout(51) })
     expect(keysWritten(store)).toEqual(['layouts/1'])
-    expect((await open(store).layouts.read()).all).toEqual({ width: 411.4285, circles: [{ id: 'a', x: 100.13, y: 0.33, radius: 28 }] })
+    expect((await open(store).views.read()).all).toEqual(viewOf([{ id: 'a', x: 100.13, y: 0.33, radius: 28 }], 411.4285))
   })
 
   test('a week of refreshes and restarts keeps the size flat and leaves no key behind', async () => {
@@ -113,15 +115,15 @@ describe('the cache', () => {
     let storage = open(store)
     for (let hour = 1; hour <= 7 * 24; hour++) {
       const first = Math.max(0, hour - 48) * 10
-      await storage.news.write(newsOf(all.slice(first, hour * 10), [[`retired-${hour}`, hour]]))
-      await storage.layouts.write({ [`view-${hour}`]: { width: 390, circles: [] } })
+      await storage.news.write(newsOf(all.slice(first, hour * 10), [`expired-${hour}`]))
+      await storage.views.write({ [`view-${hour}`]: viewOf([]) })
       if (hour % 24 > 0) continue
       dailySizes.push(store.size())
       storage = open(store)
     }
     for (const size of dailySizes.slice(2)) expect(size / dailySizes[1]).toBeCloseTo(1, 1)
     await storage.news.write(newsOf([]))
-    await storage.layouts.write({})
+    await storage.views.write({})
     expect(store.contents).toEqual({})
   })
 
@@ -132,11 +134,7 @@ describe('the cache', () => {
       const { news } = open(store)
       const all = snapshots.map((pairs) => newsOf(pairs.map(([number, story]) => article(number, { clusterId: `story-${story}` }))))
       for (const each of all) await news.write(each)
-      const unordered = ({ articles, clusters }) => [
-        articles,
-        new Map([...clusters].map(([id, each]) => [id, { ...each, articleIds: new Set(each.articleIds) }]))
-      ]
-      expect(unordered(await open(store).news.read())).toEqual(unordered(all.at(-1)))
+      expect(await open(store).news.read()).toEqual(all.at(-1))
     })
     await fc.assert(property, { seed: 1, numRuns: 25 })
   })

@@ -1,13 +1,13 @@
-import type { FeedStatus, News, Preferences, RefreshRecord, SavedArticle, SourceChoices, ViewLayout } from '@/src/types'
-import { finish, type WorkRunner } from '@/src/work'
+import { NO_NEWS, withArticles } from '@/src/stories/news'
+import type { BoardRecord, FeedStatus, News, Preferences, RefreshRecord, SavedArticle, SourceChoices, ViewState } from '@/src/types'
+import { inOneStep, runAtOnce, type WorkRunner } from '@/src/work'
 import { cached, durable, type Cached, type Durable, type Stored } from './access'
 import { backedUpPageStores } from './backupCopy'
-import { linkClusters } from './news'
-import { ARTICLES, CLUSTERS, EXPIRED_IDS } from './newsTables'
+import { ARTICLES, EXPIRED } from './newsTables'
 import { openPages, type Pages } from './pages'
+import { cachePageStores, plainPageStores, type KeyValueStore } from './pageStore'
 import { asSavedList, SAVED } from './saved'
-import { cachePageStores, type KeyValueStore } from './pageStore'
-import { LAST_REFRESH, LAYOUTS, PREFERENCES, SOURCE_CHOICES, STATUSES } from './tables'
+import { BOARD, LAST_REFRESH, PREFERENCES, SOURCE_CHOICES, STATUSES, VIEWS } from './tables'
 
 export type { Cached, Durable, KeyValueStore }
 
@@ -19,18 +19,16 @@ export interface Storage {
   news: Cached<News>
   /** By feed id. */
   statuses: Cached<Record<string, FeedStatus>>
-  /** By view. */
-  layouts: Cached<Record<string, ViewLayout>>
+  /** By view key. */
+  views: Cached<Record<string, ViewState>>
+  board: Cached<BoardRecord | null>
   lastRefresh: Cached<RefreshRecord>
 }
 
-/** Room for several pages of Saved, yet little of the board is lost if the disk was not full after all. */
+/** Room for several pages of Saved. */
 const PAGES_TO_EVICT = 10
 const ONLY_ID = 'value'
-const NEVER_REFRESHED: RefreshRecord = { updatedAt: null, rankedAt: null }
-
-/** Small writes wait for no timer, since a phone stops timers when the app leaves the screen. */
-const atOnce: WorkRunner = async (work) => finish(work)
+const NEVER_REFRESHED: RefreshRecord = { updatedAt: null, rankedAt: null, articleCount: null }
 
 function asValue<Item, Absent extends Item | null>(pages: Pages<Item>, absent: Absent): Stored<Item | Absent> {
   return {
@@ -46,33 +44,39 @@ function asRecord<Item>(pages: Pages<Item>): Stored<Record<string, Item>> {
   }
 }
 
+/** Release 1.0 also stored each cluster's description, which follows from its articles. */
+async function removeClusterPages(store: KeyValueStore): Promise<void> {
+  const pages = plainPageStores(store)('clusters', (text) => text)
+  await Promise.all((await pages.list()).map(pages.remove))
+}
+
+/** Only the news goes through `run`. The small tables wait for no timer, since a phone stops timers when the app leaves the screen. */
 export function openStorage(store: KeyValueStore, run: WorkRunner): Storage {
-  const cache = cachePageStores(store)
-  const articlePages = openPages(ARTICLES, cache, run)
-  const clusterPages = openPages(CLUSTERS, cache, run)
-  const expiredIdPages = openPages(EXPIRED_IDS, cache, run)
+  const articlePages = openPages(ARTICLES, cachePageStores(store, run), run)
+  const expiredPages = openPages(EXPIRED, cachePageStores(store, run), run)
+  const cache = cachePageStores(store, runAtOnce)
   const backedUp = backedUpPageStores(store, () => articlePages.evict(PAGES_TO_EVICT))
 
   const news: Stored<News> = {
     async load() {
-      const [articles, clusters, expiredIds] = await Promise.all([articlePages.load(), clusterPages.load(), expiredIdPages.load()])
-      return { articles, clusters: linkClusters(articles, clusters), expiredIds }
+      const [articles, expired] = await Promise.all([articlePages.load(), expiredPages.load(), removeClusterPages(store).catch(() => {})])
+      return run(inOneStep(() => ({ ...withArticles(NO_NEWS, [], articles.values()), expired })))
     },
-    async save({ articles, clusters, expiredIds }) {
-      // An id is remembered before its article goes, or an interruption would let it return as new. A failure stops no later table.
-      await expiredIdPages.save(expiredIds).catch(() => {})
-      await clusterPages.save(clusters).catch(() => {})
+    async save({ articles, expired }) {
+      // An article is noted as expired before it goes, or an interruption would let it return as new. On a full disk it must go anyway.
+      await expiredPages.save(expired).catch(() => {})
       await articlePages.save(articles)
     }
   }
 
   return {
-    preferences: durable(asValue(openPages(PREFERENCES, backedUp, atOnce), null)),
-    sourceChoices: durable(asValue(openPages(SOURCE_CHOICES, backedUp, atOnce), { custom: [], switches: {} })),
-    saved: durable(asSavedList(openPages(SAVED, backedUp, atOnce))),
-    news: cached(news, { articles: new Map(), clusters: new Map(), expiredIds: new Map() }),
-    statuses: cached(asRecord(openPages(STATUSES, cache, atOnce)), {}),
-    layouts: cached(asRecord(openPages(LAYOUTS, cache, atOnce)), {}),
-    lastRefresh: cached(asValue(openPages(LAST_REFRESH, cache, atOnce), NEVER_REFRESHED), NEVER_REFRESHED)
+    preferences: durable(asValue(openPages(PREFERENCES, backedUp, runAtOnce), null)),
+    sourceChoices: durable(asValue(openPages(SOURCE_CHOICES, backedUp, runAtOnce), { custom: [], switches: {} })),
+    saved: durable(asSavedList(openPages(SAVED, backedUp, runAtOnce))),
+    news: cached(news, NO_NEWS),
+    statuses: cached(asRecord(openPages(STATUSES, cache, runAtOnce)), {}),
+    views: cached(asRecord(openPages(VIEWS, cache, runAtOnce)), {}),
+    board: cached(asValue(openPages(BOARD, cache, runAtOnce), null), null),
+    lastRefresh: cached(asValue(openPages(LAST_REFRESH, cache, runAtOnce), NEVER_REFRESHED), NEVER_REFRESHED)
   }
 }

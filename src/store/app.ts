@@ -1,16 +1,17 @@
 import { createStore } from 'zustand/vanilla'
 
 import { createFeedReader } from '@/src/feeds/http/reader'
-import { NO_NEWS } from '@/src/stories/storyIndex'
-import { isExpired } from '@/src/stories/retention'
+import { NO_NEWS } from '@/src/stories/news'
+import type { Time } from '@/src/types'
 
-import { createBoard, viewKeyOf, type BoardActions } from './board/board'
-import { createLander } from './refresh/applyResults'
+import { createBoard, type BoardActions } from './board/board'
+import { pullNotice } from './board/pullNotice'
 import { createPreferences, defaultPreferences, type PreferenceActions } from './preferences'
+import { createResultPipeline } from './refresh/applyResults'
 import { createRefresher, type Trigger } from './refresh/refresh'
-import { createSaved, type SavedActions } from './saved'
 import { createSchedule, type Schedule } from './refresh/schedule'
-import { listSources, NO_CHOICES } from './sources/sourceList'
+import { createSaved, type SavedActions } from './saved'
+import { createSourceList, NO_CHOICES } from './sources/sourceList'
 import { createSources, type SourceActions } from './sources/sources'
 import type { AppState, AppStore, Services } from './state'
 
@@ -20,85 +21,76 @@ export interface App {
   preferences: PreferenceActions
   saved: SavedActions
   sources: SourceActions
-  schedule: Schedule
+  schedule: Pick<Schedule, 'setForeground' | 'setConnected'>
+  /** The phone's clock, corrected by the hosts' if it is far off. */
+  now(): Time
   /** Reads storage and shows the cached board. It makes no network call. */
   load(): Promise<void>
-  refresh(trigger: Trigger): Promise<void>
+  /** Resolves once the board shows the results, or is held. A pull ends with a notice of what it brought. */
+  refresh(trigger: Exclude<Trigger, 'owed'>): Promise<void>
 }
 
+const initialState = (country: string): AppState => ({
+  loaded: false,
+  preferences: defaultPreferences(country),
+  choices: NO_CHOICES,
+  sources: [],
+  saved: [],
+  news: NO_NEWS,
+  statuses: {},
+  updatedAt: null,
+  rankedAt: null,
+  clockOffset: 0,
+  // Every start refreshes.
+  progress: { done: 0, total: 0 },
+  problem: null,
+  board: null,
+  markers: [],
+  touching: false,
+  openStoryId: null,
+  notice: null
+})
+
 export function createApp(services: Services): App {
-  const { storage, now } = services
-  const store = createStore<AppState>(() => ({
-    loaded: false,
-    preferences: defaultPreferences(services.deviceCountry),
-    choices: NO_CHOICES,
-    statuses: {},
-    sources: [],
-    saved: [],
-    news: NO_NEWS,
-    lastRefresh: { updatedAt: null, rankedAt: null, offline: false },
-    board: null,
-    holds: { touch: false, sheet: false },
-    heldRefresh: null,
-    refreshing: false,
-    awaitingSources: true,
-    notice: null
-  }))
-  const reader = createFeedReader(services)
-  const board = createBoard(store, services)
-  const lander = createLander(store, services, board)
-  const refresher = createRefresher(store, services, reader, lander, board)
-  const preferences = createPreferences(store, services)
-  const saved = createSaved(store, services)
-  const sources = createSources(store, services, reader, refresher)
+  const store = createStore<AppState>(() => initialState(services.deviceCountry))
+  const now = (): Time => services.now() + store.getState().clockOffset
+
+  const readFeed = createFeedReader(services)
+  const sourceList = createSourceList(store, services)
+  const pipeline = createResultPipeline(store, services, sourceList)
+  const refresher = createRefresher(store, now, readFeed, pipeline)
+  const schedule = createSchedule(store, services.now, refresher, () => void loadUnread())
+  const fetchNewSources = (): void => void schedule.refresh('owed')
+
+  const board = createBoard(store, services, now)
+  const preferences = createPreferences(store, services, { sourceList, fetchNewSources, replanRefreshes: schedule.replan })
+  const saved = createSaved(store, services.storage, now)
+  const sources = createSources(store, services, { sourceList, readFeed, fetchNewSources, accept: refresher.accept })
   const unread = new Set<{ load(): Promise<void> }>([preferences, sources, saved])
 
   /** What cannot be read now is left untouched in storage, and tried again at each refresh. */
-  async function loadReaderData(): Promise<void> {
-    await Promise.allSettled([...unread].map((part) => part.load().then(() => unread.delete(part))))
-    if (unread.size > 0) store.setState({ notice: { kind: 'readFailed' } })
+  async function loadUnread(parts = [...unread]): Promise<void> {
+    await Promise.allSettled(parts.map((part) => part.load().then(() => unread.delete(part))))
+    if (parts.some((part) => unread.has(part))) store.setState({ notice: { kind: 'readFailed' } })
   }
 
-  function relistSources(): void {
-    const { preferences: home, choices, statuses } = store.getState()
-    store.setState({ sources: listSources(services.builtInFeeds(home), choices, statuses) })
-  }
-
-  store.subscribe((state, before) => {
-    if (!before.loaded) return
-    const moved = state.preferences.country !== before.preferences.country || state.preferences.region !== before.preferences.region
-    if (moved || state.choices !== before.choices || state.statuses !== before.statuses) {
-      relistSources()
-      refresher.followSources(state.sources)
-    }
-    if (viewKeyOf(state.preferences) !== viewKeyOf(before.preferences)) board.compose()
-  })
-
+  /** A few small records are enough to draw the board, so it does not wait for the articles. */
   async function load(): Promise<void> {
-    const [news, stored, statuses, layouts] = await Promise.all([
-      storage.news.read(),
-      storage.lastRefresh.read(),
-      storage.statuses.read(),
-      storage.layouts.read(),
-      loadReaderData()
-    ])
-    // The board comes back exactly as it was left, unless that moment is too old, or by today's clock yet to come.
-    const resumable = stored.rankedAt !== null && stored.rankedAt <= now() && !isExpired(stored.rankedAt, now())
-    const lastRefresh = { updatedAt: stored.updatedAt, rankedAt: resumable ? stored.rankedAt : now(), offline: false }
-    lander.load({ news, lastRefresh })
-    board.load(layouts)
-    store.setState({ news, lastRefresh, statuses })
-    relistSources()
-    store.setState({ loaded: true })
-    board.compose()
+    const [record] = await Promise.all([services.storage.lastRefresh.read(), loadUnread([preferences])])
+    store.setState({ updatedAt: record.updatedAt, rankedAt: record.rankedAt })
+    await board.load()
+    const [stored] = await Promise.all([pipeline.load(record), loadUnread([sources, saved])])
+    sourceList.setState({ ...stored, loaded: true })
+    await board.whenCurrent()
   }
 
   async function refresh(trigger: Trigger): Promise<void> {
-    if (!store.getState().loaded) return
-    if (unread.size > 0) await loadReaderData()
-    await refresher.refresh(trigger)
+    const { news, loaded } = store.getState()
+    const requests = await schedule.refresh(trigger)
+    await board.whenCurrent()
+    if (trigger === 'pull' && loaded)
+      store.setState({ notice: await services.run(pullNotice(requests, news, store.getState(), board.ranker(), now())) })
   }
 
-  const schedule = createSchedule(store, now, () => void refresh('cycle'))
-  return { store, board, preferences, saved, sources, schedule, load, refresh }
+  return { store, board, preferences, saved, sources, schedule, now, load, refresh }
 }

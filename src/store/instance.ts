@@ -4,30 +4,32 @@ import { getLocales } from 'expo-localization'
 import { useStore } from 'zustand'
 
 import { CATALOGUE } from '@/src/feeds/catalogue/catalogue'
-import { createFeedClient } from '@/src/feeds/http/client'
 import { homeCountryOf } from '@/src/feeds/catalogue/countries'
-import { defaultSources } from '@/src/feeds/catalogue/defaults'
+import { catalogueLanguageOf, defaultSources } from '@/src/feeds/catalogue/defaults'
+import { createFeedClient } from '@/src/feeds/http/client'
 import { openStorage } from '@/src/storage/storage'
-import { finishInSlices } from '@/src/work'
+import { createSlicedRunner } from '@/src/work'
 
 import { createApp } from './app'
 import { preview } from './preview'
+import { REQUEST_HEADERS } from './requestHeaders'
 import type { AppState } from './state'
 
 const locales = getLocales()
+const language = catalogueLanguageOf(locales[0].languageCode ?? 'en')
+const run = createSlicedRunner()
 
 /** The app, wired to the device. */
 export const app = createApp({
-  client: createFeedClient({ fetch: (...request) => fetch(...request), now: () => Date.now() }),
-  storage: openStorage(AsyncStorage, finishInSlices),
+  client: createFeedClient({ fetch: (...request) => fetch(...request), now: () => Date.now(), headers: REQUEST_HEADERS }),
+  storage: openStorage(AsyncStorage, run),
   now: () => Date.now(),
   hash: (text) => digestStringAsync(CryptoDigestAlgorithm.SHA256, text),
-  run: finishInSlices,
+  run,
   deviceCountry: homeCountryOf(locales),
-  builtInFeeds(home) {
-    const previewed = preview.sources?.(home)
-    return { catalogue: previewed ?? CATALOGUE, defaults: previewed ?? defaultSources(CATALOGUE, home, locales[0].languageCode ?? 'en') }
-  }
+  language,
+  catalogue: (home) => preview.sources?.(home) ?? CATALOGUE,
+  defaults: (home, deadIds) => preview.sources?.(home) ?? defaultSources(CATALOGUE, home, language, deadIds)
 })
 
 export const useApp = <Slice>(select: (state: AppState) => Slice): Slice => useStore(app.store, select)

@@ -1,10 +1,18 @@
-import { createTestApp, stepTimeByHand, wait } from './testing/testApp'
+import { createTestApp, stepTimeByHand, until, wait } from './testing/testApp'
 import { feed, headline, START, urlOf } from './testing/feedFixtures'
 
 stepTimeByHand()
 
 const save = (phone, id) =>
-  phone.app.saved.save({ id, title: id, summary: '', link: `https://a.example/${id}`, publishedAt: START }, 'Courier', 'World')
+  phone.app.saved.save({
+    articleId: id,
+    title: id,
+    summary: '',
+    link: `https://a.example/${id}`,
+    publishedAt: START,
+    sourceName: 'Courier',
+    category: 'World'
+  })
 const savedIds = (phone) => phone.state().saved.map(({ articleId }) => articleId)
 
 async function phoneWithSaved(...ids) {
@@ -15,10 +23,11 @@ async function phoneWithSaved(...ids) {
 
 test('is newest first, and saving twice does nothing', async () => {
   const phone = await phoneWithSaved('x', 'y')
+  const { savedAt } = phone.state().saved[1]
   await wait(1000)
   await save(phone, 'x')
   expect(savedIds(phone)).toEqual(['y', 'x'])
-  expect(phone.state().saved[1].savedAt).toBe(START)
+  expect(phone.state().saved[1].savedAt).toBe(savedAt)
 })
 
 test('Undo puts the item back where it was, also after another save', async () => {
@@ -28,6 +37,14 @@ test('Undo puts the item back where it was, also after another save', async () =
   await save(phone, 'new')
   await undo()
   expect(savedIds(await phone.start())).toEqual(['new', 'z', 'y', 'x'])
+})
+
+test('one Undo puts back every removal that its notice covers', async () => {
+  const phone = await phoneWithSaved('w', 'x', 'y', 'z')
+  for (const id of ['x', 'z', 'y']) await phone.app.saved.remove(id)
+  expect(phone.state().notice.count).toBe(3)
+  phone.state().notice.undo()
+  expect(savedIds(await phone.start())).toEqual(['z', 'y', 'x', 'w'])
 })
 
 test('a save that fails is taken back and tells the reader', async () => {
@@ -41,7 +58,7 @@ test('a save that fails is taken back and tells the reader', async () => {
 test('saving before storage has loaded loses nothing', async () => {
   const phone = await phoneWithSaved('x')
   const loading = phone.boot().load()
-  await Promise.all([save(phone, 'y'), loading])
+  await Promise.all([save(phone, 'y'), until(loading)])
   expect(savedIds(phone)).toEqual(['y', 'x'])
   expect(savedIds(await phone.start())).toEqual(['y', 'x'])
 })
@@ -51,7 +68,7 @@ describe("the reader's own data", () => {
     const phone = await phoneWithSaved('x')
     phone.publish('a', headline(1))
     phone.publish('blog', headline(2))
-    await phone.app.sources.add(urlOf('blog'))
+    await until(phone.app.sources.add(urlOf('blog')))
     await phone.app.preferences.set({ refreshMinutes: 15 })
     await phone.refresh()
     return phone

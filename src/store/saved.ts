@@ -1,11 +1,13 @@
-import type { Article, Category, SavedArticle } from '@/src/types'
+import type { Storage } from '@/src/storage/storage'
+import type { SavedArticle, Time } from '@/src/types'
 
 import { createOptimisticValue } from './optimisticValue'
-import type { AppStore, Services } from './state'
+import type { AppStore } from './state'
 
 export interface SavedActions {
   load(): Promise<void>
-  save(article: Article, sourceName: string, category: Category): Promise<void>
+  save(article: Omit<SavedArticle, 'savedAt'>): Promise<void>
+  /** Removals that follow each other under one notice are undone together. */
   remove(articleId: string): Promise<void>
 }
 
@@ -16,7 +18,7 @@ function withItem(list: SavedArticle[], item: SavedArticle, olderCount: number =
   return [...list.slice(0, index), item, ...list.slice(index)]
 }
 
-export function createSaved(store: AppStore, { storage, now }: Services): SavedActions {
+export function createSaved(store: AppStore, storage: Storage, now: () => Time): SavedActions {
   const stored = createOptimisticValue(storage.saved, [], (saved) => store.setState({ saved }))
 
   async function insert(item: SavedArticle, olderCount?: number): Promise<void> {
@@ -25,13 +27,17 @@ export function createSaved(store: AppStore, { storage, now }: Services): SavedA
 
   return {
     load: stored.load,
-    save: ({ id, title, summary, link, publishedAt }, sourceName, category) =>
-      insert({ articleId: id, title, summary, link, sourceName, category, publishedAt, savedAt: now() }),
+    save: (article) => insert({ ...article, savedAt: now() }),
     async remove(articleId) {
-      const { saved } = store.getState()
+      const { saved, notice } = store.getState()
       const index = saved.findIndex((item) => item.articleId === articleId)
       if (index < 0) return
-      store.setState({ notice: { kind: 'removed', undo: () => insert(saved[index], saved.length - 1 - index) } })
+      const earlier = notice?.kind === 'removed' ? notice : null
+      const undo = (): void => {
+        void insert(saved[index], saved.length - 1 - index)
+        earlier?.undo()
+      }
+      store.setState({ notice: { kind: 'removed', count: (earlier?.count ?? 0) + 1, undo } })
       const removed = await stored.change((list) => list.filter((item) => item.articleId !== articleId))
       if (!removed) store.setState({ notice: { kind: 'changeFailed' } })
     }

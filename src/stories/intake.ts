@@ -1,43 +1,34 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants'
+import { millisecondsInMinute } from 'date-fns/constants'
 import type { Article, Feed, FeedItem, News, Time } from '@/src/types'
 import type { Work } from '@/src/work'
 import { labelOf, specificity } from './categories/category'
-import { compareText } from './order'
-import { isExpired, isForgotten, isKept } from './retention'
+import { ExpiredArticles } from './expiredArticles'
+import { byTimeThenLink, compareText } from './order'
+import { isExpired, MAX_ARTICLES_PER_FEED } from './retention'
+
+export type IdentifiedItem = FeedItem & { id: string }
 
 export interface FeedItems {
-  feedId: string
+  feed: Feed
+  /** The feed has not been read lately, so an item that is new to the app may be old. */
   firstFetch: boolean
-  items: (FeedItem & { id: string })[]
+  items: IdentifiedItem[]
 }
-
-export type FeedsById = ReadonlyMap<string, Feed>
 
 /** What a refresh does to the articles, before any grouping. */
 export interface Intake {
   gone: Set<string>
   /** New and altered articles. A new one has no cluster id yet. */
   written: Map<string, Article>
-  expiredIds: News['expiredIds']
+  expired: News['expired']
 }
-
-interface Refresh {
-  feedItems: FeedItems[]
-  feeds: FeedsById
-  /** Whether the articles may name feeds that are off. */
-  feedsChanged: boolean
-  now: Time
-  retention: number
-}
-
-type Item = FeedItems['items'][number]
 
 /** A date further ahead than clocks differ is no better than none. */
 const CLOCK_TOLERANCE = 10 * millisecondsInMinute
 const ARTICLES_PER_STEP = 500
 const ITEMS_PER_STEP = 50
 
-function newArticle(item: Item, feed: Feed, firstFetch: boolean, now: Time): Article {
+function newArticle(item: IdentifiedItem, { feed, firstFetch }: FeedItems, now: Time): Article {
   const { category, uncategorised } = labelOf(item.categories, feed)
   return {
     id: item.id,
@@ -58,7 +49,7 @@ function newArticle(item: Item, feed: Feed, firstFetch: boolean, now: Time): Art
 }
 
 /** Only the credited feed may edit the text, or two feeds that word one link differently would take turns. */
-function listedAgain(article: Article, item: Item, feed: Feed): Article {
+function listedAgain(article: Article, item: IdentifiedItem, feed: Feed): Article {
   if (article.sourceId === feed.id) {
     const edited = article.title !== item.title || article.summary !== item.summary
     return edited ? { ...article, title: item.title, summary: item.summary } : article
@@ -68,64 +59,63 @@ function listedAgain(article: Article, item: Item, feed: Feed): Article {
   return { ...article, ...(specificity(label) > specificity(article) && label), sourceIds: [...article.sourceIds, feed.id] }
 }
 
-/** The article as the feeds that are still on carry it, if any does. */
-function carriedBy(article: Article, feeds: FeedsById): Article | undefined {
-  const carriers = article.sourceIds.flatMap((id) => feeds.get(id) ?? [])
-  if (carriers.length === 0) return undefined
-  const { id: sourceId, country, region } = carriers[0]
-  if (carriers.length === article.sourceIds.length && country === article.country && region === article.region) return article
-  return { ...article, sourceId, country, region, sourceIds: carriers.map((feed) => feed.id) }
-}
-
 /** The order in which feeds answered must not decide who is credited with a shared link. */
-function inCreditOrder(feedItems: FeedItems[], feeds: FeedsById): (FeedItems & { feed: Feed })[] {
-  return feedItems
-    .flatMap((listing) => {
-      const feed = feeds.get(listing.feedId)
-      return feed ? { ...listing, feed } : []
-    })
-    .sort((a, b) => a.feed.priority - b.feed.priority || compareText(a.feedId, b.feedId))
+function byCredit({ feed: a }: FeedItems, { feed: b }: FeedItems): number {
+  return a.priority - b.priority || compareText(a.id, b.id)
 }
 
-export function* takeIn(news: News, { feedItems, feeds, feedsChanged, now, retention }: Refresh): Work<Intake> {
+/** An article stamped under a clock that ran days ahead would otherwise stay until that date came. */
+function isStampedAhead({ publishedAt, fetchedAt }: Article, now: Time, retention: number): boolean {
+  return publishedAt === fetchedAt && isExpired(now, publishedAt, retention)
+}
+
+export function* takeIn(news: News, feedItems: FeedItems[], now: Time, retention: number): Work<Intake> {
   const gone = new Set<string>()
   const written = new Map<string, Article>()
-  const listedAt = new Map<string, Time>()
+  const expired = new ExpiredArticles(news.expired, now)
+  const heldByFeed = new Map(feedItems.map(({ feed }): [string, Article[]] => [feed.id, []]))
   let done = 0
 
   for (const article of news.articles.values()) {
-    const kept = isKept(article.publishedAt, now, retention)
-    const carried = feedsChanged ? carriedBy(article, feeds) : article
-    if (!kept || !carried) gone.add(article.id)
-    else if (carried !== article) written.set(article.id, carried)
-    // Its time was the app's own stamp, so its feed cannot show that it is old.
-    if (!kept && article.publishedAt === article.fetchedAt) listedAt.set(article.id, now)
-    if (++done % ARTICLES_PER_STEP === 0) yield
+    if (isExpired(article.publishedAt, now, retention)) {
+      gone.add(article.id)
+      expired.add(article)
+      done += ARTICLES_PER_STEP / ITEMS_PER_STEP
+    } else if (isStampedAhead(article, now, retention)) gone.add(article.id)
+    else heldByFeed.get(article.sourceId)?.push(article)
+    if (++done < ARTICLES_PER_STEP) continue
+    done = 0
+    yield
   }
 
-  for (const { feed, firstFetch, items } of inCreditOrder(feedItems, feeds)) {
+  for (const listing of [...feedItems].sort(byCredit)) {
+    const { feed, items } = listing
+    const held = heldByFeed.get(feed.id)!
     const seen = new Set<string>()
+    let titles: Set<string> | undefined
     for (const item of items) {
       if (++done % ITEMS_PER_STEP === 0) yield
       if (seen.has(item.id)) continue
       seen.add(item.id)
       const known = written.get(item.id) ?? (gone.has(item.id) ? undefined : news.articles.get(item.id))
-      const lastListedAt = listedAt.get(item.id) ?? news.expiredIds.get(item.id)
       if (known) {
         const article = listedAgain(known, item, feed)
         if (article !== known) written.set(item.id, article)
-      } else if (lastListedAt !== undefined) {
-        // Noted once a day, so that an idle refresh has nothing to store.
-        if (Math.abs(now - lastListedAt) > millisecondsInDay) listedAt.set(item.id, now)
-      } else if (!isExpired(item.publishedAt ?? now, now, retention)) {
-        written.set(item.id, newArticle(item, feed, firstFetch, now))
+        continue
       }
+      // Some feeds put a session id in their links, so a title that the feed already has is the same article.
+      titles ??= new Set(held.map(({ title }) => title))
+      if (titles.has(item.title) || isExpired(item.publishedAt ?? now, now, retention) || expired.recognise(item, feed.id)) continue
+      const article = newArticle(item, listing, now)
+      titles.add(item.title)
+      held.push(article)
+      written.set(item.id, article)
+    }
+    if (held.length <= MAX_ARTICLES_PER_FEED) continue
+    for (const { id } of held.sort(byTimeThenLink).splice(0, held.length - MAX_ARTICLES_PER_FEED)) {
+      written.delete(id)
+      if (news.articles.has(id)) gone.add(id)
     }
   }
-  return { gone, written, expiredIds: sweptExpiredIds(news.expiredIds, listedAt, now) }
-}
-
-function sweptExpiredIds(expiredIds: News['expiredIds'], listedAt: Map<string, Time>, now: Time): News['expiredIds'] {
-  if (listedAt.size === 0 && ![...expiredIds.values()].some((time) => isForgotten(time, now))) return expiredIds
-  return new Map([...[...expiredIds].filter(([, time]) => !isForgotten(time, now)), ...listedAt])
+  return { gone, written, expired: expired.result() }
 }

@@ -1,18 +1,18 @@
-import { millisecondsInHour, millisecondsInWeek } from 'date-fns/constants'
+import { millisecondsInHour } from 'date-fns/constants'
 import type { Time } from '@/src/types'
 
 export const RETENTION = 48 * millisecondsInHour
+
+/** The longest real feeds list about 300 items, and the busiest publish under 1,000 in two days. */
+export const MAX_ARTICLES_PER_FEED = 1000
 
 export function isExpired(time: Time, now: Time, retention: number = RETENTION): boolean {
   return now - time > retention
 }
 
-/** What was stamped under a clock that ran days ahead would otherwise stay until that date came. */
-export function isKept(time: Time, now: Time, retention: number = RETENTION): boolean {
-  return Math.abs(now - time) <= retention
-}
-
-/** An expired article is remembered until no feed has listed it for a week. */
-export function isForgotten(lastListedAt: Time, now: Time): boolean {
-  return Math.abs(now - lastListedAt) > millisecondsInWeek
+/** Among items without a time, the feed's own order decides. */
+export function newestItems<Item extends { publishedAt: Time | null }>(items: Item[], now: Time): Item[] {
+  const recent = items.filter(({ publishedAt }) => !isExpired(publishedAt ?? now, now))
+  if (recent.length <= MAX_ARTICLES_PER_FEED) return recent
+  return recent.sort((a, b) => (b.publishedAt ?? now) - (a.publishedAt ?? now)).slice(0, MAX_ARTICLES_PER_FEED)
 }

@@ -1,7 +1,8 @@
 import { regionOf } from '@/src/feeds/catalogue/countries'
 import { parseFeed } from '@/src/feeds/xml/parser'
-import { createStoryIndex, NO_NEWS } from '@/src/stories/storyIndex'
-import { rankStories } from '@/src/stories/ranking/ranking'
+import { NO_NEWS } from '@/src/stories/news'
+import { createStoryIndex } from '@/src/stories/storyIndex'
+import { rank } from '@/src/stories/testing/storyFixtures'
 import { CATEGORIES, SCOPES } from '@/src/types'
 import { finish } from '@/src/work'
 import { stories } from './sample.json'
@@ -16,12 +17,13 @@ const FRANCE = { country: 'FR', region: 'europe' }
 async function boardsOf(home, mode = sampleMode(), now = NOW) {
   const feeds = sampleSources(home)
   const feedItems = []
-  for (const { id, url } of feeds) {
+  for (const feed of feeds) {
+    const { url } = feed
     const { items } = finish(parseFeed(await (await mode.answer(new Request(url), now)).text(), url))
-    feedItems.push({ feedId: id, firstFetch: true, items: items.map((item) => ({ ...item, id: item.link })) })
+    feedItems.push({ feed, firstFetch: true, items: items.map((item) => ({ ...item, id: item.link })) })
   }
   const news = finish(createStoryIndex(NO_NEWS).update({ feedItems, feeds, now }))
-  return (filters) => rankStories(news, { ...home, scope: 'global', category: 'All', liveOnly: false, ...filters }, now)
+  return (filters) => rank(news, feeds, { ...home, ...filters }, now)
 }
 
 test('Global is full, with each story in one bubble that holds all its outlets', async () => {

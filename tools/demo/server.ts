@@ -36,7 +36,7 @@ interface PreviewOptions {
 
 const HOST = '127.0.0.1'
 const ASKED_HEADERS = ['accept', 'user-agent', 'if-none-match', 'if-modified-since']
-const ANSWERED_HEADERS = ['content-type', 'etag', 'last-modified', 'retry-after']
+const ANSWERED_HEADERS = ['content-type', 'etag', 'last-modified', 'retry-after', 'date', 'age']
 
 function pickHeaders(names: string[], valueOf: (name: string) => unknown): Record<string, string> {
   return Object.fromEntries(names.filter(valueOf).map((name) => [name, String(valueOf(name))]))
@@ -57,6 +57,8 @@ function withPageScript(html: string, settings: PageSettings): string {
 async function serveFeed(mode: Mode, now: Time, incoming: IncomingMessage, outgoing: ServerResponse): Promise<void> {
   const address = new URL(incoming.url ?? '', `http://${HOST}`).searchParams.get('url') ?? ''
   const abandoned = new AbortController()
+  // This machine's date would tell a replay that its clock is wrong.
+  outgoing.sendDate = false
   outgoing.on('close', () => abandoned.abort()).setHeader('cache-control', 'no-store')
   const init = { headers: pickHeaders(ASKED_HEADERS, (name) => incoming.headers[name]), signal: abandoned.signal }
   try {

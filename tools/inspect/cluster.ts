@@ -1,6 +1,8 @@
 import { readFileSync } from 'node:fs'
 import { millisecondsInHour } from 'date-fns/constants'
-import { createStoryIndex, NO_NEWS, type FeedItems } from '@/src/stories/storyIndex'
+import type { IdentifiedItem } from '@/src/stories/intake'
+import { NO_NEWS } from '@/src/stories/news'
+import { createStoryIndex } from '@/src/stories/storyIndex'
 import type { Feed, Time } from '@/src/types'
 import { finish } from '@/src/work'
 import type { InspectCommand } from './main'
@@ -15,7 +17,7 @@ interface Headline {
 
 interface Line {
   feed: Feed
-  item: FeedItems['items'][number] & { publishedAt: Time }
+  item: IdentifiedItem & { publishedAt: Time }
 }
 
 function readLine(text: string, index: number): Line {
@@ -25,7 +27,8 @@ function readLine(text: string, index: number): Line {
   const id = String(index).padStart(8, '0')
   return {
     feed: {
-      id: `${source}/${language}`,
+      // A feed for each line, so that no line is dropped as its feed's repeat or for its feed's length.
+      id,
       name: source,
       url: '',
       publisher: source,
@@ -56,11 +59,11 @@ export const run: InspectCommand = ([file]) => {
     .split('\n')
     .filter((text) => text.trim())
     .map(readLine)
-  const feeds = [...new Map(lines.map(({ feed }) => [feed.id, feed])).values()]
+  const feeds = lines.map(({ feed }) => feed)
   const storyIndex = createStoryIndex(NO_NEWS, Infinity)
   let news = NO_NEWS
   for (const refresh of inRefreshes(lines)) {
-    const feedItems = refresh.map(({ feed, item }) => ({ feedId: feed.id, firstFetch: false, items: [item] }))
+    const feedItems = refresh.map(({ feed, item }) => ({ feed, firstFetch: false, items: [item] }))
     const now = refresh.reduce((latest, { item }) => Math.max(latest, item.publishedAt), 0)
     news = finish(storyIndex.update({ feedItems, feeds, now }))
   }

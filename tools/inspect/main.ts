@@ -4,7 +4,7 @@ export type InspectCommand = (args: string[]) => Iterable<unknown> | AsyncIterab
 const USAGE = `Usage: npm run -s inspect -- COMMAND
   feed FILE…
   cluster FILE
-  replay CAPTURE [--scope S] [--region R] [--country CC] [--category C] [--live] [--drift SECONDS]
+  replay CAPTURE [--scope S] [--region R] [--country CC] [--category C] [--live] [--language xx] [--drift SECONDS]
   sources --country CC`
 
 const commands: Record<string, () => Promise<{ run: InspectCommand }>> = {

@@ -1,15 +1,18 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useWindowDimensions, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import { useSharedValue } from 'react-native-reanimated'
+import { useSharedValue, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { useCast } from '@/src/hooks/board/useDrawnBubbles'
-import { centreOf, type Stage } from '@/src/hooks/board/useBoardMotion'
-import { canvasHeight } from '@/src/layout/placement/arrange'
-import { DRIFT_ROOM } from '@/src/layout/drift/drift'
+import { useBoardMotion } from '@/src/hooks/board/useBoardMotion'
+import { useDrawnBubbles } from '@/src/hooks/board/useDrawnBubbles'
+import { useReduceMotion } from '@/src/hooks/useReduceMotion'
+import { bubbleAt } from '@/src/layout/drift/motion'
+import { createLabelCache } from '@/src/layout/label/labelCache'
 import { openStory } from '@/src/navigation/actions'
-import type { Board } from '@/src/store/state'
+import { useApp } from '@/src/store/instance'
+import { isHeld, type Board } from '@/src/store/state'
+import { useAppTheme } from '@/src/theme'
 
 import { Bubble } from './Bubble'
 
@@ -19,40 +22,51 @@ const LONGEST_TAP_MS = 5000
 
 interface Props {
   board: Board
-  stage: Stage
-  /** The scroll offset that the view opens at. */
-  startAt: number
+  height: number
+  viewportHeight: number
+  scrollY: SharedValue<number>
+  onScreen: boolean
 }
 
-export function BubbleCanvas({ board, stage, startAt }: Props): ReactElement {
-  const { scene, progress } = stage
+export function BubbleCanvas({ board, height, viewportHeight, scrollY, onScreen }: Props): ReactElement {
+  const { tones } = useAppTheme()
   const { fontScale } = useWindowDimensions()
-  const cast = useCast(board, stage, startAt)
-  const pressedId = useSharedValue<string | null>(null)
-  const { circles } = board.layout
+  const reduceMotion = useReduceMotion()
+  const held = useApp(isHeld)
+  const [labelOf] = useState(createLabelCache)
+  const queue = useDrawnBubbles(board, viewportHeight, onScreen)
+  const { motion, shifts } = useBoardMotion(queue, scrollY, viewportHeight, board.stories.length > 0 && onScreen && !held && !reduceMotion)
+  const pressedKey = useSharedValue<string | null>(null)
 
   // One gesture for the whole canvas, so that the target is the circle and not its box.
   const tap = Gesture.Tap()
     .maxDistance(TAP_SLOP_PT)
     .maxDuration(LONGEST_TAP_MS)
     .onBegin(({ x, y }) => {
-      const hit = circles.find((circle) => {
-        const centre = centreOf(scene.get(), progress.get(), circle.id) ?? circle
-        return Math.hypot(x - centre.x, y - centre.y) <= circle.radius
-      })
-      pressedId.set(hit?.id ?? null)
+      pressedKey.set(motion.get().keys[bubbleAt(motion.get(), x, y)] ?? null)
     })
     .onFinalize((_event, tapped) => {
-      const id = pressedId.get()
-      if (tapped && id) scheduleOnRN(openStory, id)
-      pressedId.set(null)
+      const { keys, circles } = motion.get()
+      const pressed = circles[keys.indexOf(pressedKey.get() ?? '')]
+      if (tapped && pressed) scheduleOnRN(openStory, pressed.id)
+      pressedKey.set(null)
     })
+    .withTestId('canvas-tap')
 
   return (
     <GestureDetector gesture={tap} touchAction="manipulation">
-      <View collapsable={false} style={{ height: circles.length > 0 ? canvasHeight(circles) + DRIFT_ROOM : 0 }}>
-        {cast.map((member) => (
-          <Bubble key={member.story.id} {...member} stage={stage} fontScale={fontScale} pressedId={pressedId} />
+      <View collapsable={false} style={{ height, overflow: 'hidden' }}>
+        {[...queue.drawn].map(([key, bubble]) => (
+          <Bubble
+            key={key}
+            bubbleKey={key}
+            bubble={bubble}
+            label={labelOf(bubble.story.headline, bubble.labelRadius, fontScale)}
+            fontScale={fontScale}
+            tones={tones}
+            shifts={shifts}
+            pressedKey={pressedKey}
+          />
         ))}
       </View>
     </GestureDetector>

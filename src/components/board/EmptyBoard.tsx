@@ -4,11 +4,14 @@ import { EmptyState, type NextStep } from '../common/EmptyState'
 import { placeName, t } from '@/src/locales/translate'
 import { openSources } from '@/src/navigation/actions'
 import type { Viewport } from '@/src/layout/geometry'
-import { emptyReason, type EmptyReason } from '@/src/store/board/emptyBoard'
-import { app, useApp } from '@/src/store/instance'
+import { app } from '@/src/store/instance'
+import type { EmptyReason } from '@/src/store/state'
 import type { BoardView } from '@/src/types'
 
 import { BoardSkeleton } from './BoardSkeleton'
+
+const GLOBAL_PHRASES: Partial<Record<EmptyReason, string>> = { sourcesOff: 'allSourcesOff' }
+const PLACE_PHRASES: Partial<Record<EmptyReason, string>> = { nothingRecent: 'nothingRecentIn' }
 
 function emptyActions(reason: Exclude<EmptyReason, 'loading'>, view: BoardView): { icon: string; steps: NextStep[] } {
   const clear = { label: t('empty.clearFilters'), onPress: app.preferences.clearFilters }
@@ -22,18 +25,16 @@ function emptyActions(reason: Exclude<EmptyReason, 'loading'>, view: BoardView):
     noMatch: { icon: 'filter-off-outline', steps: [clear] },
     noBreaking: { icon: 'access-point', steps: [clear] },
     offline: { icon: 'wifi-off', steps: [retry, ...unfiltered] },
-    nothingRecent: { icon: 'clock-outline', steps: [retry, sources] },
-    noSources: { icon: 'map-marker-question-outline', steps: [...wider, sources] },
+    nothingRecent: { icon: 'clock-outline', steps: [...wider, retry, sources] },
+    noSources: { icon: 'map-marker-question-outline', steps: [{ label: t('empty.addFeed'), onPress: openSources }, ...wider] },
     sourcesOff: { icon: 'rss-off', steps: [...wider, sources] },
     sourcesFailing: { icon: 'cloud-alert-outline', steps: [...wider, ...unfiltered, retry, sources] }
   }[reason]
 }
 
-export function EmptyBoard({ viewport }: { viewport: Viewport }): ReactElement {
-  const reason = useApp(emptyReason)
-  const view = useApp((state) => state.preferences)
+export function EmptyBoard({ reason, view, viewport }: { reason: EmptyReason; view: BoardView; viewport: Viewport }): ReactElement {
   if (reason === 'loading') return <BoardSkeleton viewport={viewport} />
 
-  const phrase = reason === 'sourcesOff' && view.scope === 'global' ? 'allSourcesOff' : reason
+  const phrase = (view.scope === 'global' ? GLOBAL_PHRASES : PLACE_PHRASES)[reason] ?? reason
   return <EmptyState message={t(`empty.${phrase}`, { place: placeName(view.scope, view) })} {...emptyActions(reason, view)} />
 }

@@ -6,28 +6,32 @@ import Animated, { useAnimatedReaction, useAnimatedScrollHandler, type AnimatedR
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { usePullGesture } from '@/src/hooks/board/usePullGesture'
+import { app } from '@/src/store/instance'
 
 import { PullIndicator } from './PullIndicator'
 
 interface Props {
   scroller: AnimatedRef<Animated.ScrollView>
   scrollY: SharedValue<number>
-  startAt: number
-  empty: boolean
+  minHeight: number
   children: ReactNode
 }
 
 /** A browser keeps for itself a drag in any direction that `touchAction` names, so at the top it is left only one. */
 const LEAVES_PULLS = Platform.select({ web: { touchAction: 'pan-down' } as ViewStyle })
 
-export function PullScroller({ scroller, scrollY, startAt, empty, children }: Props): ReactElement {
+const reportScroll = (y: number): void => app.board.scrolled(y)
+
+export function PullScroller({ scroller, scrollY, minHeight, children }: Props): ReactElement {
   const { gesture, scrolling, distance, waiting } = usePullGesture(scrollY)
-  const [atTop, setAtTop] = useState(startAt <= 0)
-  const [height, setHeight] = useState(0)
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y))
+  const [atTop, setAtTop] = useState(true)
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
+    scrollY.set(contentOffset.y)
+    scheduleOnRN(reportScroll, contentOffset.y)
+  })
 
   useAnimatedReaction(
-    () => scrollY.get() <= 0,
+    () => scrollY.get() < 1,
     (top, before) => top !== before && scheduleOnRN(setAtTop, top)
   )
 
@@ -37,18 +41,13 @@ export function PullScroller({ scroller, scrollY, startAt, empty, children }: Pr
         <Animated.ScrollView
           ref={scroller}
           testID="board"
-          contentOffset={{ x: 0, y: startAt }}
           bounces={false}
           overScrollMode="never"
           scrollEventThrottle={16}
           onScroll={onScroll}
           contentContainerStyle={[styles.grow, atTop && LEAVES_PULLS]}>
           <GestureDetector gesture={gesture} touchAction="pan-y">
-            {/* While scrolled it never gets shorter, which would drag the reader along. */}
-            <View
-              collapsable={false}
-              onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-              style={[styles.grow, !atTop && !empty && { minHeight: height }]}>
+            <View collapsable={false} style={[styles.grow, { minHeight }]}>
               {children}
             </View>
           </GestureDetector>

@@ -5,10 +5,10 @@ import { Icon, Text, TouchableRipple } from 'react-native-paper'
 import { placeName, t } from '@/src/locales/translate'
 import { openPlacePicker } from '@/src/navigation/actions'
 import { app, useApp } from '@/src/store/instance'
-import { TOUCH_SIZE, useAppTheme } from '@/src/theme'
+import { HEADER_FONT_SCALE, TOUCH_SIZE, useAppTheme } from '@/src/theme'
 import { SCOPES, type Scope } from '@/src/types'
 
-/** Segments as wide as their names: Paper's are all equal, which cuts "North America" short on a phone. */
+/** Segments as wide as their names: Paper's are all equal, and cut long names. A name that does not fit takes two lines. */
 export function ScopeSelector(): ReactElement {
   const { colors } = useAppTheme()
   const view = useApp((state) => state.preferences)
@@ -32,12 +32,9 @@ export function ScopeSelector(): ReactElement {
             aria-checked={chosen}
             aria-label={scope === 'global' ? place : t(`board.scope.${scope}`, { place })}
             onPress={() => press(scope)}
-            style={[
-              styles.segment,
-              chosen ? [styles.chosen, { backgroundColor: colors.primary }] : scope !== 'global' && styles.shrinking
-            ]}>
+            style={[styles.segment, /[ -]/.test(place) && styles.shrinking, chosen && { backgroundColor: colors.primary }]}>
             <View style={styles.name}>
-              <Text variant="labelLarge" numberOfLines={1} maxFontSizeMultiplier={1.4} style={[styles.shrinking, { color }]}>
+              <Text variant="labelLarge" maxFontSizeMultiplier={HEADER_FONT_SCALE} style={[styles.text, { color }]}>
                 {place}
               </Text>
               {chosen && scope !== 'global' && <Icon source="menu-down" size={18} color={color} />}
@@ -52,7 +49,7 @@ export function ScopeSelector(): ReactElement {
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', marginHorizontal: 16, borderRadius: TOUCH_SIZE / 2 },
   segment: { flexGrow: 1, minHeight: TOUCH_SIZE, justifyContent: 'center', paddingHorizontal: 10, borderRadius: TOUCH_SIZE / 2 },
-  chosen: { maxWidth: '55%' },
+  text: { flexShrink: 1, lineHeight: 16, textAlign: 'center' },
   shrinking: { flexShrink: 1 },
   name: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center' }
 })

@@ -15,7 +15,7 @@ interface Props {
 const FILTERS: CategoryFilter[] = ['All', ...CATEGORIES]
 
 export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
-  const { colors, tints } = useAppTheme()
+  const { colors, hues } = useAppTheme()
   const { width } = useWindowDimensions()
   const [contentWidth, setContentWidth] = useState(0)
   const row = useRef<ScrollView>(null)
@@ -48,7 +48,7 @@ export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
           role="radio"
           label={t(`categories.${category}`)}
           icon={category === 'All' ? undefined : CATEGORY_ICONS[category]}
-          colour={category === 'All' ? colors.primary : tints[category].bold}
+          colour={category === 'All' ? colors.primary : hues[category].bold}
           chosen={category === chosen}
           value={category}
           onChoose={choose}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
 import { Chip, Icon } from 'react-native-paper'
 
-import { TOUCH_SIZE, useAppTheme } from '@/src/theme'
+import { HEADER_FONT_SCALE, TOUCH_SIZE, useAppTheme } from '@/src/theme'
 
 interface Props<Value> {
   label: string
@@ -23,6 +23,7 @@ export function FilterChip<Value>({ label, icon, colour, role, chosen, value, on
       <View aria-hidden>
         <Chip
           compact
+          maxFontSizeMultiplier={HEADER_FONT_SCALE}
           mode={chosen ? 'flat' : 'outlined'}
           icon={icon && (({ size }) => <Icon source={icon} size={size} color={chosen ? onPrimary : colour} />)}
           textStyle={chosen && { color: onPrimary }}

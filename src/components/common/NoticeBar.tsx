@@ -1,31 +1,48 @@
-import { useIsFocused } from 'expo-router'
 import { useEffect, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 
+import { noticeText } from '@/src/locales/refreshText'
 import { t } from '@/src/locales/translate'
 import { app, useApp } from '@/src/store/instance'
+import type { Notice } from '@/src/store/state'
+
+interface Props {
+  /** The tab bar already keeps clear of the home bar, and Paper would add that inset again. */
+  aboveTabs?: boolean
+  /** Which of the notices that belong to one screen are this one's. */
+  own?: Notice['kind'][]
+}
+
+export const BOARD_NOTICES: Notice['kind'][] = ['pulled', 'pullFailed', 'nothingAsked']
+export const SOURCES_NOTICES: Notice['kind'][] = ['sourceLimit']
 
 const NOTICE_MS = 5000
+const PULL_NOTICE_MS = 2500
 
 const dismiss = (): void => app.store.setState({ notice: null })
 
-/** Each screen has its own, since a bar at the root would lie under the sheet and over the tabs. */
-export function NoticeBar(): ReactElement | null {
+/** Only the screen in front mounts one, since a bar at the root would lie under the sheet and over the tabs. */
+export function NoticeBar({ aboveTabs = false, own = [] }: Props): ReactElement | null {
   const notice = useApp((state) => state.notice)
-  const focused = useIsFocused()
+  const isElsewhere = notice !== null && [...BOARD_NOTICES, ...SOURCES_NOTICES].includes(notice.kind) && !own.includes(notice.kind)
 
   // Paper's own timer would not start again for a notice that replaces another.
   useEffect(() => {
     if (!notice) return
-    const timer = setTimeout(dismiss, NOTICE_MS)
+    const timer = setTimeout(dismiss, isElsewhere ? 0 : notice.kind === 'pulled' ? PULL_NOTICE_MS : NOTICE_MS)
     return () => clearTimeout(timer)
-  }, [notice])
+  }, [notice, isElsewhere])
 
-  if (!notice || !focused) return null
+  if (!notice || isElsewhere) return null
   const undo = notice.kind === 'removed' ? { label: t('notices.undo'), onPress: notice.undo } : undefined
   return (
-    <Snackbar visible duration={Infinity} action={undo} onDismiss={dismiss}>
-      {t(`notices.${notice.kind}`)}
+    <Snackbar testID="notice" visible duration={Infinity} action={undo} wrapperStyle={aboveTabs && styles.aboveTabs} onDismiss={dismiss}>
+      {noticeText(notice)}
     </Snackbar>
   )
 }
+
+const styles = StyleSheet.create({
+  aboveTabs: { paddingBottom: 0 }
+})

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Appbar } from 'react-native-paper'
@@ -5,6 +6,7 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { t } from '@/src/locales/translate'
 import { goBack } from '@/src/navigation/actions'
+import type { Notice } from '@/src/store/state'
 import { READING_WIDTH } from '@/src/theme'
 
 import { NoticeBar } from './NoticeBar'
@@ -13,10 +15,13 @@ interface Props {
   title: string
   /** Opened over the tabs, so it has a way back and reaches the bottom of the screen. */
   pushed?: boolean
+  /** Notices that belong to this screen alone. */
+  ownNotices?: Notice['kind'][]
   children: ReactNode
 }
 
-export function Page({ title, pushed = false, children }: Props): ReactElement {
+export function Page({ title, pushed = false, ownNotices, children }: Props): ReactElement {
+  const focused = useIsFocused()
   return (
     <SafeAreaView edges={pushed ? undefined : ['top', 'left', 'right']} style={styles.page}>
       <View style={styles.column}>
@@ -26,7 +31,7 @@ export function Page({ title, pushed = false, children }: Props): ReactElement {
         </Appbar.Header>
         {children}
       </View>
-      <NoticeBar />
+      {focused && <NoticeBar aboveTabs={!pushed} own={ownNotices} />}
     </SafeAreaView>
   )
 }

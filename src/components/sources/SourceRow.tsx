@@ -16,11 +16,16 @@ export function SourceRow({ source, onDelete }: { source: Source; onDelete: (sou
     <View style={styles.row}>
       <View style={styles.main}>
         <SwitchRow title={source.name} on={source.enabled} onChange={(on) => app.sources.setEnabled(source.id, on)}>
+          {!source.builtIn && (
+            <Text variant="bodyMedium" numberOfLines={2} style={{ color: colors.onSurfaceVariant }}>
+              {source.url.replace('https://', '')}
+            </Text>
+          )}
           <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
             {coverageText(source)}
           </Text>
           <Text variant="bodySmall" style={{ color: source.lastStatus === 'error' ? colors.error : colors.onSurfaceVariant }}>
-            {statusText(source)}
+            {statusText(source, app.now())}
           </Text>
         </SwitchRow>
       </View>

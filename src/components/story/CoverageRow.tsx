@@ -3,38 +3,28 @@ import { StyleSheet, View } from 'react-native'
 import { IconButton, Text, TouchableRipple } from 'react-native-paper'
 
 import { useBookmark } from '@/src/hooks/useBookmark'
-import { dayAndTime } from '@/src/locales/times'
 import { t } from '@/src/locales/translate'
 import { openArticle } from '@/src/navigation/actions'
-import { TOUCH_SIZE, useAppTheme } from '@/src/theme'
-import type { Article, Category } from '@/src/types'
+import { TOUCH_SIZE } from '@/src/theme'
+import type { Category, SourcedArticle } from '@/src/types'
 
-interface Props {
-  article: Article
-  sourceName: string
-  category: Category
-}
+import { Byline } from './Byline'
 
-export function CoverageRow({ article, sourceName, category }: Props): ReactElement {
-  const { colors } = useAppTheme()
-  const { isSaved, toggle } = useBookmark(article, sourceName, category)
+export function CoverageRow({ row, category }: { row: SourcedArticle; category: Category }): ReactElement {
+  const { article, feed } = row
+  const { isSaved, toggle } = useBookmark(row, article.summary, category)
   return (
     <View style={styles.row}>
       <TouchableRipple role="link" style={styles.link} onPress={() => openArticle(article.link)}>
         <View style={styles.lines}>
-          <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
-            <Text variant="labelLarge" style={{ color: colors.primary }}>
-              {sourceName}
-            </Text>
-            {` · ${dayAndTime(article.publishedAt)}`}
-          </Text>
+          <Byline {...row} />
           <Text variant="bodyMedium">{article.title}</Text>
         </View>
       </TouchableRipple>
       <IconButton
         icon={isSaved ? 'bookmark' : 'bookmark-outline'}
         selected={isSaved}
-        accessibilityLabel={`${t(isSaved ? 'story.unsaveArticle' : 'story.saveArticle')}, ${sourceName}`}
+        accessibilityLabel={`${t(isSaved ? 'story.unsaveArticle' : 'story.saveArticle')}, ${feed.name}`}
         style={styles.bookmark}
         onPress={toggle}
       />

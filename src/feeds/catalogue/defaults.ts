@@ -10,6 +10,8 @@ const TOPICS = CATEGORIES.filter((category) => category !== 'World')
 /** Phones name a written standard, or use a retired code, where the catalogue names the language. */
 const CATALOGUE_LANGUAGE: Record<string, string> = { nb: 'no', nn: 'no', in: 'id' }
 
+export const catalogueLanguageOf = (deviceLanguage: string): string => CATALOGUE_LANGUAGE[deviceLanguage] ?? deviceLanguage
+
 type Test = (entry: CatalogueEntry) => boolean
 
 /** A share of the default set: feeds that pass every test, from up to `count` different publishers or countries. */
@@ -36,7 +38,7 @@ function quotasFor(home: Home, language: string): Quota[] {
   return [
     [4, 'publisher', worldDesk, ownLanguage],
     [3, 'publisher', domestic, general],
-    // Stories merge only within a language, and only English has world desks enough to size Global's bubbles.
+    // Only English has world desks enough to size Global's bubbles.
     [8, 'publisher', worldDesk, english],
     [7, 'publisher', domestic, general, independent, readable],
     [5, 'publisher', domestic, general, independent],
@@ -63,20 +65,22 @@ function breaksLimit(feeds: CatalogueEntry[], added: CatalogueEntry, home: Home)
   return homePublishers.size > MOST_HOME_PUBLISHERS || compatriotDesks.length > MOST_ENGLISH_DESKS_PER_COUNTRY
 }
 
-/** Independent before state-run; then the reader's language, English and the rest; then the catalogue's order. */
-function bestFirst(catalogue: CatalogueEntry[], language: string): CatalogueEntry[] {
-  const tiers: CatalogueEntry[][] = [[], [], [], [], [], []]
-  for (const entry of catalogue)
-    tiers[(independent(entry) ? 0 : 3) + (entry.language === language ? 0 : english(entry) ? 1 : 2)].push(entry)
+/** Working before dead; independent before state-run; then the reader's language, English and the rest; then the catalogue's order. */
+function bestFirst(catalogue: CatalogueEntry[], language: string, deadIds: string[]): CatalogueEntry[] {
+  const tierOf = (entry: CatalogueEntry): number =>
+    (deadIds.includes(entry.id) ? 6 : 0) + (independent(entry) ? 0 : 3) + (entry.language === language ? 0 : english(entry) ? 1 : 2)
+  const tiers: CatalogueEntry[][] = []
+  for (const entry of catalogue) (tiers[tierOf(entry)] ??= []).push(entry)
   return tiers.flat()
 }
 
-/** The sources that are on for a reader who has switched nothing, most needed first. */
-export function defaultSources(catalogue: CatalogueEntry[], home: Home, deviceLanguage: string): CatalogueEntry[] {
-  const language = CATALOGUE_LANGUAGE[deviceLanguage] ?? deviceLanguage
+/** The sources that are on for a reader who has switched nothing, most needed first. A dead feed stays only if none can take its place. */
+export function defaultSources(catalogue: CatalogueEntry[], home: Home, deviceLanguage: string, deadIds: string[] = []): CatalogueEntry[] {
+  const language = catalogueLanguageOf(deviceLanguage)
   const candidates = bestFirst(
     catalogue.filter((entry) => entry.region === 'global' || entry.region === home.region || entry.country === home.country),
-    language
+    language,
+    deadIds
   )
   const chosen: CatalogueEntry[] = []
   for (const [count, of, ...tests] of quotasFor(home, language)) {

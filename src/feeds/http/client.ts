@@ -1,21 +1,28 @@
-import type { FeedFault, Time } from '@/src/types'
+import type { FeedFault, Time, Validators } from '@/src/types'
 import { parseDate } from '../dates/dates'
-import { withDeadline } from './deadline'
 import { decodeFeed } from './decode'
 
+/** What a response's headers say, whatever its status. */
+export interface ResponseFacts {
+  validators: Validators
+  /** The time by the host's clock. */
+  hostTime: Time | null
+  retryAfterMs: number | null
+}
+
+export interface FeedRequest {
+  signal?: AbortSignal
+  validators?: Validators | null
+  onResponse?(facts: ResponseFacts): void
+}
+
 export interface FeedClient {
-  /** Rejects with a FeedRejection. */
-  fetchFeed(url: string): Promise<string>
-  /** Drops the feed's ETag and Last-Modified, so that the next fetch downloads it whole. */
-  forget(url: string): void
+  /** Rejects with a FeedRejection. It keeps nothing between calls and sets no time limit. */
+  fetchFeed(url: string, request?: FeedRequest): Promise<string>
 }
 
 export class FeedRejection extends Error {
-  constructor(
-    readonly why: FeedFault | { reason: 'not-modified' },
-    /** When the host's Retry-After allows another request. */
-    readonly retryAt: Time | null = null
-  ) {
+  constructor(readonly why: FeedFault | { reason: 'not-modified' }) {
     super(why.reason)
   }
 }
@@ -23,24 +30,35 @@ export class FeedRejection extends Error {
 interface Environment {
   fetch: (url: string, init: RequestInit) => Promise<Response>
   now: () => Time
+  /** Sent with every request. */
+  headers?: Record<string, string>
 }
 
 const MAX_BYTES = 10 * 1024 * 1024
 const ACCEPT = 'application/rss+xml, application/atom+xml, application/xml;q=0.9, text/xml;q=0.9, */*;q=0.8'
 const CONDITION_OF_VALIDATOR = { ETag: 'If-None-Match', 'Last-Modified': 'If-Modified-Since' }
+/** OkHttp throws on any other header value. */
+const PRINTABLE_ASCII = /^[ -~]+$/
+/** How OkHttp and iOS refuse http in a release build. */
+const CLEARTEXT_REFUSED = /CLEARTEXT|App Transport Security/i
 
-function conditionsFrom(headers: Headers): Record<string, string> {
-  const conditions: Record<string, string> = {}
-  for (const [validator, condition] of Object.entries(CONDITION_OF_VALIDATOR)) {
-    const value = headers.get(validator)
-    if (value) conditions[condition] = value
+function validatorsFrom(headers: Headers): Validators {
+  const validators: Validators = {}
+  for (const [name, condition] of Object.entries(CONDITION_OF_VALIDATOR)) {
+    const value = headers.get(name)
+    if (value && PRINTABLE_ASCII.test(value)) validators[condition] = value
   }
-  return conditions
+  return validators
 }
 
-function retryTime(retryAfter: string | null, now: Time): Time | null {
-  if (!retryAfter) return null
-  return /^\d+$/.test(retryAfter) ? now + Number(retryAfter) * 1000 : parseDate(retryAfter)
+function factsFrom(headers: Headers, now: Time): ResponseFacts {
+  // A cache on the way keeps the first Date, and adds how old the copy is.
+  const sentAt = parseDate(headers.get('Date') ?? '')
+  const hostTime = sentAt && sentAt + (Number(headers.get('Age')) || 0) * 1000
+  const retryAfter = headers.get('Retry-After') ?? ''
+  const retryAt = parseDate(retryAfter)
+  const retryAfterMs = /^\d+$/.test(retryAfter) ? Number(retryAfter) * 1000 : retryAt && retryAt - (hostTime ?? now)
+  return { validators: validatorsFrom(headers), hostTime, retryAfterMs }
 }
 
 /** Counts the bytes as they come, since Content-Length may be missing or count them compressed. */
@@ -63,34 +81,28 @@ async function readBody({ body, headers }: Response): Promise<Uint8Array> {
   return bytes
 }
 
-export function createFeedClient({ fetch, now }: Environment): FeedClient {
-  const conditions = new Map<string, Record<string, string>>()
+export function asRejection(error: unknown): FeedRejection {
+  if (error instanceof FeedRejection) return error
+  return new FeedRejection({ reason: CLEARTEXT_REFUSED.test(String(error)) ? 'insecure-redirect' : 'unreachable' })
+}
 
-  async function download(url: string, signal: AbortSignal): Promise<string> {
+export function createFeedClient({ fetch, now, headers: commonHeaders }: Environment): FeedClient {
+  async function download(url: string, { signal, validators, onResponse }: FeedRequest): Promise<string> {
     const response = await fetch(url, {
       signal,
       credentials: 'omit',
       cache: 'no-store',
-      headers: { Accept: ACCEPT, ...conditions.get(url) }
+      headers: { Accept: ACCEPT, ...commonHeaders, ...validators }
     })
     const { ok, status, headers } = response
+    onResponse?.(factsFrom(headers, now()))
     if (status === 304) throw new FeedRejection({ reason: 'not-modified' })
-    if (!ok) throw new FeedRejection({ reason: 'http', status }, retryTime(headers.get('Retry-After'), now()))
+    if (!ok) throw new FeedRejection({ reason: 'http', status })
     const bytes = await readBody(response)
     // On Android an aborted body can end as if it were whole.
-    if (signal.aborted) throw new FeedRejection({ reason: 'unreachable' })
-    conditions.set(url, conditionsFrom(headers))
+    if (signal?.aborted) throw new FeedRejection({ reason: 'unreachable' })
     return decodeFeed(bytes, headers.get('Content-Type'))
   }
 
-  return {
-    fetchFeed: (url) =>
-      withDeadline((signal) => download(url, signal)).catch((error: unknown) => {
-        throw asRejection(error)
-      }),
-    forget: (url) => void conditions.delete(url)
-  }
+  return { fetchFeed: (url, request = {}) => download(url, request).catch((error: unknown) => Promise.reject(asRejection(error))) }
 }
-
-export const asRejection = (error: unknown): FeedRejection =>
-  error instanceof FeedRejection ? error : new FeedRejection({ reason: 'unreachable' })

@@ -1,9 +1,12 @@
-import type { FeedFault, FeedStatus, Time } from '@/src/types'
+import { millisecondsInHour } from 'date-fns/constants'
+import type { FeedFault, FeedItem, FeedStatus, Time } from '@/src/types'
+import { siteOf } from '../links/address'
 import type { FeedOutcome } from './reader'
 
 const FAILURES_BEFORE_PULL_SKIPS = 3
-const LONGEST_WAIT_MS = 60 * 60 * 1000
-const NETWORK_LOGIN_REQUIRED = 511
+const LONGEST_WAIT_MS = millisecondsInHour
+/** Enough to tell a publisher's own feed from an aggregator's. */
+const LINKS_SAMPLED = 20
 
 export const NEVER_FETCHED: FeedStatus = {
   kind: 'rss',
@@ -11,33 +14,48 @@ export const NEVER_FETCHED: FeedStatus = {
   lastStatus: 'never',
   lastError: null,
   consecutiveFailures: 0,
-  retryAt: null
+  failingSince: null,
+  lastTriedAt: null,
+  retryAt: null,
+  validators: null,
+  responseMs: null,
+  newestItemAt: null,
+  site: null
 }
 
-export function statusAfter(status: FeedStatus, outcome: FeedOutcome, now: Time): FeedStatus {
-  if (outcome.result !== 'failed') {
-    return { ...NEVER_FETCHED, kind: outcome.result === 'read' ? outcome.feed.kind : status.kind, lastFetchedAt: now, lastStatus: 'ok' }
-  }
-  return {
-    ...status,
-    lastStatus: 'error',
-    lastError: outcome.fault,
-    consecutiveFailures: status.consecutiveFailures + 1,
-    retryAt: outcome.retryAt === null ? null : Math.min(outcome.retryAt, now + LONGEST_WAIT_MS)
-  }
+function usualSite(items: FeedItem[]): string | null {
+  const sites = items.slice(0, LINKS_SAMPLED).map(({ link }) => siteOf(link))
+  return sites.find((site) => 2 * sites.filter((other) => other === site).length > sites.length) ?? null
 }
 
-export function isDue({ retryAt, consecutiveFailures }: FeedStatus, trigger: 'cycle' | 'pull', now: Time): boolean {
+export function statusAfterAnswer(status: FeedStatus, outcome: Exclude<FeedOutcome, { result: 'failed' }>, now: Time): FeedStatus {
+  const { responseMs } = outcome
+  const cleared = { lastError: null, consecutiveFailures: 0, failingSince: null, retryAt: null }
+  const answered: FeedStatus = { ...status, ...cleared, lastStatus: 'ok', lastFetchedAt: now, lastTriedAt: now, responseMs }
+  if (outcome.result === 'unchanged') return answered
+  const { kind, items } = outcome.feed
+  const newest = items.reduce((latest, { publishedAt }) => Math.max(latest, Math.min(publishedAt ?? now, now)), 0)
+  // An empty feed has been silent since it was first found empty.
+  const newestItemAt = newest || (status.newestItemAt ?? now)
+  return { ...answered, kind, validators: outcome.validators, newestItemAt, site: usualSite(items) ?? status.site }
+}
+
+/** A failure that is not `counted` shows on the feed's row, but brings it no nearer to being skipped or replaced. */
+export function statusAfterFailure(
+  status: FeedStatus,
+  { fault, retryAfterMs }: { fault: FeedFault; retryAfterMs: number | null },
+  counted: boolean,
+  now: Time
+): FeedStatus {
+  const retryAt = retryAfterMs === null ? null : now + Math.min(retryAfterMs, LONGEST_WAIT_MS)
+  const shown: FeedStatus = { ...status, lastStatus: 'error', lastError: fault, lastTriedAt: now, retryAt }
+  return counted ? { ...shown, consecutiveFailures: status.consecutiveFailures + 1, failingSince: status.failingSince ?? now } : shown
+}
+
+export const keepsFailing = ({ consecutiveFailures }: FeedStatus): boolean => consecutiveFailures >= FAILURES_BEFORE_PULL_SKIPS
+
+/** Whether the host's Retry-After still holds. A longer wait than can have been granted means that the clock was set back. */
+export function mustWait({ retryAt }: FeedStatus, now: Time): boolean {
   const wait = (retryAt ?? now) - now
-  // A longer wait than can have been granted means that the clock was set back.
-  if (wait > 0 && wait <= LONGEST_WAIT_MS) return false
-  return trigger === 'cycle' || consecutiveFailures < FAILURES_BEFORE_PULL_SKIPS
-}
-
-const mayBeTheNetwork = (fault: FeedFault): boolean =>
-  fault.reason === 'http' ? fault.status === NETWORK_LOGIN_REQUIRED : fault.reason !== 'too-large'
-
-/** Whether nothing shows that a feed's own host was reached. A Wi-Fi login page in place of every feed is offline too. */
-export function isOffline(outcomes: FeedOutcome[]): boolean {
-  return outcomes.length > 0 && outcomes.every((outcome) => outcome.result === 'failed' && mayBeTheNetwork(outcome.fault))
+  return wait > 0 && wait <= LONGEST_WAIT_MS
 }

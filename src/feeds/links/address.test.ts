@@ -5,6 +5,8 @@ test.each([
   '  https://gazette.example/RSS?feed=rss2\n',
   'HTTPS://Gazette.EXAMPLE/RSS?feed=rss2',
   'gazette.example/RSS?feed=rss2',
+  'feed://gazette.example/RSS?feed=rss2',
+  'FEED:https://gazette.example/RSS?feed=rss2',
   '//gazette.example/RSS?feed=rss2',
   'gazette.example:443/RSS?feed=rss2#top',
   '\u200ehttps://gazette.example/RSS?feed=rss2\u00a0'
@@ -20,6 +22,7 @@ test.each([
   [' ', 'empty'],
   ['http://gazette.example/rss', 'not-https'],
   ['HTTP://gazette.example/rss', 'not-https'],
+  ['feed:http://gazette.example/rss', 'not-https'],
   ['javascript:alert(1)', 'not-https'],
   ['gazette', 'malformed'],
   ['the gazette.example', 'malformed'],
@@ -32,6 +35,7 @@ test.each([
 
 test.each([
   ['http://WWW.gazette.example/rss/?id=1#top', true],
+  ['https://gazette.example/rss?utm_source=mail&id=1', true],
   ['https://gazette.example/rss?id=2', false],
   ['https://gazette.example/RSS?id=1', false],
   ['https://sport.gazette.example/rss?id=1', false]

@@ -1,4 +1,4 @@
-import { splitLink } from './links'
+import { canonicalLink, splitLink } from './links'
 
 type CleanedAddress = { url: string } | { problem: 'empty' | 'not-https' | 'malformed' }
 
@@ -6,11 +6,14 @@ type CleanedAddress = { url: string } | { problem: 'empty' | 'not-https' | 'malf
 const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g
 // A colon before digits starts a port, not a path.
 const SCHEME = /^([a-z][a-z\d+-]*):(?!\d)/i
+// Browsers and older readers hand feeds over as feed://host or feed:https://host.
+const FEED_SCHEME = /^(?:feeds?|rss|web\+feed):(?=\/\/|https?:)/i
+const SUBDOMAIN = /^(?:www\d?|m|amp|rss|feeds?)\.(?=.+\.)/
 const HOST = /^(?:(?:[^.:]+\.)+[^.:]+\.?|localhost|\[.+\])(?::\d+)?$/
 
 /** The address to fetch and store for what the reader typed. Its query stays whole, since it may choose the feed. */
 export function cleanAddress(typed: string): CleanedAddress {
-  const address = typed.replace(INVISIBLE, '').trim()
+  const address = typed.replace(INVISIBLE, '').trim().replace(FEED_SCHEME, '')
   if (!address) return { problem: 'empty' }
   const scheme = SCHEME.exec(address)?.[1].toLowerCase()
   if (scheme && scheme !== 'https') return { problem: 'not-https' }
@@ -20,9 +23,12 @@ export function cleanAddress(typed: string): CleanedAddress {
 }
 
 function identityOf(url: string): string {
-  const parts = splitLink(url)
+  const parts = splitLink(canonicalLink(url) ?? url)
   return parts ? parts.host.replace(/^www\./, '') + parts.path.replace(/\/$/, '') + parts.query : url
 }
 
-/** The scheme, "www.", a final slash and a fragment do not make another feed. */
+/** The scheme, "www.", a final slash, tracking parameters and a fragment do not make another feed. */
 export const isSameFeed = (urlA: string, urlB: string): boolean => identityOf(urlA) === identityOf(urlB)
+
+/** A link's host, without a first part such as "www." or "feeds.". */
+export const siteOf = (link: string): string => splitLink(link)?.host.replace(SUBDOMAIN, '') ?? ''

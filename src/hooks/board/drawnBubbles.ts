@@ -1,50 +1,114 @@
-import type { Board } from '@/src/store/state'
-import type { Circle, RankedStory } from '@/src/types'
+import { millisecondsInMinute } from 'date-fns/constants'
 
-export interface CastMember {
+import type { Board } from '@/src/store/state'
+import type { Circle, RankedStory, Time } from '@/src/types'
+
+export interface DrawnBubble {
   story: RankedStory
   circle: Circle
   isLead: boolean
+  /** Whole hours from the first hour on, so that an old story is seldom redrawn. Null if its time is unknown. */
+  ageMinutes: number | null
   /** The radius that the label must fit: while a bubble grows, the one that it grows from. */
   labelRadius: number
-  presence: 'entering' | 'present' | 'leaving'
+  /** How it gets to its place: at once, by gliding, by fading in, or not at all since it fades out. */
+  arrival: 'jump' | 'glide' | 'enter' | 'leave'
 }
 
-/** By story id, most important first. */
-export type Cast = Map<string, CastMember>
+/** By React key. A key outlasts its story, since changing a bubble's content costs far less than mounting one. */
+export type DrawnBubbles = Map<string, DrawnBubble>
 
-export function settledCast({ stories, layout }: Board): Cast {
-  const members = stories.map((story, rank): [string, CastMember] => [
-    story.id,
-    { story, circle: layout.circles[rank], isLead: rank === 0, labelRadius: story.radius, presence: 'present' }
-  ])
-  return new Map(members)
+/** The stretch of the canvas that is on screen. */
+export interface Sight {
+  top: number
+  height: number
 }
 
-/** The cast while a refresh plays: newcomers enter, and dropped stories stay at the end to fade out. */
-export function changingCast(before: Cast, board: Board): Cast {
-  const cast = settledCast(board)
-  for (const [id, member] of cast) {
-    const was = before.get(id)
-    cast.set(id, was ? { ...member, labelRadius: Math.min(was.labelRadius, member.labelRadius) } : { ...member, presence: 'entering' })
+/** Zero or less for a bubble that is in sight. */
+const distanceFrom = ({ top, height }: Sight, { y, radius }: Circle): number => Math.abs(y - top - height / 2) - height / 2 - radius
+
+function ageOf({ latestAt, timeUnknown }: RankedStory, now: Time): number | null {
+  const minutes = Math.max(0, Math.floor((now - latestAt) / millisecondsInMinute))
+  return timeUnknown ? null : minutes < 60 ? minutes : minutes - (minutes % 60)
+}
+
+/** A key for each circle of another view. Those nearest to the screen take the keys of the bubbles that are nearest now. */
+export function keysForView(drawn: DrawnBubbles, circles: Circle[], sight: Sight, serial: number): string[] {
+  const spare = [...drawn].sort(([, a], [, b]) => distanceFrom(sight, a.circle) - distanceFrom(sight, b.circle)).map(([key]) => key)
+  const nearestFirst = [...circles].sort((a, b) => distanceFrom(sight, a) - distanceFrom(sight, b))
+  return circles.map((circle, index) => spare[nearestFirst.indexOf(circle)] ?? `${serial}/${index}`)
+}
+
+/** A key for each circle after a refresh. A story that stays keeps its own. */
+export function keysAfterRefresh(before: Circle[], keys: string[], circles: Circle[], serial: number): string[] {
+  return circles.map(({ id }, index) => keys[before.findIndex((circle) => circle.id === id)] ?? `${serial}/${index}`)
+}
+
+/** The board at rest, most important first. */
+export function settledBubbles({ stories, layout }: Board, keys: string[], now: Time): DrawnBubbles {
+  return new Map(
+    stories.map((story, rank): [string, DrawnBubble] => [
+      keys[rank],
+      {
+        story,
+        circle: layout.circles[rank],
+        isLead: rank === 0,
+        ageMinutes: ageOf(story, now),
+        labelRadius: Math.floor(story.radius),
+        arrival: 'jump'
+      }
+    ])
+  )
+}
+
+/** The board while a refresh plays. The order stays as it was, since a browser ends the transitions of an element that is moved. */
+export function changingBubbles(before: DrawnBubbles, settled: DrawnBubbles): DrawnBubbles {
+  const bubbles: DrawnBubbles = new Map()
+  for (const [key, was] of before) {
+    const next = settled.get(key)
+    if (!next) bubbles.set(key, { ...was, arrival: 'leave' })
+    else if (next.story.id !== was.story.id) bubbles.set(key, next)
+    else bubbles.set(key, { ...next, labelRadius: Math.min(was.labelRadius, next.labelRadius), arrival: 'glide' })
   }
-  for (const [id, was] of before) if (!cast.has(id) && was.presence !== 'leaving') cast.set(id, { ...was, presence: 'leaving' })
-  return cast
+  for (const [key, next] of settled) if (!bubbles.has(key)) bubbles.set(key, { ...next, arrival: 'enter' })
+  return bubbles
 }
 
-const looksTheSame = (a: CastMember | undefined, b: CastMember): boolean =>
-  a?.story === b.story && a.labelRadius === b.labelRadius && (a.presence === 'leaving') === (b.presence === 'leaving')
+const STORY_FIELDS = ['id', 'headline', 'sourceCount', 'scopeSourceCount', 'category'] as const
+const CIRCLE_FIELDS = ['x', 'y', 'radius'] as const
 
-/** Brings the `count` bubbles nearest to `y` up to date. Once all are, the answer is `target` itself. */
-export function castTowards(drawn: Cast, target: Cast, y: number, count: number): Cast {
-  const distance = ({ circle }: CastMember): number => Math.abs(circle.y - y) - circle.radius
-  const outdated = [...target.values()].filter((member) => !looksTheSame(drawn.get(member.story.id), member))
-  if (outdated.length <= count) return target
-  const waiting = new Set(outdated.sort((a, b) => distance(a) - distance(b)).slice(count))
-  const cast: Cast = new Map()
-  for (const [id, member] of target) {
-    const shown = waiting.has(member) ? drawn.get(id) : member
-    if (shown) cast.set(id, shown)
+function looksTheSame(a: DrawnBubble | undefined, b: DrawnBubble | undefined): boolean {
+  if (!a || !b) return a === b
+  return (
+    STORY_FIELDS.every((field) => a.story[field] === b.story[field]) &&
+    CIRCLE_FIELDS.every((field) => a.circle[field] === b.circle[field]) &&
+    a.isLead === b.isLead &&
+    a.ageMinutes === b.ageMinutes &&
+    a.labelRadius === b.labelRadius &&
+    // A bubble that has faded in must lose its animation, which a browser would play again when the order changes.
+    (a.arrival === b.arrival || ![a.arrival, b.arrival].some((arrival) => arrival === 'enter' || arrival === 'leave'))
+  )
+}
+
+/** Brings the bubbles in sight up to date, and `spare` more, nearest first. A bubble that looks the same keeps its identity. */
+export function drawTowards(
+  drawn: DrawnBubbles,
+  target: DrawnBubbles,
+  sight: Sight,
+  spare: number
+): { drawn: DrawnBubbles; isDone: boolean } {
+  const keys = [...new Set([...target.keys(), ...drawn.keys()])]
+  const distanceOf = (key: string): number =>
+    Math.min(...[drawn.get(key), target.get(key)].map((one) => (one ? distanceFrom(sight, one.circle) : Infinity)))
+  const outdated = keys.filter((key) => !looksTheSame(drawn.get(key), target.get(key)))
+  const waiting = outdated
+    .filter((key) => distanceOf(key) > 0)
+    .sort((a, b) => distanceOf(a) - distanceOf(b))
+    .slice(spare)
+  const next: DrawnBubbles = new Map()
+  for (const key of keys) {
+    const bubble = outdated.includes(key) && !waiting.includes(key) ? target.get(key) : drawn.get(key)
+    if (bubble) next.set(key, bubble)
   }
-  return cast
+  return { drawn: next, isDone: waiting.length === 0 }
 }

@@ -1,103 +1,95 @@
-import { useEffect, useRef, useState } from 'react'
-import { Easing, ReduceMotion, useFrameCallback, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated'
-import { scheduleOnUI } from 'react-native-worklets'
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react'
+import {
+  Easing,
+  ReduceMotion,
+  useAnimatedReaction,
+  useFrameCallback,
+  useSharedValue,
+  withTiming,
+  type SharedValue
+} from 'react-native-reanimated'
+import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets'
 
-import { advanceDrift, driftedLayout, startDrift, type Drift } from '@/src/layout/drift/drift'
+import { driftedLayout } from '@/src/layout/drift/drift'
+import { advanceMotion, carryOver, nextShifts, startMotion, type Motion, type Shifts } from '@/src/layout/drift/motion'
 import { app } from '@/src/store/instance'
-import type { Board } from '@/src/store/state'
-import type { ViewLayout } from '@/src/types'
 
-/** Kept under reduced motion too: it is slight, and a jump would lose the reader's place. */
-export const REFRESH_TIMING = { duration: 600, easing: Easing.inOut(Easing.quad), reduceMotion: ReduceMotion.Never }
+import { REFRESH_MS, type DrawQueue } from './useDrawnBubbles'
 
-const STORE_POSITIONS_MS = 15_000
+/** The curve of the bubbles' own "ease-in-out" transitions. Kept under reduced motion too, since a jump would lose the reader's place. */
+const GLIDE = { duration: REFRESH_MS, easing: Easing.bezier(0.42, 0, 0.58, 1), reduceMotion: ReduceMotion.Never }
 
-export interface Point {
-  x: number
-  y: number
+export interface BoardMotion {
+  motion: SharedValue<Motion>
+  shifts: SharedValue<Shifts>
 }
 
-/** Lives on the UI thread. */
-interface Scene {
-  serial: number
-  /** Each bubble's index in `drift`. */
-  slots: Record<string, number>
-  drift: Drift
-  /** Where bubbles were drawn as the last refresh came: they glide from there, or fade out there. */
-  origins: Record<string, Point>
-}
+/** Drifts the bubbles on the UI thread, with no render per frame, and tells the store where they are twice a second. */
+export function useBoardMotion(queue: DrawQueue, scrollY: SharedValue<number>, viewportHeight: number, drifting: boolean): BoardMotion {
+  const { keys, serial, isRefresh } = queue
+  const { layout } = queue.board
+  const [firstMotion] = useState(() => startMotion(layout, keys, viewportHeight, Date.now(), serial))
+  const motion = useSharedValue(firstMotion)
+  const shifts = useSharedValue<Shifts>({})
+  const carriedShare = useSharedValue(0)
+  const moving = useRef({ layout, serial })
 
-export interface Stage {
-  scene: SharedValue<Scene>
-  /** From 0 to 1 over a refresh. */
-  progress: SharedValue<number>
-  scrollY: SharedValue<number>
-  viewportHeight: number
-}
+  const report = useCallback((reported: number, x: number[], y: number[]): void => {
+    const { current } = moving
+    if (reported === current.serial) app.board.drifted(current.layout, driftedLayout(current.layout, { x, y }).circles)
+  }, [])
 
-export function centreOf({ slots, drift, origins }: Scene, progress: number, id: string): Point | undefined {
-  'worklet'
-  const slot = slots[id]
-  const origin = origins[id]
-  if (slot === undefined) return origin
-  const x = drift.x[slot]
-  const y = drift.y[slot]
-  return origin && progress < 1 ? { x: origin.x + (x - origin.x) * progress, y: origin.y + (y - origin.y) * progress } : { x, y }
-}
+  const draw = useCallback(
+    (top: number, bottom: number): void => {
+      'worklet'
+      const next = nextShifts(motion.get(), shifts.get(), carriedShare.get(), top, bottom)
+      if (next) shifts.set(next)
+    },
+    [motion, shifts, carriedShare]
+  )
 
-function sceneOf(layout: ViewLayout, viewportHeight: number, serial: number): Scene {
-  const slots = Object.fromEntries(layout.circles.map(({ id }, slot) => [id, slot]))
-  return { serial, slots, drift: startDrift(layout, viewportHeight, Date.now()), origins: {} }
-}
+  const drawAllAndReport = useCallback((): void => {
+    'worklet'
+    draw(-Infinity, Infinity)
+    const current = motion.get()
+    scheduleOnRN(report, current.serial, current.drift.x.slice(), current.drift.y.slice())
+  }, [draw, motion, report])
 
-/** Moves the bubbles on the UI thread, with no render per frame, and tells the store where they are when it asks. */
-export function useScene({ layout }: Board, scrollY: SharedValue<number>, viewportHeight: number, drifting: boolean): Stage {
-  const [firstScene] = useState(() => sceneOf(layout, viewportHeight, 0))
-  const scene = useSharedValue(firstScene)
-  const progress = useSharedValue(1)
-  const staged = useRef({ layout, serial: 0 })
-
-  useEffect(() => {
-    if (staged.current.layout === layout) return
-    staged.current = { layout, serial: staged.current.serial + 1 }
-    const next = sceneOf(layout, viewportHeight, staged.current.serial)
+  useLayoutEffect(() => {
+    if (moving.current.serial === serial) return
+    moving.current = { layout, serial }
+    const next = startMotion(layout, keys, viewportHeight, Date.now(), serial)
     scheduleOnUI(() => {
       'worklet'
-      const before = scene.get()
-      const origins: Scene['origins'] = {}
-      for (const id of Object.keys(before.slots)) origins[id] = centreOf(before, progress.get(), id)!
-      scene.set({ ...next, origins })
-      progress.set(0)
-      progress.set(withTiming(1, REFRESH_TIMING))
+      shifts.set(isRefresh ? carryOver(next, motion.get(), shifts.get()) : {})
+      motion.set(next)
+      carriedShare.set(isRefresh ? 1 : 0)
+      if (isRefresh) carriedShare.set(withTiming(0, GLIDE))
     })
-  }, [layout, viewportHeight, scene, progress])
+  }, [layout, keys, serial, isRefresh, viewportHeight, motion, shifts, carriedShare])
 
-  useEffect(() => {
-    app.board.followDrift((board) => {
-      if (board.layout !== staged.current.layout) return null
-      const { serial, drift } = scene.get()
-      return serial === staged.current.serial ? driftedLayout(board.layout, drift) : null
-    })
-  }, [scene])
+  useAnimatedReaction(
+    () => carriedShare.get(),
+    (share, before) => {
+      if (before !== null && share !== before) draw(-Infinity, Infinity)
+    }
+  )
 
   const frames = useFrameCallback(({ timeSincePreviousFrame }) => {
     'worklet'
-    scene.modify((current) => {
-      advanceDrift(current.drift, timeSincePreviousFrame ?? 0)
-      return current
-    })
+    const due = advanceMotion(motion.get(), timeSincePreviousFrame ?? 0)
+    if (due === 'report') drawAllAndReport()
+    else if (due === 'draw') draw(scrollY.get(), scrollY.get() + viewportHeight)
   }, false)
 
   useEffect(() => {
     if (!drifting) return
     frames.setActive(true)
-    const timer = setInterval(app.board.storePositions, STORE_POSITIONS_MS)
     return () => {
       frames.setActive(false)
-      clearInterval(timer)
-      void app.board.storePositions()
+      scheduleOnUI(drawAllAndReport)
     }
-  }, [drifting, frames])
+  }, [drifting, frames, drawAllAndReport])
 
-  return { scene, progress, scrollY, viewportHeight }
+  return { motion, shifts }
 }

@@ -1,44 +1,68 @@
+import { millisecondsInMinute } from 'date-fns/constants'
 import { useEffect, useState } from 'react'
 
+import { app } from '@/src/store/instance'
 import type { Board } from '@/src/store/state'
 
-import { castTowards, changingCast, settledCast, type Cast, type CastMember } from './drawnBubbles'
-import { REFRESH_TIMING, type Stage } from './useBoardMotion'
+import { changingBubbles, drawTowards, keysAfterRefresh, keysForView, settledBubbles, type DrawnBubbles, type Sight } from './drawnBubbles'
 
+export const REFRESH_MS = 600
 /** Drawing all forty at once would hold up several frames. */
-const BUBBLES_PER_FRAME = 3
+const BUBBLES_PER_FRAME = 4
 
-interface Staging {
+export interface DrawQueue {
   board: Board
-  drawn: Cast
-  target: Cast
-  settled: boolean
+  /** Counts the boards, and makes the keys of new bubbles unique. */
+  serial: number
+  /** `keys[i]` is the key of the bubble that draws `board.stories[i]`. */
+  keys: string[]
+  drawn: DrawnBubbles
+  target: DrawnBubbles
+  isDone: boolean
+  /** The board follows another of the same view, so its bubbles glide and fade. */
+  isRefresh: boolean
+  isSettled: boolean
 }
 
-/** A view shows what is in sight at once. */
-function firstStaging(board: Board, top: number, height: number): Staging {
-  const target = settledCast(board)
-  const inSight = [...target].filter(([, { circle }]) => circle.y + circle.radius > top && circle.y - circle.radius < top + height)
-  return { board, drawn: new Map(inSight), target, settled: true }
+const sightOf = (height: number): Sight => ({ top: app.board.scrollY(), height })
+
+function queueFor(board: Board, before: DrawQueue | null, height: number): DrawQueue {
+  const sight = sightOf(height)
+  const serial = (before?.serial ?? 0) + 1
+  const drawn = before?.drawn ?? new Map()
+  const { circles, width } = board.layout
+  const isRefresh = before?.board.viewKey === board.viewKey && before.board.layout.width === width
+  const keys = isRefresh
+    ? keysAfterRefresh(before.board.layout.circles, before.keys, circles, serial)
+    : keysForView(drawn, circles, sight, serial)
+  const settled = settledBubbles(board, keys, app.now())
+  const target = isRefresh ? changingBubbles(drawn, settled) : settled
+  return { board, serial, keys, target, ...drawTowards(drawn, target, sight, 0), isRefresh, isSettled: !isRefresh }
 }
 
-/** The bubbles to draw, most important first. Changes spread outwards from the middle of the screen, a few each frame. */
-export function useCast(board: Board, { scrollY, viewportHeight }: Stage, startAt: number): CastMember[] {
-  const [staging, setStaging] = useState(() => firstStaging(board, startAt, viewportHeight))
-  if (staging.board !== board) setStaging({ board, drawn: staging.drawn, target: changingCast(staging.drawn, board), settled: false })
+/** The bubbles to draw. What is in sight changes at once and the rest a few each frame. Ages count on while the board is `active`. */
+export function useDrawnBubbles(board: Board, viewportHeight: number, active: boolean): DrawQueue {
+  const [queue, setQueue] = useState(() => queueFor(board, null, viewportHeight))
+  const current = queue.board === board ? queue : queueFor(board, queue, viewportHeight)
+  if (current !== queue) setQueue(current)
 
   useEffect(() => {
-    const { drawn, target, settled } = staging
-    const advance = (change: Partial<Staging>): void => setStaging((latest) => (latest === staging ? { ...staging, ...change } : latest))
-    if (drawn !== target) {
-      const step = (): void => advance({ drawn: castTowards(drawn, target, scrollY.get() + viewportHeight / 2, BUBBLES_PER_FRAME) })
-      const frame = requestAnimationFrame(step)
+    function drawNext(target: DrawnBubbles, isSettled: boolean): void {
+      const step = drawTowards(queue.drawn, target, sightOf(viewportHeight), BUBBLES_PER_FRAME)
+      setQueue((latest) => (latest === queue ? { ...queue, ...step, target, isSettled } : latest))
+    }
+    if (!queue.isDone) {
+      const frame = requestAnimationFrame(() => drawNext(queue.target, queue.isSettled))
       return () => cancelAnimationFrame(frame)
     }
-    if (settled) return
-    const timer = setTimeout(() => advance({ target: settledCast(staging.board), settled: true }), REFRESH_TIMING.duration)
+    if (queue.isSettled && !active) return
+    const settle = (): void => drawNext(settledBubbles(queue.board, queue.keys, app.now()), true)
+    const isOverdue = [...settledBubbles(queue.board, queue.keys, app.now())].some(
+      ([key, { ageMinutes }]) => queue.drawn.get(key)?.ageMinutes !== ageMinutes
+    )
+    const timer = setTimeout(settle, !queue.isSettled ? REFRESH_MS : isOverdue ? 0 : millisecondsInMinute)
     return () => clearTimeout(timer)
-  }, [staging, scrollY, viewportHeight])
+  }, [queue, viewportHeight, active])
 
-  return [...staging.drawn.values()]
+  return current
 }

@@ -3,23 +3,25 @@ import { Gesture, type NativeGesture, type PanGesture } from 'react-native-gestu
 import { useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
-import { app } from '@/src/store/instance'
+import { app, useApp } from '@/src/store/instance'
 
 export const PULL_TO_REFRESH_PT = 80
 const PULL_SLOP_PT = 12
 /** The board stays still a moment after the finger lifts, which also covers the step from a tap to its sheet. */
 const LINGER_MS = 300
 
-let linger: ReturnType<typeof setTimeout> | undefined
-
-function hold(): void {
-  clearTimeout(linger)
-  app.board.setHold('touch', true)
-}
-
-function letGo(): void {
-  clearTimeout(linger)
-  linger = setTimeout(app.board.setHold, LINGER_MS, 'touch', false)
+function createTouchHold(): { hold(): void; letGo(): void } {
+  let linger: ReturnType<typeof setTimeout> | undefined
+  return {
+    hold() {
+      clearTimeout(linger)
+      app.board.setTouching(true)
+    },
+    letGo() {
+      clearTimeout(linger)
+      linger = setTimeout(app.board.setTouching, LINGER_MS, false)
+    }
+  }
 }
 
 export interface Pull {
@@ -27,7 +29,7 @@ export interface Pull {
   /** The scroll view's own gesture, which runs alongside. */
   scrolling: NativeGesture
   distance: SharedValue<number>
-  /** A refresh that the reader pulled for is under way. */
+  /** A refresh that the reader pulled for is under way, and has not turned out to be offline. */
   waiting: boolean
 }
 
@@ -36,6 +38,9 @@ export function usePullGesture(scrollY: SharedValue<number>): Pull {
   const distance = useSharedValue(0)
   const fromTop = useSharedValue(false)
   const [waiting, setWaiting] = useState(false)
+  const offline = useApp((state) => state.problem?.kind === 'offline' && (state.progress?.done ?? 0) > 0)
+
+  const [{ hold, letGo }] = useState(createTouchHold)
 
   function release(pulled: boolean): void {
     letGo()
@@ -45,23 +50,24 @@ export function usePullGesture(scrollY: SharedValue<number>): Pull {
     setTimeout(() => app.refresh('pull').finally(() => setWaiting(false)))
   }
 
-  useEffect(() => letGo, [])
+  useEffect(() => letGo, [letGo])
 
   const scrolling = Gesture.Native()
   const gesture = Gesture.Pan()
     .activeOffsetY(PULL_SLOP_PT)
     .simultaneousWithExternalGesture(scrolling)
     .onBegin(() => {
-      fromTop.set(scrollY.get() <= 0)
+      fromTop.set(scrollY.get() < 1)
       scheduleOnRN(hold)
     })
     .onUpdate(({ translationY }) => {
-      if (fromTop.get()) distance.set(scrollY.get() > 0 ? 0 : Math.max(0, translationY))
+      if (fromTop.get()) distance.set(scrollY.get() >= 1 ? 0 : Math.max(0, translationY))
     })
     .onFinalize((_event, completed) => {
       scheduleOnRN(release, completed && distance.get() >= PULL_TO_REFRESH_PT)
       distance.set(withTiming(0))
     })
+    .withTestId('pull')
 
-  return { gesture, scrolling, distance, waiting }
+  return { gesture, scrolling, distance, waiting: waiting && !offline }
 }

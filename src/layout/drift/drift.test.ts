@@ -1,6 +1,8 @@
 import * as fc from 'fast-check'
-import { arrange, canvasHeight } from '../placement/arrange'
-import { advanceDrift, DRIFT_ROOM, driftedLayout, startDrift } from './drift'
+import { canvasHeight } from '../geometry'
+import { arrange } from '../placement/arrange'
+import { DRIFT_ROOM } from './bodies'
+import { advanceDrift, driftedLayout, startDrift } from './drift'
 import {
   afterDrift,
   anyStories,

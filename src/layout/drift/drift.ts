@@ -2,8 +2,6 @@ import type { ViewLayout } from '@/src/types'
 import { createWorld, STEP_MS, type World } from './bodies'
 import { stepWorld } from './step'
 
-export { DRIFT_ROOM, STEP_MS } from './bodies'
-
 /** A frame that comes later than this follows a pause, and the bubbles carry on from where they were. */
 const LONGEST_FRAME_MS = STEP_MS
 

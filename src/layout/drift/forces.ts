@@ -1,6 +1,6 @@
 import { type Body, randomSigned, STEP_MS, type World } from './bodies'
 
-// Bubbles move as if through syrup: each force is a speed in points a second, so nothing bounces or gathers momentum.
+// Each force is a speed in points a second, so nothing bounces or gathers momentum.
 const WANDER = 3.2
 /** The fastest that a wandering direction turns, in radians a second. */
 const TURN = 0.7

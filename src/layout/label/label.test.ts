@@ -1,37 +1,48 @@
 import * as fc from 'fast-check'
+import { fitBadge } from './badge'
 import { fitLabel } from './label'
 import { textWidth } from './textWidth'
 
 const LONG = 'Harbour council approves a second ferry route after months of talks with island residents and local shipping firms'
-const fit = (headline, radius, fontScale = 1) => fitLabel({ headline, radius, fontScale, badge: { full: '12 sources', short: '12' } })
+const SHORT = 'Harbour council approves a ferry'
+const fit = (headline, radius, fontScale = 1) => fitLabel(headline, radius, fontScale)
+const BADGES = ['12 sources · 25m', '12 sources', '12']
 const wordsOf = (text) => text.replaceAll('…', '').split(' ').filter(Boolean)
 
 test('a headline that fits is shown whole, in even lines', () => {
   expect(fit('Harbour council approves a ferry', 110)).toMatchObject({
-    lines: ['Harbour council', 'approves a ferry'],
-    badge: '12 sources'
+    lines: ['Harbour council', 'approves a ferry']
   })
 })
 
 test('a long headline is cut after a word, on the third line', () => {
-  const { lines } = fit(LONG, 70)
+  const { lines } = fit(LONG, 60)
   expect(lines).toHaveLength(3)
   expect(lines[2]).toMatch(/\w…$/)
   expect(LONG.startsWith(lines.join(' ').replace('…', ' '))).toBe(true)
 })
 
 test('type grows with the bubble and with the system font size', () => {
-  const sizes = [fit(LONG, 40), fit(LONG, 80), fit(LONG, 110), fit(LONG, 110, 1.5)].map(({ fontSize }) => fontSize)
+  const sizes = [fit(SHORT, 50), fit(SHORT, 80), fit(SHORT, 110), fit(SHORT, 110, 1.5)].map(({ fontSize }) => fontSize)
   sizes.slice(1).forEach((size, index) => expect(size).toBeGreaterThan(sizes[index]))
 })
 
-test('as room runs out the badge shrinks to its number, then lines drop', () => {
-  const shapes = [60, 40, 29].map((radius) => fit('Oil tops gold as yen sinks and Asian banks rally again', radius))
-  expect(shapes.map(({ badge, lines }) => [badge, lines.length])).toEqual([
-    ['12 sources', 3],
-    ['12', 3],
-    ['12', 2]
-  ])
+test('type shrinks to complete a headline, but a lead keeps 15 pt', () => {
+  const whole = fit('Harbour council approves a second ferry route after months of talks with residents', 80)
+  expect([whole.lines.join(' ').includes('…'), whole.fontSize < fit(SHORT, 80).fontSize]).toEqual([false, true])
+  expect(fit(LONG + LONG, 110).fontSize).toBeGreaterThanOrEqual(15)
+})
+
+test('as room runs out the badge gives way, and the words stay', () => {
+  const shapes = [70, 46, 39, 29].map((radius) => {
+    const label = fit('Oil tops gold as yen sinks and Asian banks rally again on hopes of a cut', radius)
+    return [fitBadge(BADGES, label, radius, 1).text, label.lines.length]
+  })
+  expect(shapes).toEqual([...BADGES, ''].map((text) => [text, 3]))
+})
+
+test('a label and an outlet are left out', () => {
+  expect(fit(`Watch: ${SHORT} | The Gazette`, 110).lines.join(' ')).toBe(SHORT)
 })
 
 test('a huge system font gives way in a small bubble, so that it still says something', () => {
@@ -40,11 +51,11 @@ test('a huge system font gives way in a small bubble, so that it still says some
 
 test('a word too long for the bubble is skipped, not split', () => {
   expect(fit('Die Hafenverwaltungsgesellschaft plant neue Fähren', 40).lines.join(' ')).toBe('…plant neue Fähren')
-  expect(fit('Hafenverwaltungsgesellschaft', 30)).toMatchObject({ lines: [], badge: '12' })
+  expect(fit('Hafenverwaltungsgesellschaft', 30)).toMatchObject({ lines: [] })
 })
 
 test('no comma or dash is left before the ellipsis', () => {
-  expect(fit('Ferry talks stall, Hafenverwaltungsgesellschaft says', 40).lines.at(-1)).toMatch(/stall…$/)
+  expect(fit('Ferry talks stall, Hafenverwaltungsgesellschaftsvorstand says', 50).lines.at(-1)).toMatch(/stall…$/)
 })
 
 test.each([
@@ -71,15 +82,17 @@ test('any label is readable and inside its circle', () => {
       anyRadius,
       anyScale,
       (headline, radius, scale) => {
-        const { lines, fontSize, lineHeight, top, gap, badgeFontSize, badgeWidth, badgeHeight } = fit(headline, radius, scale)
-        expect(Math.min(fontSize, badgeFontSize)).toBeGreaterThanOrEqual(11)
+        const label = fit(headline, radius, scale)
+        const { lines, fontSize, lineHeight } = label
+        const badge = fitBadge(BADGES, label, radius, scale)
+        expect(Math.min(fontSize, badge.fontSize)).toBeGreaterThanOrEqual(11)
         expect(lines.length).toBeLessThanOrEqual(3)
         lines.forEach((line, index) => {
-          const edge = Math.abs(top + (index + 0.5) * lineHeight - radius) + lineHeight / 2
+          const edge = Math.abs(index - (lines.length - 1) / 2) * lineHeight + fontSize * 0.4
           expect(Math.hypot((textWidth(line) * fontSize) / 2, edge)).toBeLessThan(radius)
         })
-        const badgeMiddle = top + lines.length * lineHeight + gap + badgeHeight / 2 - radius
-        expect(Math.hypot((badgeWidth - badgeHeight) / 2, badgeMiddle) + badgeHeight / 2).toBeLessThan(radius)
+        const badgeFoot = lines.length > 0 ? (lines.length * lineHeight) / 2 + badge.gap + badge.fontSize : badge.fontSize / 2
+        if (badge.text) expect(Math.hypot((textWidth(badge.text) * badge.fontSize) / 2, badgeFoot)).toBeLessThan(radius)
       }
     ),
     SEEDED

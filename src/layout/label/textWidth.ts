@@ -1,28 +1,12 @@
-/**
- * Widths in em at weight 500, the wider of Roboto and Inter, which stands in for San Francisco.
- * A letter with an accent is as wide as its base letter.
- */
-const WIDTH_CLASSES: [number, string][] = [
-  [0.26, " \u00a0\u202f'‘’ijlıії"],
-  [0.29, '.,:;!·IłІ'],
-  [0.38, 'frt()[]{}|/“”„"ι'],
-  [0.47, '-‐‑_\\^гґ'],
-  [0.55, '?*`sxzкзтхэєγεζξςτ'],
-  [0.57, '1«»ackvyJLŁавсуьяГ'],
-  [0.6, '7ehnouøEFбеилнопчЕβδηθλνορυ'],
-  [0.63, '25bdgpqßđдрχ'],
-  [0.66, '034689#$£&–BKPRSTZцБВЗРТУЬακμσ'],
-  [0.7, '+<=>~€AVXYъАКХЭЯЄπ'],
-  [0.76, 'CDGHNUмфДИЛНПСЧ'],
-  [0.82, '…%wOQØыюОФЦЪφψ'],
-  [0.9, 'mMжшщМЫω'],
-  [1.02, '@—WæœÆŒљњЖШЩЮ'],
-  [0.34, 'וזיןا'],
-  [0.42, 'גرزدذ'],
-  [0.9, 'سشصض']
-]
+import FONT_WIDTHS from './fontWidths.json'
 
-/** By the last code point of each range, from Noto Sans. Letters join and stack in many scripts, so these hold for words, not letters. */
+/** Hebrew and Arabic letters that are far from their script's usual width, in hundredths of an em. */
+const SYSTEM_WIDTHS = { 34: 'וזיןا', 42: 'גرزدذ', 90: 'سشصض' }
+
+/**
+ * For what the bubble font lacks, by the last code point of each range, from Noto Sans.
+ * Letters join and stack in many scripts, so these hold for words, not letters.
+ */
 const WIDTH_RANGES: [number, number][] = [
   [0x058f, 0.8], // Other Latin, Greek, Cyrillic, Armenian
   [0x05ff, 0.68], // Hebrew
@@ -41,7 +25,11 @@ const WIDTH_RANGES: [number, number][] = [
 
 const NO_ADVANCE = /[\p{Mn}\p{Me}\p{Cf}]/u
 
-const widths = new Map(WIDTH_CLASSES.flatMap(([width, characters]) => [...characters].map((character) => [character, width] as const)))
+const widths = new Map(
+  [...Object.entries(FONT_WIDTHS), ...Object.entries(SYSTEM_WIDTHS)].flatMap(([width, characters]) =>
+    [...characters].map((character) => [character, Number(width) / 100] as const)
+  )
+)
 
 function estimate(character: string): number {
   if (NO_ADVANCE.test(character)) return 0
@@ -49,13 +37,9 @@ function estimate(character: string): number {
   return widths.get(character.normalize('NFD')[0]) ?? WIDTH_RANGES.find(([last]) => code <= last)![1]
 }
 
-/** An estimate in em that errs on the wide side. React Native cannot measure text before it is drawn. */
+/** In em: exact for the bubble font, and on the wide side for other scripts. React Native cannot measure text before it is drawn. */
 export function textWidth(text: string): number {
   let sum = 0
-  for (const character of text) {
-    let width = widths.get(character)
-    if (width === undefined) widths.set(character, (width = estimate(character)))
-    sum += width
-  }
+  for (const character of text) sum += widths.get(character) ?? estimate(character)
   return sum
 }

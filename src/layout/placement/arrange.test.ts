@@ -1,5 +1,6 @@
 import * as fc from 'fast-check'
-import { arrange, canvasHeight } from './arrange'
+import { canvasHeight } from '../geometry'
+import { arrange } from './arrange'
 import {
   afterDrift,
   anyStories,

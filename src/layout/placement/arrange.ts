@@ -4,8 +4,6 @@ import { type Bubble, focusOf, type Viewport } from '../geometry'
 import { pack } from './pack'
 import { separate } from './separate'
 
-export { canvasHeight } from '../geometry'
-
 const STORED_ROUNDING = 0.01
 const NEWCOMER_GAP = 1
 /** As a share of the viewport's height. */

@@ -1,10 +1,11 @@
 import { createHash } from 'node:crypto'
-import { finish } from '@/src/work'
+import { NO_NEWS, withArticles } from '@/src/stories/news'
+import { runAtOnce } from '@/src/work'
 import { openStorage } from '../storage'
 
 const START = Date.UTC(2026, 2, 10)
 
-export const openWithoutPauses = (store) => openStorage(store, async (work) => finish(work))
+export const openWithoutPauses = (store) => openStorage(store, runAtOnce)
 
 const idOf = (text) => createHash('sha256').update(text).digest('hex')
 
@@ -32,29 +33,12 @@ export function article(number, fields = {}) {
   }
 }
 
-export function newsOf(articles, expiredIds = []) {
-  const clusters = new Map()
-  for (const { id, clusterId, title, fetchedAt, publishedAt, category, region } of articles) {
-    const first = {
-      id: clusterId,
-      headline: title,
-      leadArticleId: id,
-      articleIds: [],
-      firstSeenAt: fetchedAt,
-      category,
-      regions: [region],
-      countries: ['FR']
-    }
-    const cluster = clusters.get(clusterId) ?? first
-    clusters.set(clusterId, {
-      ...cluster,
-      articleIds: [...cluster.articleIds, id],
-      sourceCount: cluster.articleIds.length + 1,
-      latestAt: publishedAt
-    })
-  }
-  return { articles: new Map(articles.map((each) => [each.id, each])), clusters, expiredIds: new Map(expiredIds) }
-}
+export const newsOf = (articles, expiredKeys = []) => ({
+  ...withArticles(NO_NEWS, [], articles),
+  expired: new Map(expiredKeys.map((key) => [key, { publishedAt: 1, forgetAt: 2 }]))
+})
+
+export const viewOf = (circles, width = 390) => ({ layout: { width, circles }, scrollY: 120, seenAt: START, sightedIds: ['a'] })
 
 export const range = (from, to) => Array.from({ length: to - from }, (_, index) => from + index)
 

@@ -1,11 +1,15 @@
 import { advanceDrift, driftedLayout, startDrift } from '@/src/layout/drift/drift'
 
-import { createTestApp, stepTimeByHand, VIEWPORT, wait } from '../testing/testApp'
 import { feed, headline, MINUTE } from '../testing/feedFixtures'
+import { createTestApp, stepTimeByHand, until, VIEWPORT, wait } from '../testing/testApp'
 
 stepTimeByHand()
 
 const stories = (from, count) => Array.from({ length: count }, (_, index) => ({ title: headline(from + index), age: index * 20 * MINUTE }))
+const HOLDS = {
+  sheet: ({ app }, held) => app.board.setOpenStory(held ? 'story' : null),
+  finger: ({ app }, held) => app.board.setTouching(held)
+}
 
 async function fullBoard() {
   const phone = await createTestApp([feed('news'), feed('sport', { defaultCategory: 'Sports' })]).start()
@@ -20,54 +24,79 @@ function letDrift({ app, state }) {
   const drift = startDrift(layout, VIEWPORT.height, 1)
   for (let frame = 0; frame < 600; frame++) advanceDrift(drift, 50)
   const drifted = driftedLayout(layout, drift)
-  app.board.followDrift((board) => (board.layout === layout ? drifted : null))
+  app.board.drifted(layout, drifted.circles)
   expect(drifted).not.toEqual(layout)
   return drifted
 }
 
-test.each(['sheet', 'touch'])('a refresh waits while the %s holds the board', async (reason) => {
+test.each(Object.keys(HOLDS))('new results wait while the %s holds the board', async (name) => {
   const phone = await fullBoard()
-  const { board, news } = phone.state()
-  phone.app.board.setHold(reason, true)
+  const { board } = phone.state()
+  HOLDS[name](phone, true)
   phone.publish('news', headline(1))
   await phone.refresh()
   expect(phone.state().board).toBe(board)
-  expect(phone.state().news).toBe(news)
-  phone.app.board.setHold(reason, false)
+  HOLDS[name](phone, false)
+  await wait()
   expect(phone.headlines()).toContain(headline(1))
+})
+
+test('a finger that lands at any moment while results are being worked out holds them back', async () => {
+  for (let delay = 0, shown = false; !shown; delay++) {
+    const phone = await fullBoard()
+    phone.publish('news', headline(1))
+    void phone.app.refresh('cycle')
+    await wait(delay)
+    HOLDS.finger(phone, true)
+    const { board } = phone.state()
+    shown = phone.headlines().includes(headline(1))
+    await wait()
+    expect(phone.state().board).toBe(board)
+    HOLDS.finger(phone, false)
+    await wait()
+    expect(phone.headlines()).toContain(headline(1))
+  }
 })
 
 test('lifting the finger does not release what the sheet holds', async () => {
   const phone = await fullBoard()
-  phone.app.board.setHold('touch', true)
+  HOLDS.finger(phone, true)
   phone.publish('news', headline(1))
   await phone.refresh()
-  phone.app.board.setHold('sheet', true)
-  phone.app.board.setHold('touch', false)
+  HOLDS.sheet(phone, true)
+  HOLDS.finger(phone, false)
+  await wait()
   expect(phone.headlines()).not.toContain(headline(1))
 })
 
-test('a view comes back where it had drifted to, though time has passed', async () => {
+test('a view comes back where it had drifted and scrolled to, though time has passed', async () => {
   const phone = await fullBoard()
   const drifted = letDrift(phone)
+  phone.app.board.scrolled(700)
   await phone.app.preferences.set({ category: 'Sports' })
-  expect(phone.headlines()).toHaveLength(10)
+  expect([phone.headlines().length, phone.state().board.scroll.y]).toEqual([10, 0])
   await wait(4 * MINUTE)
   await phone.app.preferences.set({ category: 'All' })
-  expect(phone.state().board.layout).toEqual(drifted)
+  expect(phone.state().board).toMatchObject({ layout: drifted, scroll: { y: 700 } })
 })
 
-test('a restart shows the view in use, as it was, before any request', async () => {
+test('a restart shows the view in use as it was, before the articles are read and before any request', async () => {
   const phone = await fullBoard()
   await phone.app.preferences.set({ category: 'World' })
   const { circles } = letDrift(phone)
-  await phone.app.board.storePositions()
+  const { stories: before } = phone.state().board
+  phone.app.board.scrolled(700)
   await wait(30 * MINUTE)
   phone.client.requests.length = 0
-  await phone.start()
-  expect(phone.client.requests).toEqual([])
   const near = ({ id, x, y, radius }) => ({ id, radius, x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) })
-  expect(phone.state().board.layout.circles).toEqual(circles.map(near))
+  const expected = { stories: before, layout: { circles: circles.map(near) }, scroll: { y: 700 } }
+
+  const loading = phone.boot().load()
+  for (let turn = 0; turn < 200; turn++) await null
+  expect(phone.state()).toMatchObject({ loaded: false, board: expected })
+  await until(loading)
+  expect(phone.state()).toMatchObject({ loaded: true, board: expected })
+  expect(phone.client.requests).toEqual([])
 })
 
 test('a change of width lays the view out afresh, and a change of height does not', async () => {
@@ -79,30 +108,43 @@ test('a change of width lays the view out afresh, and a change of height does no
   expect(Math.max(...phone.state().board.layout.circles.map(({ x, radius }) => x + radius))).toBeLessThan(320.01)
 })
 
-test.each([
-  [false, 'packed afresh'],
-  [true, 'left in place']
-])('during the first refresh, a board that was touched: %s is %s', async (touched) => {
-  const phone = await createTestApp([feed('quick'), feed('slow')]).start()
-  phone.publish('quick', ...stories(100, 8).map((item) => ({ ...item, age: item.age + 600 * MINUTE })))
-  phone.publish('slow', headline(1))
-  const { fetchFeed } = phone.client
-  phone.client.fetchFeed = (url) => new Promise((resume) => setTimeout(resume, url.includes('slow') ? 4000 : 0, fetchFeed(url)))
-  void phone.app.refresh('cycle')
-  await wait(3000)
-  const [first] = phone.state().board.layout.circles
-  if (touched) for (const held of [true, false]) phone.app.board.setHold('touch', held)
-  await wait(1000)
-  const { x, y } = phone.state().board.layout.circles.find(({ id }) => id === first.id)
-  expect(Math.hypot(x - first.x, y - first.y) < 20).toBe(touched)
+test('a refresh leaves the scroll offset alone, unless the view shrinks from under it', async () => {
+  const phone = await fullBoard()
+  const { scroll } = phone.state().board
+  phone.app.board.scrolled(1500)
+  await phone.refresh()
+  expect(phone.state().board.scroll).toBe(scroll)
+  await phone.app.sources.setEnabled('news', false)
+  await wait()
+  const { layout, scroll: moved } = phone.state().board
+  expect(layout.circles.some(({ y }) => y > moved.y && y < moved.y + VIEWPORT.height)).toBe(true)
 })
 
-test('Live always judges by the present', async () => {
-  const phone = await createTestApp([feed('a'), feed('b')]).start()
-  for (const id of ['a', 'b']) phone.publish(id, { title: headline(1), age: 55 * MINUTE })
-  await phone.refresh()
-  await wait(10 * MINUTE)
-  await phone.app.preferences.set({ liveOnly: true })
-  expect(phone.emptyReason()).toBe('noBreaking')
-  expect(phone.headlines()).toEqual([])
+describe('Live', () => {
+  async function liveBoard() {
+    const phone = await createTestApp([feed('a'), feed('b')]).start()
+    for (const id of ['a', 'b']) phone.publish(id, { title: headline(1), age: 57 * MINUTE }, { title: headline(2), age: 50 * MINUTE })
+    await phone.refresh()
+    await phone.app.preferences.set({ liveOnly: true })
+    return phone
+  }
+
+  test('drops each story as it passes the hour, with no refresh', async () => {
+    const phone = await liveBoard()
+    await wait(2.9 * MINUTE)
+    expect(phone.headlines()).toHaveLength(2)
+    await wait(0.2 * MINUTE)
+    expect(phone.headlines()).toEqual([headline(2)])
+    await wait(7 * MINUTE)
+    expect(phone.emptyReason()).toBe('noBreaking')
+  })
+
+  test('drops it at once on return', async () => {
+    const phone = await liveBoard()
+    phone.app.board.setVisible(false)
+    jest.setSystemTime(Date.now() + 5 * MINUTE)
+    phone.app.board.setVisible(true)
+    await wait(20)
+    expect(phone.headlines()).toEqual([headline(2)])
+  })
 })

@@ -1,66 +1,124 @@
+import { millisecondsInHour } from 'date-fns/constants'
 import pLimit from 'p-limit'
 
-import { createStoryIndex, NO_NEWS, type FeedItems, type StoryIndex } from '@/src/stories/storyIndex'
-import { isExpired } from '@/src/stories/retention'
-import type { FeedItem } from '@/src/types'
-import { inOneStep } from '@/src/work'
+import { NEVER_FETCHED, statusAfterAnswer, statusAfterFailure } from '@/src/feeds/http/status'
+import type { FeedItems, IdentifiedItem } from '@/src/stories/intake'
+import { newestItems } from '@/src/stories/retention'
+import { createStoryIndex, type StoryIndex } from '@/src/stories/storyIndex'
+import type { FeedItem, FeedStatus, News, RefreshRecord, Time } from '@/src/types'
 
-import type { BoardActions } from '../board/board'
-import { enabledSources } from '../sources/sourceList'
-import type { AppStore, RefreshReport, RefreshResult, Services } from '../state'
+import { enabledSources, workingSources, type SourceList } from '../sources/sourceList'
+import type { AppStore, LatestNews, Services } from '../state'
+import type { Attempt, Blame } from './verdicts'
 
-export interface Landing {
-  feedItems: FeedItems[]
-  record?: Partial<RefreshReport>
-  /** Group `feedItems` from nothing, in place of the news so far. */
-  afresh?: boolean
+export interface Results {
+  answers: Attempt[]
+  failures?: Map<Attempt, Blame>
+  /** Null if the answers do not tell. */
+  clockOffset?: number | null
+  /** The feed's answer could not be taken in, and its status is as it was. */
+  onDropped(feedId: string): void
+  /** Published together with the news. */
+  report?(statuses: LatestNews['statuses']): Partial<LatestNews>
 }
 
-/** The way from parsed items to the board and to storage. */
-export interface Lander {
-  load(stored: RefreshResult): void
-  identify(items: FeedItem[]): Promise<FeedItems['items']>
-  land(landing: Landing): Promise<void>
+/** The steps of a refresh after its fetches: group, store, publish. One set of results at a time. */
+export interface ResultPipeline {
+  /** Reads what earlier refreshes stored. */
+  load(record: RefreshRecord): Promise<Pick<LatestNews, 'news' | 'statuses'>>
+  apply(results: Results): Promise<void>
 }
 
-/** Each hash is a native call, so a huge feed must not ask for all of them at once. */
+/** Each hash is a native call, so a long feed must not ask for all of them at once. */
 const HASHES_AT_ONCE = 50
 
-export function createLander(store: AppStore, { storage, now, hash, run }: Services, board: BoardActions): Lander {
-  let storyIndex: StoryIndex = createStoryIndex(NO_NEWS)
-  let lastRefresh = store.getState().lastRefresh
-  const inTurn = pLimit(1)
+/** The latest time by which more than half of them had answered, or the earlier value if that is later. */
+function updatedAtOf(working: FeedStatus[], before: Time | null, now: Time): Time | null {
+  // A time in the future was taken from a wrong clock.
+  const past = (time: Time | null): Time => (time !== null && time <= now ? time : 0)
+  const newestFirst = working.map(({ lastFetchedAt }) => past(lastFetchedAt)).sort((a, b) => b - a)
+  return Math.max(newestFirst[newestFirst.length >> 1] ?? 0, past(before)) || null
+}
 
-  async function land({ feedItems, record, afresh }: Landing): Promise<void> {
-    if (afresh) storyIndex = createStoryIndex(NO_NEWS)
-    const feeds = enabledSources(store.getState().sources)
-    const stillOn = feedItems.filter(({ feedId }) => feeds.some(({ id }) => id === feedId))
-    const rankedAt = now()
-    const news = await run(storyIndex.update({ feedItems: stillOn, feeds, now: rankedAt }))
-    lastRefresh = { ...lastRefresh, ...record, rankedAt }
-    // In a slice of its own, since placing and drawing follow in one piece.
-    await run(inOneStep(() => board.show({ news, lastRefresh })))
-    void storage.news.write(news)
-    void storage.lastRefresh.write({ updatedAt: lastRefresh.updatedAt, rankedAt })
+export function createResultPipeline(store: AppStore, { storage, now, hash, run }: Services, sourceList: SourceList): ResultPipeline {
+  const inTurn = pLimit(1)
+  let index: StoryIndex
+
+  async function identify(items: FeedItem[]): Promise<IdentifiedItem[]> {
+    const withId = async (item: FeedItem): Promise<IdentifiedItem> => ({
+      ...item,
+      id: index.idOfLink(item.link) ?? (await hash(item.link))
+    })
+    const identified: IdentifiedItem[] = []
+    for (let start = 0; start < items.length; start += HASHES_AT_ONCE) {
+      identified.push(...(await Promise.all(items.slice(start, start + HASHES_AT_ONCE).map(withId))))
+    }
+    return identified
+  }
+
+  async function itemsOf({ feed, outcome }: Attempt, time: Time): Promise<FeedItems[]> {
+    if (outcome.result !== 'read') return []
+    const { validators, lastFetchedAt } = store.getState().statuses[feed.id] ?? NEVER_FETCHED
+    const firstFetch = validators === null || Math.abs(time - (lastFetchedAt ?? 0)) > millisecondsInHour
+    return [{ feed, firstFetch, items: await identify(newestItems(outcome.feed.items, time)) }]
+  }
+
+  function statusesAfter(answers: Attempt[], failures: Results['failures'], clockOffset: number): LatestNews['statuses'] {
+    const { sources, statuses: before } = store.getState()
+    const statuses = { ...before }
+    for (const { feed, outcome } of answers) {
+      if (outcome.result !== 'failed')
+        statuses[feed.id] = statusAfterAnswer(before[feed.id] ?? NEVER_FETCHED, outcome, outcome.endedAt + clockOffset)
+    }
+    failures?.forEach((blame, { feed, outcome }) => {
+      if (outcome.result !== 'failed' || blame === 'network') return
+      statuses[feed.id] = statusAfterFailure(statuses[feed.id] ?? NEVER_FETCHED, outcome, blame === 'feed', outcome.endedAt + clockOffset)
+    })
+    return Object.fromEntries(sources.filter(({ id }) => id in statuses).map(({ id }) => [id, statuses[id]]))
+  }
+
+  /** An answer is left out if its links cannot be hashed, and all are if the grouping fails. */
+  async function group(answers: Attempt[], time: Time): Promise<{ news: News; taken: Attempt[] }> {
+    const feedItems: FeedItems[] = []
+    const taken: Attempt[] = []
+    for (const answer of answers) {
+      const items = await itemsOf(answer, time).catch(() => null)
+      if (items) taken.push(answer)
+      feedItems.push(...(items ?? []))
+    }
+    const news = await run(index.update({ feedItems, feeds: store.getState().sources, now: time })).catch(() => null)
+    return news ? { news, taken } : { news: store.getState().news, taken: [] }
+  }
+
+  async function apply({ answers, failures, clockOffset: measured, onDropped, report }: Results): Promise<void> {
+    const clockOffset = measured ?? store.getState().clockOffset
+    const time = now() + clockOffset
+    // With no word from any host the clock is unchecked, so nothing expires and the board stays as it was ranked.
+    const isOutage =
+      answers.length === 0 && ![...(failures?.values() ?? [])].includes('feed') && enabledSources(store.getState().sources).length > 0
+    const { news, taken } = isOutage ? { news: store.getState().news, taken: [] as Attempt[] } : await group(answers, time)
+
+    const { sources, ...before } = store.getState()
+    const statuses = statusesAfter(taken, failures, clockOffset)
+    const updatedAt = isOutage ? before.updatedAt : updatedAtOf(workingSources(sources, statuses), before.updatedAt, time)
+    const rankedAt = isOutage ? before.rankedAt : time
+    // A validator that was stored without its articles would hide them behind "not modified".
+    if (await storage.news.write(news)) {
+      await storage.statuses.write(statuses)
+      await storage.lastRefresh.write({ updatedAt, rankedAt, articleCount: news.articles.size })
+    }
+
+    for (const answer of answers) if (!taken.includes(answer)) onDropped(answer.feed.id)
+    sourceList.setState({ news, statuses, updatedAt, rankedAt, clockOffset, ...report?.(statuses) })
   }
 
   return {
-    load(stored) {
-      storyIndex = createStoryIndex(stored.news)
-      lastRefresh = stored.lastRefresh
+    async load({ articleCount }) {
+      const [news, statuses] = await Promise.all([storage.news.read(), storage.statuses.read()])
+      index = createStoryIndex(news)
+      if (news.articles.size === articleCount) return { news, statuses }
+      return { news, statuses: Object.fromEntries(Object.entries(statuses).map(([id, status]) => [id, { ...status, validators: null }])) }
     },
-    async identify(items) {
-      const recent = items.filter(({ publishedAt }) => publishedAt === null || !isExpired(publishedAt, now()))
-      const withId = async (item: FeedItem): Promise<FeedItems['items'][number]> => ({
-        ...item,
-        id: storyIndex.idOfLink(item.link) ?? (await hash(item.link))
-      })
-      const identified: FeedItems['items'] = []
-      for (let start = 0; start < recent.length; start += HASHES_AT_ONCE) {
-        identified.push(...(await Promise.all(recent.slice(start, start + HASHES_AT_ONCE).map(withId))))
-      }
-      return identified
-    },
-    land: (landing) => inTurn(land, landing)
+    apply: (results) => inTurn(apply, results)
   }
 }

@@ -1,33 +1,14 @@
 import * as fc from 'fast-check'
 
-import { FeedRejection } from '@/src/feeds/http/client'
-
-import { createTestApp, stepTimeByHand, wait } from '../testing/testApp'
 import { feed, headline, HOUR, MINUTE, START, urlOf } from '../testing/feedFixtures'
+import { appWithFeeds, createTestApp, stepTimeByHand, until, wait } from '../testing/testApp'
 
 stepTimeByHand()
 
 const FERRY = 'Ferry strike halts island crossings'
 const COMET = 'Comet lights up southern skies'
 const BRIDGE = 'Old bridge reopens after repairs'
-
-async function twoFeeds() {
-  const phone = await createTestApp([feed('a'), feed('b')]).start()
-  phone.publish('a', { title: FERRY, age: MINUTE })
-  phone.publish('b', { title: COMET, age: MINUTE })
-  await phone.refresh()
-  phone.client.requests.length = 0
-  return phone
-}
-
-function delayAnswers({ client }, delayOf) {
-  const { fetchFeed } = client
-  client.fetchFeed = async (url) => {
-    const answer = fetchFeed(url)
-    await new Promise((resume) => setTimeout(resume, delayOf(url)))
-    return answer
-  }
-}
+const timesAsked = ({ client }, id) => client.requests.filter((url) => url === urlOf(id)).length
 
 test('acceptance 2: a story with five sources is bigger than a story with one', async () => {
   const ids = ['a', 'b', 'c', 'd', 'e']
@@ -47,98 +28,59 @@ describe('acceptance 11: a failing feed', () => {
     ['hang', { reason: 'unreachable' }],
     ['<html><body>Moved</body></html>', { reason: 'invalid' }]
   ])('answering %j keeps its items, records its error and harms no other', async (answer, lastError) => {
-    const phone = await twoFeeds()
+    const phone = await appWithFeeds(3)
+    const { lastFetchedAt } = phone.source('f0')
     await wait(MINUTE)
-    phone.answer('a', answer)
-    phone.publish('b', BRIDGE)
+    phone.answer('f0', answer)
+    phone.publish('f1', BRIDGE)
     await phone.refresh()
-    expect(phone.headlines().sort()).toEqual([COMET, FERRY, BRIDGE])
-    expect(phone.source('a')).toMatchObject({ lastStatus: 'error', lastError, lastFetchedAt: START })
-    expect(phone.source('b')).toMatchObject({ lastStatus: 'ok', lastError: null })
-    expect(phone.state().lastRefresh.offline).toBe(false)
+    expect(phone.headlines()).toEqual(expect.arrayContaining([BRIDGE, headline(1000)]))
+    expect(phone.source('f0')).toMatchObject({ lastStatus: 'error', lastError, lastFetchedAt })
+    expect([phone.errors(), phone.state().problem]).toEqual([['f0'], null])
   })
 
   test('is skipped by a pull from its third failure on, and retried by the cycle', async () => {
-    const phone = await twoFeeds()
-    phone.answer('a', { status: 500 })
-    const asked = () => phone.client.requests.filter((url) => url === urlOf('a')).length
+    const phone = await appWithFeeds(2)
+    phone.answer('f0', { status: 500 })
     for (let pull = 0; pull < 5; pull++) await phone.refresh('pull')
-    expect(asked()).toBe(3)
-    phone.publish('a', FERRY)
+    expect(timesAsked(phone, 'f0')).toBe(3)
+    phone.publish('f0', FERRY)
     await phone.refresh('cycle')
     await phone.refresh('pull')
-    expect(asked()).toBe(5)
+    expect(timesAsked(phone, 'f0')).toBe(5)
   })
 
   test('is left alone until its Retry-After, also across a restart', async () => {
-    const phone = await twoFeeds()
-    jest.spyOn(phone.client, 'fetchFeed').mockRejectedValueOnce(new FeedRejection({ reason: 'http', status: 429 }, START + 10 * MINUTE))
+    const phone = await appWithFeeds(2)
+    phone.answer('f0', { status: 429, retryAfterMs: 10 * MINUTE })
     await phone.refresh()
+    phone.publish('f0', FERRY)
     await phone.start()
     await phone.refresh()
-    expect(phone.client.requests).not.toContain(urlOf('a'))
+    expect(timesAsked(phone, 'f0')).toBe(1)
     await wait(10 * MINUTE)
     await phone.refresh()
-    expect(phone.source('a').lastStatus).toBe('ok')
+    expect(phone.errors()).toEqual([])
   })
 })
 
-describe('offline', () => {
-  test.each(['unreachable', '<html><body>Log in to the Wi-Fi</body></html>'])(
-    'with every feed answering %j counts against none',
-    async (answer) => {
-      const phone = await twoFeeds()
-      await wait(MINUTE)
-      for (const id of ['a', 'b']) phone.answer(id, answer)
-      await phone.refresh()
-      expect(phone.state().lastRefresh).toMatchObject({ offline: true, updatedAt: START })
-      expect(phone.source('a')).toMatchObject({ lastStatus: 'ok', consecutiveFailures: 0 })
-      expect(phone.headlines()).toHaveLength(2)
-
-      phone.answer('a', { status: 304 })
-      await phone.refresh('pull')
-      expect(phone.state().lastRefresh).toMatchObject({ offline: false, updatedAt: START + MINUTE })
-    }
-  )
-
-  test('is not concluded from one dead source that was just switched on', async () => {
-    const phone = await twoFeeds()
-    await phone.app.sources.setEnabled('b', false)
-    phone.answer('b', 'unreachable')
-    await phone.app.sources.setEnabled('b', true)
-    await wait()
-    expect(phone.state().lastRefresh.offline).toBe(false)
-    expect(phone.source('b').lastStatus).toBe('error')
-  })
-
-  test('is not assumed at the next start', async () => {
-    const phone = await twoFeeds()
-    phone.client.answers = {}
-    await phone.refresh()
-    expect((await phone.start()).state().lastRefresh.offline).toBe(false)
-  })
-})
-
-describe('the first refresh', () => {
-  test('shows what it has after 3 s, and later feeds in batches', async () => {
+describe('results', () => {
+  test('are shown every 6 s while a refresh lasts, and when it ends', async () => {
     const phone = await createTestApp([feed('a'), feed('b'), feed('c')]).start()
     phone.publish('a', FERRY)
     phone.publish('b', COMET)
     phone.answer('c', 'hang')
-    delayAnswers(phone, (url) => (url === urlOf('b') ? 5000 : 0))
+    phone.client.delayOf = (url) => (url === urlOf('b') ? 7000 : 0)
     void phone.app.refresh('cycle')
-    await wait(2900)
-    expect(phone.emptyReason()).toBe('loading')
-    await wait(100)
+    await wait(5900)
+    expect([phone.emptyReason(), phone.state().progress]).toEqual(['loading', { done: 1, total: 3 }])
+    await wait(300)
     expect(phone.headlines()).toEqual([FERRY])
-    await wait(3000)
-    expect(phone.headlines()).toHaveLength(2)
-    expect(phone.state().refreshing).toBe(true)
     await wait(4000)
-    expect(phone.state().refreshing).toBe(false)
+    expect([phone.headlines().length, phone.state().progress]).toEqual([2, null])
   })
 
-  test('ends in the same board whichever feed answers first', async () => {
+  test('that are shown together give the same board whichever feed answered first', async () => {
     const ids = ['a', 'b', 'c', 'd']
     async function boardAfter(delays) {
       jest.setSystemTime(START)
@@ -146,66 +88,73 @@ describe('the first refresh', () => {
       ids.forEach((id, index) =>
         phone.publish(id, { title: FERRY, age: (9 - index) * MINUTE }, { title: headline(index), age: index * MINUTE })
       )
-      phone.answer('slow', 'hang')
-      delayAnswers(phone, (url) => delays[ids.map(urlOf).indexOf(url)] ?? 0)
+      phone.client.delayOf = (url) => delays[ids.map(urlOf).indexOf(url)] ?? 5500
       await phone.refresh()
       const { stories, layout } = phone.state().board
-      return { stories: stories.map(({ id, headline, articleIds, score }) => ({ id, headline, articleIds, score })), layout }
+      return { stories, layout }
     }
     const expected = await boardAfter([0, 0, 0, 0])
-    const delays = fc.array(fc.integer({ min: 0, max: 9000 }), { minLength: 4, maxLength: 4 })
+    const delays = fc.array(fc.integer({ min: 0, max: 5000 }), { minLength: 4, maxLength: 4 })
     await fc.assert(
       fc.asyncProperty(delays, async (some) => expect(await boardAfter(some)).toEqual(expected)),
       { seed: 7, numRuns: 15 }
     )
   })
+})
 
-  test('does not make undated articles Live, though later ones are', async () => {
-    const phone = await createTestApp([feed('a'), feed('b')]).start()
-    await phone.app.preferences.set({ liveOnly: true })
-    for (const title of [FERRY, COMET]) {
-      for (const id of ['a', 'b']) phone.publish(id, { title, publishedAt: null })
-      await phone.refresh()
-      await wait(5 * MINUTE)
+describe('a pull', () => {
+  test('during a slow refresh asks again those that have answered, and waits for the others', async () => {
+    const phone = await appWithFeeds(2)
+    phone.client.delayOf = (url) => (url === urlOf('f1') ? 8000 : 0)
+    void phone.app.refresh('cycle')
+    await wait(1000)
+    phone.publish('f0', BRIDGE)
+    await phone.refresh('pull')
+    expect([timesAsked(phone, 'f0'), timesAsked(phone, 'f1')]).toEqual([2, 1])
+    expect(phone.state().notice).toEqual({ kind: 'pulled', added: 1, updated: 0 })
+  })
+
+  test('says what it brought', async () => {
+    const phone = await appWithFeeds(2)
+    await phone.refresh('pull')
+    expect(phone.state().notice).toEqual({ kind: 'pulled', added: 0, updated: 0 })
+    phone.publish('f0', FERRY, COMET, headline(1001))
+    await phone.refresh('pull')
+    expect(phone.state().notice).toEqual({ kind: 'pulled', added: 2, updated: 1 })
+  })
+
+  test('says why if every feed is skipped', async () => {
+    const phone = await appWithFeeds(2)
+    for (const id of phone.ids) phone.answer(id, { status: 429, retryAfterMs: HOUR })
+    await phone.refresh()
+    await phone.refresh('pull')
+    expect([phone.client.requests.length, phone.state().notice]).toEqual([2, { kind: 'nothingAsked' }])
+  })
+
+  test('at any moment around the end of the first refresh loses none of it', async () => {
+    for (let pullAt = 6990; pullAt < 7060; pullAt += 5) {
+      const feeds = Array.from({ length: 20 }, (_, index) => feed(`f${index}`))
+      const phone = await createTestApp(feeds).start()
+      feeds.forEach(({ id }, index) => phone.publish(id, headline(index)))
+      phone.client.delayOf = (url) => (url === urlOf('f0') ? 7000 : 0)
+      void phone.app.refresh('cycle')
+      await wait(pullAt)
+      await phone.refresh('pull')
+      expect(phone.headlines()).toHaveLength(20)
     }
-    expect(phone.headlines()).toEqual([COMET])
   })
 })
 
-test('a later refresh lands all at once', async () => {
-  const phone = await twoFeeds()
-  phone.publish('a', BRIDGE)
-  phone.answer('b', 'hang')
-  void phone.app.refresh('cycle')
-  await wait(9000)
-  expect(phone.headlines()).not.toContain(BRIDGE)
-  await wait(1000)
-  expect(phone.headlines()).toContain(BRIDGE)
-})
-
-test('overlapping refreshes ask each feed once', async () => {
-  const phone = await twoFeeds()
-  phone.publish('a', BRIDGE)
-  delayAnswers(phone, () => 2000)
+test('a source switched off in mid-refresh is not requested, and one already asked stays hidden', async () => {
+  const phone = await appWithFeeds(8)
+  phone.publishRound(2)
+  phone.client.delayOf = () => 2000
   void phone.app.refresh('cycle')
   await wait(1000)
-  await phone.refresh('pull')
-  expect(phone.client.requests).toHaveLength(2)
-  expect(phone.headlines()).toHaveLength(3)
-  expect(phone.state().refreshing).toBe(false)
-})
-
-test('a source switched off in mid-fetch leaves the board and stays away', async () => {
-  const phone = await twoFeeds()
-  phone.publish('a', BRIDGE)
-  delayAnswers(phone, () => 2000)
-  void phone.app.refresh('cycle')
-  await wait(1000)
-  await phone.app.sources.setEnabled('a', false)
-  await wait()
-  expect(phone.headlines()).toEqual([COMET])
-  await wait(2000)
-  expect(phone.headlines()).toEqual([COMET])
+  for (const id of ['f0', 'f7']) await phone.app.sources.setEnabled(id, false)
+  await wait(5000)
+  expect(timesAsked(phone, 'f7')).toBe(0)
+  expect(phone.headlines()).toHaveLength(12)
 })
 
 test('only links not seen before are hashed', async () => {
@@ -218,56 +167,93 @@ test('only links not seen before are hashed', async () => {
   expect(hash).toHaveBeenCalledTimes(2)
 })
 
-describe('time', () => {
-  test('a return after three days shows only what is new, biggest first', async () => {
-    const phone = await twoFeeds()
-    jest.setSystemTime(START + 72 * HOUR)
-    await phone.start()
-    expect(phone.headlines()).toEqual([])
-    expect(phone.emptyReason()).toBe('loading')
-    phone.publish('a', BRIDGE)
-    await phone.refresh()
-    expect(phone.headlines()).toEqual([BRIDGE])
-    expect(phone.state().news.articles.size).toBe(1)
-  })
+test('of a very long feed only the newest 1,000 items are hashed and held', async () => {
+  const hash = jest.fn(async (link) => link)
+  const phone = await createTestApp([feed('a')], { hash }).start()
+  phone.publish('a', ...Array.from({ length: 3000 }, (_, index) => ({ title: headline(index), age: (3000 - index) * 1000 })))
+  await phone.refresh()
+  expect(hash).toHaveBeenCalledTimes(1000)
+  expect(phone.titles()).toEqual(Array.from({ length: 1000 }, (_, index) => headline(2000 + index)))
+})
 
-  test('a clock that is set back inflates no score', async () => {
-    const phone = await twoFeeds()
-    jest.setSystemTime(START - 5 * HOUR)
+describe('validators', () => {
+  test('spare every download after a restart', async () => {
+    const phone = await appWithFeeds(5)
     await phone.start()
     await phone.refresh()
-    expect(phone.state().board.stories.map(({ score }) => score <= 1.5)).toEqual([true, true])
+    expect([phone.client.requests.length, phone.client.downloads, phone.headlines().length]).toEqual([5, [], 5])
   })
 
-  test('a clock that was wrongly ahead loses nothing to "not modified"', async () => {
-    const phone = await twoFeeds()
-    const fresh = { ...phone.client.answers }
-    for (const id of ['a', 'b']) phone.answer(id, { status: 304 })
-    phone.client.forget = (url) => (phone.client.answers[url] = fresh[url])
-    jest.setSystemTime(START + 100 * HOUR)
-    await phone.refresh()
-    expect(phone.headlines()).toEqual([])
-    jest.setSystemTime(START + MINUTE)
-    await phone.refresh()
-    expect(phone.headlines()).toHaveLength(2)
+  test('are not kept for an answer whose links could not be hashed', async () => {
+    const hash = jest.fn(async (link) => link)
+    const phone = await appWithFeeds(3, { hash })
+    phone.publish('f0', FERRY)
+    hash.mockRejectedValueOnce(new Error('No digest'))
+    phone.setForeground(true)
+    await wait()
+    expect(phone.headlines()).not.toContain(FERRY)
+    await wait(5000)
+    expect(phone.headlines()).toContain(FERRY)
   })
 
-  test('a week of refreshes keeps storage and memory flat', async () => {
-    const ids = ['a', 'b', 'c']
-    const phone = await createTestApp(ids.map((id) => feed(id))).start()
-    const days = []
-    for (let hour = 1; hour <= 7 * 24; hour++) {
-      ids.forEach((id, index) =>
-        phone.publish(id, ...[10_000 + hour, 20_000 + hour * 3 + index].map((number) => ({ title: headline(number), age: MINUTE })))
-      )
-      await phone.app.preferences.set({ liveOnly: hour === 5 })
+  test('are not trusted when stored articles have gone missing', async () => {
+    const phone = await appWithFeeds(3)
+    delete phone.disk.contents['bubble/1/articles/0']
+    await phone.start()
+    await phone.refresh()
+    expect(phone.headlines()).toHaveLength(3)
+  })
+})
+
+describe('undated items', () => {
+  const publishUndated = (phone, title) => ['a', 'b'].forEach((id) => phone.publish(id, { title, publishedAt: null }))
+
+  async function liveApp() {
+    const phone = await createTestApp([feed('a'), feed('b')]).start()
+    await phone.app.preferences.set({ liveOnly: true })
+    return phone
+  }
+
+  test('are not Live on their feed’s first fetch, though later ones are', async () => {
+    const phone = await liveApp()
+    for (const title of [FERRY, COMET]) {
+      publishUndated(phone, title)
       await phone.refresh()
-      await wait(HOUR)
-      const { articles, clusters, expiredIds } = phone.state().news
-      if (hour % 24 === 0) days.push({ characters: phone.disk.size(), held: articles.size + clusters.size + expiredIds.size })
+      await wait(5 * MINUTE)
     }
-    expect(days[6].held).toBe(days[2].held)
-    expect(days[6].characters / days[2].characters).toBeCloseTo(1, 1)
-    expect(JSON.stringify(phone.disk.contents)).not.toContain('/live')
+    expect(phone.headlines()).toEqual([COMET])
   })
+
+  test('are neither lost nor Live after a kill at any write', async () => {
+    for (let writes = 0, interrupted = true; interrupted; writes++) {
+      const phone = await liveApp()
+      publishUndated(phone, FERRY)
+      phone.disk.changesLeft = writes
+      await phone.refresh()
+      interrupted = phone.disk.changesLeft < 0
+      await until(phone.boot().load())
+      phone.disk.changesLeft = Infinity
+      await phone.refresh()
+      expect([phone.titles(), phone.headlines()]).toEqual([[FERRY, FERRY], []])
+    }
+  })
+})
+
+test('a week of refreshes keeps storage and memory flat', async () => {
+  const ids = ['a', 'b', 'c']
+  const phone = await createTestApp(ids.map((id) => feed(id))).start()
+  const days = []
+  for (let hour = 1; hour <= 7 * 24; hour++) {
+    jest.setSystemTime(START + hour * HOUR)
+    ids.forEach((id, index) =>
+      phone.publish(id, ...[10_000 + hour, 20_000 + hour * 3 + index].map((number) => ({ title: headline(number), age: MINUTE })))
+    )
+    await phone.app.preferences.set({ liveOnly: hour === 5 })
+    await phone.refresh()
+    const { articles, clusters, expired } = phone.state().news
+    if (hour % 24 === 0) days.push({ characters: phone.disk.size(), held: articles.size + clusters.size + expired.size })
+  }
+  expect(days[6].held / days[2].held).toBeCloseTo(1, 1)
+  expect(days[6].characters / days[2].characters).toBeCloseTo(1, 1)
+  expect(JSON.stringify(phone.disk.contents)).not.toContain('/live')
 })

@@ -1,142 +1,149 @@
-import { millisecondsInHour } from 'date-fns/constants'
+import type { FeedOutcome, ReadFeed } from '@/src/feeds/http/reader'
+import type { Feed, Source, Time } from '@/src/types'
 
-import type { FeedOutcome, FeedReader } from '@/src/feeds/http/reader'
-import { isDue, isOffline, NEVER_FETCHED, statusAfter } from '@/src/feeds/http/status'
-import type { FeedItems } from '@/src/stories/storyIndex'
-import type { Source, Time } from '@/src/types'
+import { enabledSources, workingSources } from '../sources/sourceList'
+import type { AppStore, LatestNews, RefreshProblem } from '../state'
+import type { ResultPipeline } from './applyResults'
+import { Cycle } from './cycle'
+import { FetchQueue } from './fetchQueue'
+import { HostClock } from './hostClock'
+import { blameFor, endsInDoubt, isOffline, type Attempt, type NetworkState } from './verdicts'
 
-import type { BoardActions } from '../board/board'
-import type { Lander } from './applyResults'
-import { enabledSources } from '../sources/sourceList'
-import type { AppStore, RefreshReport, Services } from '../state'
-
-export type Trigger = Parameters<typeof isDue>[1]
+/** 'cycle' is the timed refresh. 'owed' asks only the sources that the last cycle or pull has not settled. */
+export type Trigger = 'cycle' | 'pull' | 'owed'
 
 export interface Refresher {
-  refresh(trigger: Trigger): Promise<void>
-  /** Fetches the sources that have just come on, and clears the board of those that have gone. */
-  followSources(before: Source[]): void
-  /** Stands in for the next read of a feed that has only just been fetched. */
-  supply(feedId: string, outcome: FeedOutcome): void
+  /** Joins the refresh under way, if there is one. Answers how many requests it made. */
+  refresh(trigger: Trigger): Promise<number>
+  /** Takes an answer that was fetched outside a refresh. */
+  accept(feed: Feed, outcome: FeedOutcome): Promise<void>
+  /** Ends the refresh under way with what it has. The sources that it had not heard from stay owed. */
+  interrupt(): void
+  hasOwedSources(): boolean
+  /** What the system says of the network. */
+  setConnected(connected: boolean): void
 }
 
-/** The reads under way. A refresh asked for meanwhile joins them, so no feed is fetched twice at once. */
 interface Round {
-  asked: Set<string>
-  reads: Promise<void>[]
-  outcomes: Map<string, FeedOutcome>
-  feedItems: FeedItems[]
-  landedCount: number
-  /** The reader has little to look at, so results land in batches. Otherwise they land together, whoever answered first. */
-  eager: boolean
-  ended: Promise<void>
+  queue: FetchQueue
+  hostClock: HostClock
+  /** Answers that have not gone into the pipeline yet. */
+  answers: Attempt[]
 }
 
-const BATCH_MS = 3000
+const PUBLISH_EVERY_MS = 6000
+const OFFLINE: RefreshProblem = { kind: 'offline' }
 
-export function createRefresher(store: AppStore, services: Services, reader: FeedReader, lander: Lander, board: BoardActions): Refresher {
-  const { now, storage } = services
-  const supplied = new Map<string, FeedOutcome>()
-  let current: Round | null = null
+export function createRefresher(store: AppStore, now: () => Time, readFeed: ReadFeed, pipeline: ResultPipeline): Refresher {
+  const cycle = new Cycle()
+  let current: { round: Round; ended: Promise<number> } | null = null
+  let connected = true
+  let hostsSendTime = false
 
-  const isLongAgo = (time: Time | null): boolean => time === null || now() - time > millisecondsInHour
-  const dueSources = (trigger: Trigger): Source[] => enabledSources(store.getState().sources).filter((one) => isDue(one, trigger, now()))
+  const owed = (): Source[] => cycle.owed(store.getState().sources, now())
 
-  async function read(round: Round, { id, url, lastFetchedAt }: Source, justOn: boolean): Promise<void> {
+  function read({ url, validators, lastFetchedAt }: Source, signal: AbortSignal): Promise<FeedOutcome> {
     // A clock that ran ahead has swept articles away, and only a whole download brings them back.
-    if (lastFetchedAt !== null && lastFetchedAt > now()) reader.forget(url)
-    const outcome = supplied.get(id) ?? (await reader.read(url))
-    supplied.delete(id)
-    round.outcomes.set(id, outcome)
-    if (outcome.result !== 'read') return
-    const items = await lander.identify(outcome.feed.items)
-    round.feedItems.push({ feedId: id, firstFetch: justOn || isLongAgo(lastFetchedAt), items })
+    const wasAhead = (lastFetchedAt ?? 0) > now()
+    // An offset that came from the items' dates can only be checked against them.
+    const needsItems = store.getState().clockOffset !== 0 && !hostsSendTime
+    return readFeed(url, { signal, validators: wasAhead || needsItems ? null : validators })
   }
 
-  function join(sources: Source[], justOn: boolean = false): Promise<void> {
-    const round = (current ??= open())
-    const joining = sources.filter(({ id }) => justOn || !round.asked.has(id))
-    for (const source of joining) {
-      round.asked.add(source.id)
-      round.reads.push(read(round, source, justOn))
+  function onAttempt(round: Round, attempt: Attempt): void {
+    const { queue } = round
+    let { problem } = store.getState()
+    round.hostClock.note(attempt.outcome)
+    hostsSendTime ||= round.hostClock.hasDateHeaders
+    if (attempt.outcome.result !== 'failed') {
+      round.answers.push(attempt)
+      cycle.noteAnswer(attempt.feed.id)
+      connected = true
+      problem = null
+    } else if (queue.firstWave && isOffline(queue.attempts) && !cycle.knownToWork(store.getState().sources)) problem = OFFLINE
+    store.setState({ progress: queue.progress, problem })
+  }
+
+  const onDropped = (id: string): void => cycle.noteDropped(id)
+
+  function publishSoFar({ answers, hostClock }: Round): void {
+    if (answers.length === 0 || hostClock.isInDoubt(store.getState().clockOffset)) return
+    void pipeline.apply({ answers: answers.splice(0), clockOffset: hostClock.offset(), onDropped })
+  }
+
+  function shortfallOf(statuses: LatestNews['statuses']): RefreshProblem | null {
+    const working = workingSources(store.getState().sources, statuses)
+    const answered = working.filter(({ id }) => cycle.answered.has(id)).length
+    const total = working.length || enabledSources(store.getState().sources).length
+    return total === 0 || 2 * answered > total ? null : { kind: 'partial', answered, total }
+  }
+
+  /** Runs until nothing is left to ask, and says what is then known of the network. */
+  async function fetchAll({ queue }: Round): Promise<NetworkState> {
+    let network: NetworkState = 'unknown'
+    // A pull may add requests while the check is under way.
+    for (let judged = -1; judged < queue.attempts.length;) {
+      await queue.untilEmpty()
+      judged = queue.attempts.length
+      const check = !queue.stopped && endsInDoubt(queue.attempts) && cycle.knownToWork(store.getState().sources)
+      network = !check ? 'unknown' : (await queue.answers(check)) ? 'up' : 'down'
+      await queue.untilEmpty()
     }
-    const { news, lastRefresh } = store.getState()
-    const awaited = justOn || news.clusters.size === 0 || joining.some(({ lastStatus }) => lastStatus === 'never')
-    round.eager ||= awaited || isLongAgo(lastRefresh.updatedAt)
-    store.setState({ refreshing: true, awaitingSources: round.eager })
-    return round.ended
+    if (network === 'up') connected = true
+    return queue.stopped || !connected ? 'down' : network
   }
 
-  function open(): Round {
-    const round: Round = {
-      asked: new Set(),
-      reads: [],
-      outcomes: new Map(),
-      feedItems: [],
-      landedCount: 0,
-      eager: false,
-      ended: Promise.resolve().then(() => conclude(round))
-    }
-    return round
-  }
+  async function runRound(round: Round): Promise<number> {
+    const { queue, answers, hostClock } = round
+    const timer = setInterval(publishSoFar, PUBLISH_EVERY_MS, round)
+    const network = await fetchAll(round)
+    clearInterval(timer)
+    if (current?.round === round) current = null
 
-  function landBatch(round: Round): void {
-    const feedItems = round.feedItems.slice(round.landedCount)
-    if (!round.eager || feedItems.length === 0) return
-    round.landedCount = round.feedItems.length
-    void lander.land({ feedItems, record: { updatedAt: now(), offline: false } })
-  }
-
-  function recordOutcomes(outcomes: Round['outcomes']): Partial<RefreshReport> {
-    const all = [...outcomes.values()]
-    if (all.length === 0) return {}
-    if (isOffline(all)) return { offline: true }
-    const { statuses: before, sources } = store.getState()
-    const listed = sources.filter(({ id }) => id in before || outcomes.has(id))
-    const statuses = Object.fromEntries(
-      listed.map(({ id }) => {
-        const outcome = outcomes.get(id)
-        return [id, outcome ? statusAfter(before[id] ?? NEVER_FETCHED, outcome, now()) : before[id]]
-      })
-    )
-    store.setState({ statuses })
-    void storage.statuses.write(statuses)
-    return all.some(({ result }) => result !== 'failed') ? { updatedAt: now(), offline: false } : { offline: false }
-  }
-
-  async function conclude(round: Round): Promise<void> {
-    const fromNothing = store.getState().news.clusters.size === 0
-    const batches = setInterval(landBatch, BATCH_MS, round)
-    while (round.reads.length > 0) {
-      await Promise.allSettled(round.reads.splice(0))
-      // A few silent feeds do not show that the network is down: the others decide.
-      if (round.outcomes.size > 0 && isOffline([...round.outcomes.values()])) void join(dueSources('pull'))
-    }
-    clearInterval(batches)
-    current = null
-
-    // The batches depended on who answered first. While nobody has a place to lose, group the whole refresh as one.
-    const afresh = fromNothing && round.landedCount > 0 && board.isUntouched()
-    const feedItems = round.feedItems.slice(afresh ? 0 : round.landedCount)
-    try {
-      await lander.land({ feedItems, afresh, record: recordOutcomes(round.outcomes) })
-    } finally {
-      if (!current) store.setState({ refreshing: false, awaitingSources: false })
-    }
+    const { attempts, stopped } = queue
+    const failures = blameFor(attempts, network)
+    const offline = stopped ? store.getState().problem === OFFLINE : !connected || (network !== 'up' && isOffline(attempts))
+    failures.forEach((blame, { feed }) => (blame === 'feed' || (blame === 'unsure' && !offline)) && cycle.settled.add(feed.id))
+    await pipeline.apply({
+      answers,
+      failures,
+      clockOffset: hostClock.offset(),
+      onDropped,
+      // A refresh that has begun since reports for itself.
+      report: (statuses) => (current ? {} : { progress: null, problem: offline ? OFFLINE : shortfallOf(statuses) })
+    })
+    return attempts.length
   }
 
   return {
-    refresh: (trigger) => join(dueSources(trigger)),
-    supply: (feedId, outcome) => supplied.set(feedId, outcome),
-    followSources(before) {
-      const wereOn = new Set(enabledSources(before).map(({ id }) => id))
-      const on = enabledSources(store.getState().sources)
-      const added = on.filter(({ id }) => !wereOn.has(id))
-      if (on.length - added.length < wereOn.size) void lander.land({ feedItems: [] })
-      // Their articles left with them, so "not modified" would bring nothing back.
-      for (const { url } of added) reader.forget(url)
-      const due = added.filter((source) => isDue(source, 'cycle', now()))
-      if (due.length > 0) void join(due, true)
+    refresh(trigger) {
+      if (trigger !== 'owed') {
+        if (!current) cycle.answered.clear()
+        cycle.restart(trigger, store.getState().sources)
+        current?.round.queue.forgetEnded()
+      } else if (!current && owed().length === 0) return Promise.resolve(0)
+
+      if (!current) {
+        const queue = new FetchQueue({ wanted: owed, read, onAttempt: (attempt) => onAttempt(round, attempt) })
+        const round: Round = { queue, hostClock: new HostClock(), answers: [] }
+        current = { round, ended: runRound(round) }
+      }
+      current.round.queue.fill()
+      store.setState({ progress: current.round.queue.progress })
+      return current.ended
+    },
+    accept(feed, outcome) {
+      cycle.noteAnswer(feed.id)
+      return pipeline.apply({ answers: [{ feed, outcome }], onDropped })
+    },
+    interrupt() {
+      current?.round.queue.stop()
+      current = null
+    },
+    hasOwedSources: () => owed().length > 0,
+    setConnected(isConnected) {
+      connected = isConnected
+      if (!connected) store.setState({ problem: OFFLINE })
     }
   }
 }

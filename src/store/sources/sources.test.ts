@@ -1,7 +1,7 @@
 import { toRss } from '@/src/feeds/testing/rss'
 
-import { createTestApp, stepTimeByHand, wait } from '../testing/testApp'
-import { feed, headline, urlOf } from '../testing/feedFixtures'
+import { createTestApp, stepTimeByHand, until, wait } from '../testing/testApp'
+import { feed, headline, HOUR, urlOf } from '../testing/feedFixtures'
 
 stepTimeByHand()
 
@@ -15,8 +15,8 @@ async function travellingPhone({ french = 2, japanese = 2 } = {}) {
     ...pressOf('JP', 'asia', japanese),
     ...pressOf('PE', 'latin-america', 20)
   ]
-  const builtInFeeds = (home) => ({ catalogue, defaults: catalogue.filter(({ country }) => [null, home.country].includes(country)) })
-  const phone = await createTestApp(catalogue, { builtInFeeds }).start()
+  const defaults = (home) => catalogue.filter(({ country }) => [null, home.country].includes(country))
+  const phone = await createTestApp(catalogue, { defaults }).start()
   catalogue.forEach(({ id }, index) => phone.publish(id, headline(index)))
   await phone.refresh()
   phone.client.requests.length = 0
@@ -24,7 +24,7 @@ async function travellingPhone({ french = 2, japanese = 2 } = {}) {
 }
 
 describe('a change of country', () => {
-  test('fetches the new sources at once, shows loading meanwhile, and drops the old ones', async () => {
+  test('fetches the new sources at once, shows loading meanwhile, and hides the old ones', async () => {
     const phone = await travellingPhone()
     await phone.app.preferences.set({ scope: 'country' })
     expect(phone.client.requests).toEqual([])
@@ -34,7 +34,23 @@ describe('a change of country', () => {
     expect(phone.state().preferences.region).toBe('asia')
     expect(phone.client.requests).toEqual([urlOf('jp0'), urlOf('jp1')])
     expect(phone.headlines()).toHaveLength(2)
-    expect([...phone.state().news.articles.values()].map(({ sourceId }) => sourceId).sort()).toEqual(['jp0', 'jp1', 'world'])
+    await phone.app.preferences.set({ scope: 'global' })
+    expect(phone.headlines()).toHaveLength(3)
+  })
+
+  test.each([
+    ['and back', ({ preferences }, away) => preferences.setCountry(away ? 'JP' : 'FR')],
+    ['or a switch off and on', ({ sources }, away) => sources.setEnabled('fr0', !away)]
+  ])('%s, offline and across a restart, leaves everything as it was', async (_, change) => {
+    const phone = await travellingPhone()
+    await phone.app.preferences.set({ scope: 'country' })
+    const { stories } = phone.state().board
+    phone.client.network = 'unreachable'
+    await change(phone.app, true)
+    await phone.start()
+    await change(phone.app, false)
+    await wait()
+    expect([phone.state().board.stories, phone.errors()]).toEqual([stories, []])
   })
 
   test('never overrides a switch set by hand', async () => {
@@ -63,71 +79,116 @@ test('the 51st source is refused, whether switched on or added', async () => {
   expect(phone.state().notice).toBeNull()
   await phone.app.sources.setEnabled('pe1', true)
   expect(phone.state().notice).toEqual({ kind: 'sourceLimit' })
-  expect(await phone.app.sources.add(urlOf('blog'))).toBe('limit')
+  expect(await phone.app.sources.add(urlOf('blog'))).toEqual({ result: 'limit' })
   expect(phone.on()).toHaveLength(50)
 })
 
 describe('adding a feed', () => {
   const custom = (phone) => phone.state().sources.filter(({ builtIn }) => !builtIn)
+  const add = (phone, typed = urlOf('blog')) => until(phone.app.sources.add(typed))
 
-  test.each(['https://blog.example/rss', '  https://blog.example/rss\n', 'HTTPS://Blog.Example/rss', 'blog.example/rss'])(
-    '%j takes its name and articles from one fetch',
-    async (typed) => {
-      const phone = await travellingPhone()
-      phone.publish('blog', headline(999))
-      expect(await phone.app.sources.add(typed)).toBeNull()
-      await wait()
-      expect(phone.client.requests).toEqual([urlOf('blog')])
-      expect(phone.headlines()).toContain(headline(999))
-      await phone.start()
-      expect(custom(phone)).toMatchObject([{ name: 'The blog', url: urlOf('blog'), country: 'FR', region: 'europe', lastStatus: 'ok' }])
-    }
-  )
+  async function phoneWithBlog(...items) {
+    const phone = await travellingPhone()
+    phone.publish('blog', ...(items.length > 0 ? items : [headline(999)]))
+    return phone
+  }
 
   test.each([
-    ['invalid', urlOf('blog'), '<html><body>Hello</body></html>'],
-    ['invalid', urlOf('blog'), toRss('No items', [])],
-    ['unreachable', urlOf('blog'), 'hang'],
-    ['unreachable', urlOf('blog'), { status: 404 }],
-    ['not-https', 'http://blog.example/rss', ''],
-    ['empty', '  ', ''],
-    ['listed', ' PE3.example/rss', '']
-  ])('acceptance 10: is refused as %s for %j answering %j', async (problem, typed, answer) => {
+    'https://blog.example/rss',
+    '  https://blog.example/rss\n',
+    'HTTPS://Blog.Example/rss',
+    'blog.example/rss',
+    'feed://blog.example/rss'
+  ])('%j takes its name and articles from one fetch', async (typed) => {
+    const phone = await phoneWithBlog()
+    expect(await add(phone, typed)).toMatchObject({ result: 'added', hasRecentItems: true })
+    await wait()
+    expect(phone.client.requests).toEqual([urlOf('blog')])
+    expect(phone.headlines()).toContain(headline(999))
+    await phone.start()
+    expect(custom(phone)).toMatchObject([{ name: 'The blog', url: urlOf('blog'), country: 'FR', region: 'europe', lastStatus: 'ok' }])
+  })
+
+  test('says if it has nothing recent', async () => {
+    expect(await add(await phoneWithBlog({ title: headline(999), age: 49 * HOUR }))).toMatchObject({
+      result: 'added',
+      hasRecentItems: false
+    })
+  })
+
+  test('files it under the home country’s own region, whichever region is chosen', async () => {
+    const phone = await phoneWithBlog()
+    await phone.app.preferences.set({ country: 'JP', region: 'oceania' })
+    expect((await add(phone)).feed).toMatchObject({ country: 'JP', region: 'asia' })
+  })
+
+  test.each([
+    [{ result: 'failed', fault: { reason: 'invalid' } }, urlOf('blog'), '<html><body>Hello</body></html>'],
+    [{ result: 'no-items' }, urlOf('blog'), toRss('No items', [])],
+    [{ result: 'failed', fault: { reason: 'unreachable' } }, urlOf('blog'), 'hang'],
+    [{ result: 'failed', fault: { reason: 'http', status: 404 } }, urlOf('blog'), { status: 404 }],
+    [{ result: 'not-https' }, 'http://blog.example/rss', ''],
+    [{ result: 'empty' }, '  ', ''],
+    [{ result: 'listed', source: { id: 'pe3', enabled: false } }, ' PE3.example/rss?utm_source=mail', '']
+  ])('acceptance 10: is refused as %j for %j answering %j', async (refusal, typed, answer) => {
     const phone = await travellingPhone()
     phone.answer('blog', answer)
-    const added = phone.app.sources.add(typed)
-    await wait(10_000)
-    expect(await added).toBe(problem)
+    expect(await add(phone, typed)).toMatchObject(refusal)
     expect(custom(phone)).toEqual([])
   })
 
   test('twice at once makes one source', async () => {
-    const phone = await travellingPhone()
-    phone.publish('blog', headline(999))
-    expect(await Promise.all([phone.app.sources.add(urlOf('blog')), phone.app.sources.add(urlOf('blog'))])).toEqual([null, 'listed'])
+    const { app } = await phoneWithBlog()
+    const results = await until(Promise.all([app.sources.add(urlOf('blog')), app.sources.add(urlOf('blog'))]))
+    expect(results).toMatchObject([{ result: 'added' }, { result: 'listed' }])
+  })
+
+  test.each([
+    ['a built-in outlet', 'https://www.world.example/more', 1],
+    ['another site', 'https://elsewhere.example/more', 2]
+  ])('whose articles link to %s counts as that site’s', async (_, link, sourceCount) => {
+    const phone = await phoneWithBlog({ title: headline(0), link })
+    await add(phone)
+    await phone.start()
+    expect(phone.state().board.stories.find((story) => story.headline === headline(0))).toMatchObject({ sourceCount })
   })
 
   test('on a full disk says so and lists nothing', async () => {
-    const phone = await travellingPhone()
-    phone.publish('blog', headline(999))
+    const phone = await phoneWithBlog()
     phone.disk.changesLeft = 0
-    expect(await phone.app.sources.add(urlOf('blog'))).toBe('unsaved')
+    expect(await add(phone)).toEqual({ result: 'unsaved' })
     await wait()
     expect(custom(phone)).toEqual([])
     expect(phone.headlines()).not.toContain(headline(999))
   })
 
   test('and deleting it removes its stories but not what was saved from it', async () => {
-    const phone = await travellingPhone()
-    phone.publish('blog', headline(999))
-    await phone.app.sources.add(urlOf('blog'))
-    await wait()
-    const article = [...phone.state().news.articles.values()].find(({ title }) => title === headline(999))
-    await phone.app.saved.save(article, 'The blog', 'World')
-    await phone.app.sources.remove(custom(phone)[0].id)
+    const phone = await phoneWithBlog()
+    const { feed: added } = await add(phone)
+    await phone.app.saved.save({
+      articleId: 'x',
+      title: headline(999),
+      summary: '',
+      link: '',
+      sourceName: 'The blog',
+      category: 'World',
+      publishedAt: 0
+    })
+    await phone.app.sources.remove(added.id)
     await phone.start()
     expect(custom(phone)).toEqual([])
     expect(phone.headlines()).not.toContain(headline(999))
     expect(phone.state().saved).toMatchObject([{ title: headline(999), sourceName: 'The blog' }])
+  })
+
+  test('again after deleting it forgets its error and its Retry-After', async () => {
+    const phone = await phoneWithBlog()
+    const { feed: added } = await add(phone)
+    phone.answer('blog', { status: 429, retryAfterMs: HOUR })
+    await phone.refresh()
+    await phone.app.sources.remove(added.id)
+    phone.publish('blog', headline(998))
+    await add(phone)
+    expect(custom(phone)).toMatchObject([{ lastStatus: 'ok', lastError: null, consecutiveFailures: 0, retryAt: null }])
   })
 })

@@ -1,74 +1,95 @@
-import { cleanAddress, isSameFeed } from '@/src/feeds/links/address'
-import type { FeedReader } from '@/src/feeds/http/reader'
-import type { Feed, SourceChoices } from '@/src/types'
+import { regionOf } from '@/src/feeds/catalogue/countries'
+import type { FeedOutcome, ReadFeed } from '@/src/feeds/http/reader'
+import { cleanAddress, isSameFeed, siteOf } from '@/src/feeds/links/address'
+import { newestItems } from '@/src/stories/retention'
+import type { Feed, FeedFault, Source, SourceChoices } from '@/src/types'
 
 import { createOptimisticValue } from '../optimisticValue'
-import type { Refresher } from '../refresh/refresh'
-import { enabledSources, MAX_ENABLED_SOURCES, NO_CHOICES } from './sourceList'
 import type { AppStore, Services } from '../state'
+import { enabledSources, MAX_ENABLED_SOURCES, NO_CHOICES, type SourceList } from './sourceList'
 
-export type AddFeedProblem = 'empty' | 'not-https' | 'malformed' | 'listed' | 'limit' | 'unreachable' | 'invalid' | 'too-large' | 'unsaved'
+export type AddFeedResult =
+  | { result: 'added'; feed: Feed; hasRecentItems: boolean }
+  | { result: 'listed'; source: Source }
+  | { result: 'failed'; fault: FeedFault }
+  | { result: 'empty' | 'not-https' | 'malformed' | 'limit' | 'no-items' | 'unsaved' }
 
 export interface SourceActions {
   load(): Promise<void>
   setEnabled(id: string, enabled: boolean): Promise<void>
-  /** Answers null once the feed is added. */
-  add(typedAddress: string): Promise<AddFeedProblem | null>
+  add(typedAddress: string): Promise<AddFeedResult>
   remove(id: string): Promise<void>
+}
+
+interface Parts {
+  sourceList: SourceList
+  readFeed: ReadFeed
+  fetchNewSources(): void
+  /** Takes an answer that was fetched outside a refresh. */
+  accept(feed: Feed, outcome: FeedOutcome): Promise<void>
 }
 
 /** The middle tier: a feed that nobody has vetted is neither buried nor left to title every story. */
 const CUSTOM_PRIORITY = 2
 
-export function createSources(store: AppStore, services: Services, reader: FeedReader, refresher: Refresher): SourceActions {
-  const stored = createOptimisticValue(services.storage.sourceChoices, NO_CHOICES, (choices) => store.setState({ choices }))
+export function createSources(
+  store: AppStore,
+  services: Services,
+  { sourceList, readFeed, fetchNewSources, accept }: Parts
+): SourceActions {
+  const stored = createOptimisticValue(services.storage.sourceChoices, NO_CHOICES, (choices) => sourceList.setState({ choices }))
   const isFull = (): boolean => enabledSources(store.getState().sources).length >= MAX_ENABLED_SOURCES
 
-  /** Defaults that the limit keeps off stay off, or one of them would take each place that the reader frees. */
-  function defaultsOverLimit(): Record<string, boolean> {
-    const { preferences, sources } = store.getState()
-    const on = new Set(enabledSources(sources).map(({ id }) => id))
-    const left = services.builtInFeeds(preferences).defaults.filter(({ id }) => !on.has(id))
-    return Object.fromEntries(left.map(({ id }) => [id, false]))
-  }
-
   async function change(edit: (choices: SourceChoices) => SourceChoices): Promise<void> {
-    const keptOff = defaultsOverLimit()
+    // Defaults that the limit keeps off stay off, or one of them would take each place that the reader frees.
+    const keptOff = Object.fromEntries(sourceList.defaultsOverLimit().map(({ id }) => [id, false]))
     const changed = await stored.change(({ custom, switches }) => edit({ custom, switches: { ...keptOff, ...switches } }))
     if (!changed) store.setState({ notice: { kind: 'changeFailed' } })
+    fetchNewSources()
   }
 
-  function obstacleTo(url: string): AddFeedProblem | null {
-    if (store.getState().sources.some((source) => isSameFeed(source.url, url))) return 'listed'
-    return isFull() ? 'limit' : null
+  function obstacleTo(url: string): AddFeedResult | null {
+    const source = store.getState().sources.find((listed) => isSameFeed(listed.url, url))
+    if (source) return { result: 'listed', source }
+    return isFull() ? { result: 'limit' } : null
   }
 
-  async function add(typedAddress: string): Promise<AddFeedProblem | null> {
+  async function add(typedAddress: string): Promise<AddFeedResult> {
     const address = cleanAddress(typedAddress)
-    if ('problem' in address) return address.problem
+    if ('problem' in address) return { result: address.problem }
     const { url } = address
     const obstacle = obstacleTo(url)
     if (obstacle) return obstacle
 
-    const id = `custom-${(await services.hash(url)).slice(0, 16)}`
-    reader.forget(url)
-    const outcome = await reader.read(url)
-    if (outcome.result === 'failed') return outcome.fault.reason === 'http' ? 'unreachable' : outcome.fault.reason
-    if (outcome.result === 'unchanged' || outcome.feed.items.length === 0) return 'invalid'
+    const [hash, outcome] = await Promise.all([services.hash(url).catch(() => null), readFeed(url)])
+    if (outcome.result === 'failed') return { result: 'failed', fault: outcome.fault }
+    if (outcome.result === 'unchanged' || outcome.feed.items.length === 0) return { result: 'no-items' }
+    if (hash === null) return { result: 'unsaved' }
     // The list can change during the fetch.
     const lateObstacle = obstacleTo(url)
     if (lateObstacle) return lateObstacle
 
-    const { country, region } = store.getState().preferences
-    const name = outcome.feed.title || new URL(url).hostname
-    const { language } = outcome.feed
-    const feed: Feed = { id, name, url, publisher: id, region, country, language, defaultCategory: null, priority: CUSTOM_PRIORITY }
-    refresher.supply(id, outcome)
-    const withFeed = ({ custom, switches }: SourceChoices): SourceChoices => ({
+    const id = `custom-${hash.slice(0, 16)}`
+    const { country } = store.getState().preferences
+    const { title, language, items } = outcome.feed
+    const place = { country, region: regionOf(country) }
+    const feed: Feed = {
+      id,
+      name: title || siteOf(url),
+      url,
+      publisher: id,
+      ...place,
+      language,
+      defaultCategory: null,
+      priority: CUSTOM_PRIORITY
+    }
+    const isStored = await stored.change(({ custom, switches }) => ({
       custom: [feed, ...custom.filter((other) => other.id !== id)],
       switches: { ...switches, [id]: true }
-    })
-    return (await stored.change(withFeed)) ? null : 'unsaved'
+    }))
+    if (!isStored) return { result: 'unsaved' }
+    await accept(feed, outcome)
+    return { result: 'added', feed, hasRecentItems: newestItems(items, services.now()).length > 0 }
   }
 
   return {

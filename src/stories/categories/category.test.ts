@@ -43,5 +43,5 @@ test.each([
   const labels = Object.entries(counts).flatMap(([name, count]) =>
     Array(count).fill(name === 'none' ? { category: 'World', uncategorised: true } : { category: name, uncategorised: false })
   )
-  expect(voteCategory(labels)).toBe(category)
+  expect(voteCategory(labels.map((article) => ({ article, feed: feed('a') })))).toBe(category)
 })

@@ -1,4 +1,4 @@
-import { CATEGORIES, type Article, type Category, type Feed } from '@/src/types'
+import { CATEGORIES, type Article, type Category, type Feed, type SourcedArticle } from '@/src/types'
 import { CATEGORY_TAGS } from './categoryTags'
 import { fold } from '../text/folding'
 
@@ -29,16 +29,18 @@ function categoryOfTag(tag: string): Category | undefined {
 }
 
 /** A tie goes to the more specific category, since World comes first in the list. */
-export function voteCategory(labels: Labelled[]): Category {
+function vote(labels: Labelled[]): Category {
   if (labels.length === 1) return labels[0].category
   const votes = CATEGORIES.map(() => 0)
   for (const { category, uncategorised } of labels) votes[CATEGORIES.indexOf(category)] += uncategorised ? 1 : LABEL_VOTES
   return CATEGORIES[votes.lastIndexOf(Math.max(...votes))]
 }
 
+export const voteCategory = (articles: SourcedArticle[]): Category => vote(articles.map(({ article }) => article))
+
 export function labelOf(tags: string[], feed: Feed): Labelled {
   const labels = tags.flatMap((tag) => categoryOfTag(tag) ?? []).map((category) => ({ category, uncategorised: false }))
-  const category = labels.length > 0 ? voteCategory(labels) : feed.defaultCategory
+  const category = labels.length > 0 ? vote(labels) : feed.defaultCategory
   return { category: category ?? 'World', uncategorised: !category }
 }
 

@@ -48,7 +48,7 @@ export class Lexicon {
     this.everydayStems = new Set(everydayWordsOf(language).map((word) => stemOf(word, language)))
   }
 
-  read({ title, summary }: Article): ArticleTokens {
+  read({ title, summary }: Pick<Article, 'title' | 'summary'>): ArticleTokens {
     const tokens: ArticleTokens = { words: [], titleTerms: [], summaryTerms: [], nameTerms: [], lowerCaseTerms: [] }
     const chunks = title.split(' ')
     let capitals = 0

@@ -1,20 +1,16 @@
-import type { Article, Feed } from '@/src/types'
+import type { Article, FeedsById } from '@/src/types'
 import { Lexicon } from './lexicon'
 
 /** A lexicon for each language in use, made when its first article comes. */
 export class Lexicons {
   private readonly byLanguage = new Map<string, Lexicon>()
-  private readonly languages: string[]
-
-  constructor(feeds: Feed[]) {
-    this.languages = [...new Set(['en', ...feeds.flatMap((feed) => feed.language ?? []).sort()])]
-  }
 
   /** A feed that names no language can only share stories with the other feeds, so it is read in whichever of theirs fits best. */
-  forArticle({ title, summary }: Article, { language }: Feed): Lexicon {
+  forArticle({ title, summary }: Article, language: string | null, feeds: FeedsById): Lexicon {
     if (language) return this.of(language)
-    const fits = this.languages.map((candidate) => this.of(candidate).countStopwords(`${title} ${summary}`))
-    return this.of(this.languages[fits.indexOf(Math.max(...fits))])
+    const languages = [...new Set(['en', ...[...feeds.values()].flatMap((feed) => feed.language ?? []).sort()])]
+    const fits = languages.map((candidate) => this.of(candidate).countStopwords(`${title} ${summary}`))
+    return this.of(languages[fits.indexOf(Math.max(...fits))])
   }
 
   tidy(): void {

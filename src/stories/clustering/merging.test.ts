@@ -90,35 +90,35 @@ test('neither step joins reports more than 24 hours apart', () => {
 })
 
 test('words that two languages happen to share merge nothing', () => {
-  const room = testIndex()
-  room.feeds[1].language = 'fr'
-  room.refresh({ a: [item('en', 'Chat pain lingers for weary coin traders')], b: [item('fr', 'Un chat vole le pain du coin')] })
-  expect(room.news.clusters.size).toBe(2)
+  const grouped = testIndex()
+  grouped.feeds[1].language = 'fr'
+  grouped.refresh({ a: [item('en', 'Chat pain lingers for weary coin traders')], b: [item('fr', 'Un chat vole le pain du coin')] })
+  expect(grouped.news.clusters.size).toBe(2)
 })
 
 test('a feed that names no language is read in the one that it uses', () => {
-  const room = testIndex()
-  room.feeds[0].language = 'fr'
-  room.feeds[2].language = null
-  room.refresh({
+  const grouped = testIndex()
+  grouped.feeds[0].language = 'fr'
+  grouped.feeds[2].language = null
+  grouped.refresh({
     a: [item('fr', "Le barrage de Valdorie s'effondre, des milliers d'évacués")],
     b: [item('en', DAM[0])],
     c: [item('fr?', 'Évacuations en Valdorie après l’effondrement du barrage'), item('en?', DAM[1])]
   })
-  expect([room.clusterOf('fr').articleIds, room.clusterOf('en').articleIds]).toEqual([
+  expect([grouped.clusterOf('fr').articleIds, grouped.clusterOf('en').articleIds]).toEqual([
     ['fr', 'fr?'],
     ['en', 'en?']
   ])
 })
 
 test('in a merge the id of the story with more sources survives, even if the other is older', () => {
-  const room = testIndex()
+  const grouped = testIndex()
   const small = 'Villagers flee floodwater near Ostrel'
   const big = 'Kessel dam collapses in Valdoria'
-  room.refresh({ a: [item('small', small, { publishedAt: NOON - HOUR })], b: [item('big1', big)], c: [item('big2', big)] })
-  const { id } = room.clusterOf('big1')
-  expect(room.clusterOf('small').id).not.toBe(id)
-  room.refresh({ d: [item('bridge', 'Ostrel villagers flee floodwater from Kessel dam', { summary: big })] })
-  expect([...room.news.clusters.values()]).toMatchObject([{ id, sourceCount: 4 }])
-  expect(room.news.articles.get('small').clusterId).toBe(id)
+  grouped.refresh({ a: [item('small', small, { publishedAt: NOON - HOUR })], b: [item('big1', big)], c: [item('big2', big)] })
+  const { id } = grouped.clusterOf('big1')
+  expect(grouped.clusterOf('small').id).not.toBe(id)
+  grouped.refresh({ d: [item('bridge', 'Ostrel villagers flee floodwater from Kessel dam', { summary: big })] })
+  expect([...grouped.news.clusters.keys()]).toEqual([id])
+  expect(grouped.news.articles.get('small').clusterId).toBe(id)
 })

@@ -1,5 +1,5 @@
 import { millisecondsInMinute } from 'date-fns/constants'
-import type { Article, Feed, StoryCluster, Time } from '@/src/types'
+import type { Article, Time } from '@/src/types'
 import type { Lexicon, ArticleTokens } from './lexicon'
 import { compareText } from '../order'
 import { newMark, strengthOf, weightOf, type Term, type TermCount } from './terms'
@@ -7,7 +7,7 @@ import { newMark, strengthOf, weightOf, type Term, type TermCount } from './term
 /** An article with what was read from it. */
 export interface IndexedArticle extends Pick<ArticleTokens, 'words' | 'titleTerms'> {
   article: Article
-  feed: Feed
+  publisher: string
   lexicon: Lexicon
   story: Story
   /** Scratch space for the title search. */
@@ -31,11 +31,10 @@ export class Story {
   mark = 0
   overlap = 0
 
-  /** `shown` is the cluster as the last snapshot has it. */
-  constructor(
-    readonly id: string,
-    public shown: StoryCluster | undefined
-  ) {}
+  /** How many publishers it had after the last update. */
+  shownSources = 0
+
+  constructor(readonly id: string) {}
 
   get meanAt(): Time {
     return (this.sumOfMinutes / this.entries.length) * millisecondsInMinute
@@ -116,9 +115,9 @@ export class Story {
   }
 
   private include(entry: IndexedArticle): void {
-    const { article, feed } = entry
+    const { article, publisher } = entry
     entry.story = this
-    this.solePublisher = this.entries.length === 0 || feed.publisher === this.solePublisher ? feed.publisher : null
+    this.solePublisher = this.entries.length === 0 || publisher === this.solePublisher ? publisher : null
     this.earliestAt = Math.min(this.earliestAt, article.publishedAt)
     this.latestAt = Math.max(this.latestAt, article.publishedAt)
     this.sumOfMinutes += Math.floor(article.publishedAt / millisecondsInMinute)
@@ -128,12 +127,7 @@ export class Story {
 
 /** The reader is likeliest to be looking at the one that was bigger in the last snapshot. */
 export function byStanding(a: Story, b: Story): number {
-  return (
-    (b.shown?.sourceCount ?? 0) - (a.shown?.sourceCount ?? 0) ||
-    b.entries.length - a.entries.length ||
-    a.earliestAt - b.earliestAt ||
-    compareText(a.id, b.id)
-  )
+  return b.shownSources - a.shownSources || b.entries.length - a.entries.length || a.earliestAt - b.earliestAt || compareText(a.id, b.id)
 }
 
 /** Most lists here never get a second item, and pushing the first would reserve room for many. */

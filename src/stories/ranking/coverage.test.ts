@@ -1,16 +1,36 @@
+import { EVERYTHING, feed, HOUR, item, NOON, testIndex } from '../testing/storyFixtures'
 import { coverageOf } from './coverage'
-import { feed, HOUR, item, testIndex, NOON } from '../testing/storyFixtures'
+import { Ranker } from './ranking'
 
-test('a story has one row per publisher: the lead, then the newest first', () => {
-  const room = testIndex([feed('a'), feed('b'), feed('b2', { publisher: 'b' }), feed('c')])
-  const report = (id, hoursAgo) => item(id, 'Ferry strike halts crossings', { publishedAt: NOON - hoursAgo * HOUR })
-  room.refresh({
-    a: [report('lead', 5), report('follow-up', 0)],
+const FEEDS = [
+  feed('a'),
+  feed('b'),
+  feed('b2', { publisher: 'b' }),
+  feed('c', { region: 'europe', country: 'FR' }),
+  feed('d', { language: 'fr' })
+]
+const report = (id, hoursAgo) => item(id, `Ferry strike halts Valdoria crossings ${id}`, { publishedAt: NOON - hoursAgo * HOUR })
+
+function rowsFor(view, language) {
+  const news = testIndex(FEEDS).refresh({
+    a: [report('first', 5), report('sequel', 0)],
     b: [report('early', 4)],
     b2: [report('late', 1)],
-    c: [report('middle', 2)]
+    c: [report('middle', 2)],
+    d: [report('french', 3)]
   })
-  const rows = coverageOf(room.clusterOf('lead'), room.news, room.feeds)
-  expect(rows.map((row) => `${row.feed.id} ${row.article.id}`)).toEqual(['a lead', 'b2 late', 'c middle'])
-  expect(rows).toHaveLength(room.clusterOf('lead').sourceCount)
+  const { own, others } = coverageOf(news.clusters.get('first'), { ...EVERYTHING, ...view }, new Ranker(FEEDS, language))
+  return [own, others].map((rows) => rows.map(({ article }) => article.id))
+}
+
+test('a story has one row for each publisher, with its newest article', () => {
+  expect(rowsFor({}, 'en')).toEqual([['sequel', 'late', 'middle', 'french'], []])
+})
+
+test('the reader’s language comes first', () => {
+  expect(rowsFor({}, 'fr')[0]).toEqual(['french', 'sequel', 'late', 'middle'])
+})
+
+test('the scope’s own sources come before the others', () => {
+  expect(rowsFor({ scope: 'country' }, 'en')).toEqual([['middle'], ['sequel', 'late', 'french']])
 })

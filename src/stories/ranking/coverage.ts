@@ -1,15 +1,25 @@
-import type { Article, Feed, News, StoryCluster } from '@/src/types'
-import { byTimeThenLink } from '../order'
+import type { Article, Cluster, SourcedArticle } from '@/src/types'
+import type { Ranker } from './ranking'
+import type { ScopeView } from './scope'
 
-/** One row per publisher, with its newest article. The headline's own article comes first, then the newest. */
-export function coverageOf(cluster: StoryCluster, news: News, feeds: Feed[]): { feed: Feed; article: Article }[] {
-  const feedsById = new Map(feeds.map((feed) => [feed.id, feed]))
-  const isLead = (article: Article): number => Number(article.id === cluster.leadArticleId)
-  const articles = cluster.articleIds.flatMap((id) => news.articles.get(id) ?? [])
-  const rows = new Map<string, { feed: Feed; article: Article }>()
-  for (const article of articles.sort((a, b) => isLead(b) - isLead(a) || byTimeThenLink(b, a))) {
-    const feed = feedsById.get(article.sourceId)
-    if (feed && !rows.has(feed.publisher)) rows.set(feed.publisher, { feed, article })
-  }
-  return [...rows.values()]
+export interface Coverage {
+  /** The newest article of each of the scope's own publishers. */
+  own: SourcedArticle[]
+  /** The same for the other publishers. */
+  others: SourcedArticle[]
 }
+
+/** One row for each publisher. Within each part, the reader's language comes first, and then the newest. */
+export function coverageOf(cluster: Cluster, view: ScopeView, ranker: Ranker): Coverage {
+  const listed = new Set<string>()
+  const isReadable = ({ feed }: SourcedArticle): number => Number(feed.language === ranker.language)
+  const isDated = ({ article }: SourcedArticle): number => Number(!article.timeUnknown)
+  const rowsOf = (articles: SourcedArticle[]): SourcedArticle[] =>
+    [...articles]
+      .sort((a, b) => isReadable(b) - isReadable(a) || isDated(b) - isDated(a) || b.article.publishedAt - a.article.publishedAt)
+      .filter(({ feed }) => !listed.has(feed.publisher) && listed.add(feed.publisher))
+  return { own: rowsOf(ranker.articlesInScope(cluster, view)), others: rowsOf(ranker.articlesOf(cluster)) }
+}
+
+/** False if its feed gave no usable date, and the app put the time when it first saw it. */
+export const hasOwnTime = ({ publishedAt, fetchedAt }: Article): boolean => publishedAt !== fetchedAt

@@ -1,5 +1,4 @@
-import { rankStories } from './ranking'
-import { EVERYTHING, feed, HOUR, item, MINUTE, testIndex, NOON } from '../testing/storyFixtures'
+import { EVERYTHING, feed, HOUR, item, MINUTE, NOON, rank, testIndex } from '../testing/storyFixtures'
 
 const FERRY = 'Ferry strike halts crossings'
 const COMET = 'Comet visible tonight'
@@ -11,8 +10,11 @@ const coverage = (feedIds, title, age = 0, fields = {}) =>
 function newsOf(articles, feeds = undefined, firstFetch = false) {
   const byFeed = {}
   for (const [id, one] of articles) (byFeed[id] ??= []).push(one)
-  return testIndex(feeds).refresh(byFeed, NOON, firstFetch)
+  const grouped = testIndex(feeds)
+  return { ...grouped.refresh(byFeed, NOON, firstFetch), feeds: grouped.feeds }
 }
+
+const rankStories = (news, view, now) => rank(news, news.feeds, view, now)
 
 const headlines = (news, view, now = NOON) => rankStories(news, { ...EVERYTHING, ...view }, now).map((story) => story.headline)
 
@@ -101,4 +103,40 @@ test('a stored story leaves the board after 48 hours, swept or not', () => {
   const news = newsOf(coverage('a', FERRY))
   expect(headlines(news, {}, NOON + 48 * HOUR)).toEqual([FERRY])
   expect(headlines(news, {}, NOON + 48 * HOUR + 1)).toEqual([])
+})
+
+describe('a scope', () => {
+  const feeds = [...[...'abcdef'].map((id) => feed(id)), ...[...'xyz'].map((id) => feed(id, { region: 'europe', country: 'FR' }))]
+  const france = { scope: 'country' }
+
+  test('is sized and titled by its own press, and keeps the whole count', () => {
+    const news = newsOf([...coverage('abcdef', FERRY, HOUR), ...coverage('x', `${FERRY} in Brest`), ...coverage('yz', COMET)], feeds)
+    expect(headlines(news, {})).toEqual([FERRY, COMET])
+    expect(rankStories(news, france, NOON)).toMatchObject([
+      { headline: COMET, score: 3 },
+      { headline: `${FERRY} in Brest`, score: 1.5, scopeSourceCount: 1, sourceCount: 7 }
+    ])
+  })
+
+  test('gives a tie to the wider story', () => {
+    for (const [wide, narrow] of [
+      [FERRY, COMET],
+      [COMET, FERRY]
+    ]) {
+      expect(headlines(newsOf([...coverage('xa', wide), ...coverage('x', narrow)], feeds), france)).toEqual([wide, narrow])
+    }
+  })
+
+  test('judges Live by the whole cluster', () => {
+    const news = newsOf([...coverage('x', FERRY, 3 * HOUR), ...coverage('a', FERRY)], feeds)
+    expect(headlines(news, { ...france, liveOnly: true })).toEqual([FERRY])
+  })
+})
+
+test('one publisher’s near-identical titles count once among the articles of the last hour', () => {
+  const signs = ['Aries', 'Taurus', 'Gemini', 'Leo', 'Virgo', 'Libra'].flatMap((sign) =>
+    coverage('a', `${sign} daily horoscope: what stars predict`)
+  )
+  const news = newsOf([...signs, ...coverage('bc', FERRY)])
+  expect(rankStories(news, {}, NOON).map(({ score }) => score)).toEqual([3, 1.5])
 })

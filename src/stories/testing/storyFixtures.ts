@@ -1,5 +1,7 @@
 import { finish } from '@/src/work'
-import { createStoryIndex, NO_NEWS } from '../storyIndex'
+import { NO_NEWS, withArticles } from '../news'
+import { Ranker } from '../ranking/ranking'
+import { createStoryIndex } from '../storyIndex'
 
 export const MINUTE = 60_000
 export const HOUR = 60 * MINUTE
@@ -29,34 +31,49 @@ export const item = (id, title, fields = {}) => ({
   ...fields
 })
 
-/** A storyIndex whose `refresh` takes the items of each feed by its id. */
+export const rank = (news, feeds, view = {}, now = NOON, language = 'en') =>
+  finish(new Ranker(feeds, language).rank(news, { ...EVERYTHING, ...view }, now))
+
+/** A story index whose `refresh` takes the items of each feed by its id. */
 export function testIndex(feeds = [...'abcdefgh'].map((id) => feed(id)), stored = NO_NEWS) {
-  const room = {
+  const index = {
     feeds,
     news: stored,
     storyIndex: createStoryIndex(stored),
     refresh(itemsByFeed = {}, now = NOON, firstFetch = false) {
-      const feedItems = Object.entries(itemsByFeed).map(([feedId, items]) => ({ feedId, firstFetch, items }))
-      return (room.news = finish(room.storyIndex.update({ feedItems, feeds: room.feeds, now })))
+      const feedItems = Object.entries(itemsByFeed).map(([id, items]) => ({
+        feed: index.feeds.find((one) => one.id === id),
+        firstFetch,
+        items
+      }))
+      return (index.news = finish(index.storyIndex.update({ feedItems, feeds: index.feeds, now })))
     },
-    clusterOf: (id) => room.news.clusters.get(room.news.articles.get(id).clusterId),
+    /** The article's cluster as the Global view shows it, with the ids of its articles. */
+    clusterOf(id, language = 'en') {
+      const cluster = index.news.clusters.get(index.news.articles.get(id).clusterId)
+      return { ...new Ranker(index.feeds, language).storyOf(cluster, EVERYTHING), articleIds: articleIdsOf(cluster) }
+    },
     /** As storage gives it back: equal, in other objects and another order. */
     restarted() {
       const copy = (map) => new Map(JSON.parse(JSON.stringify([...map].reverse())))
-      return testIndex(room.feeds, {
-        articles: copy(room.news.articles),
-        clusters: copy(room.news.clusters),
-        expiredIds: copy(room.news.expiredIds)
-      })
+      return testIndex(index.feeds, { ...withArticles(NO_NEWS, [], copy(index.news.articles).values()), expired: copy(index.news.expired) })
     }
   }
-  return room
+  return index
 }
+
+export const articleIdsOf = ({ articles }) => articles.map(({ id }) => id)
 
 /** Groups headlines, each from its own outlet unless `publisher` is given, and returns each story's positions in the list. */
 export function storiesOf(headlines, fields = {}) {
-  const room = testIndex(headlines.map((_, index) => feed(`f${index}`, fields)))
+  const grouped = testIndex(headlines.map((_, at) => feed(`f${at}`, fields)))
   const items = headlines.map((headline, index) => item(`${index}`, headline.title ?? headline, headline.title ? headline : {}))
-  room.refresh(Object.fromEntries(items.map((one, index) => [`f${index}`, [one]])))
-  return [...room.news.clusters.values()].map(({ articleIds }) => articleIds.map(Number).sort((a, b) => a - b)).sort((a, b) => a[0] - b[0])
+  grouped.refresh(Object.fromEntries(items.map((one, index) => [`f${index}`, [one]])))
+  return [...grouped.news.clusters.values()]
+    .map((cluster) =>
+      articleIdsOf(cluster)
+        .map(Number)
+        .sort((a, b) => a - b)
+    )
+    .sort((a, b) => a[0] - b[0])
 }

@@ -1,1 +1,0 @@
-export { StoryScreen as default } from '@/src/screens/Story'

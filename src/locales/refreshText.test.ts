@@ -1,0 +1,43 @@
+import { noticeText, refreshText, updatedAgo, wrongClockText } from './refreshText'
+import { clockTime } from './times'
+
+jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }, { languageCode: 'en' }] }))
+
+test.each([
+  [-30, 'Updated 0s ago'],
+  [59, 'Updated 59s ago'],
+  [60, 'Updated 1m ago'],
+  [7300, 'Updated 2h ago'],
+  [3 * 86_400, 'Updated 3d ago']
+])('%i seconds is %j', (seconds, text) => {
+  expect(updatedAgo(0, seconds * 1000)).toBe(text)
+})
+
+test.each([
+  [{ progress: { done: 0, total: 0 } }, 'Updating…'],
+  [{ progress: { done: 3, total: 45 } }, 'Updating… 3 of 45'],
+  [{ problem: { kind: 'partial', answered: 2, total: 50 }, updatedAt: 0 }, 'Only 2 of 50 sources answered · Updated 6h ago'],
+  [{ problem: { kind: 'partial', answered: 0, total: 1 } }, 'No source answered']
+])('%j reads %j', (state, text) => {
+  expect(refreshText({ progress: null, problem: null, updatedAt: null, ...state }, 6 * 3_600_000)).toBe(text)
+})
+
+test.each([
+  [3 * 86_400_000 - 900, 'Your phone’s clock is 3 days behind'],
+  [-3_599_000, 'Your phone’s clock is 1 hour ahead'],
+  [45 * 60_000, 'Your phone’s clock is 45 minutes behind']
+])('a clock offset of %d ms reads %j', (offset, text) => {
+  expect(wrongClockText(offset)).toBe(text)
+})
+
+test.each([
+  [{ added: 0, updated: 0 }, 'Nothing new'],
+  [{ added: 1, updated: 3 }, '1 new story, 3 stories updated']
+])('a pull that brought %j reads %j', (counts, text) => {
+  expect(noticeText({ kind: 'pulled', ...counts })).toBe(text)
+})
+
+test('the offline time has its day unless that is today', () => {
+  const time = new Date(2026, 4, 12, 23, 50).getTime()
+  expect([5, 15].map((minutes) => clockTime(time, time + minutes * 60_000))).toEqual(['23:50', 'Tue 12 May, 23:50'])
+})

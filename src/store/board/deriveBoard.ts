@@ -1,0 +1,33 @@
+import { reachableOffset } from '@/src/layout/column'
+import type { Viewport } from '@/src/layout/geometry'
+import { arrange } from '@/src/layout/placement/arrange'
+import type { Ranker } from '@/src/stories/ranking/ranking'
+import { isExpired } from '@/src/stories/retention'
+import type { RankedStory, Time, ViewLayout, ViewState } from '@/src/types'
+
+import type { AppState } from '../state'
+
+export interface Placement {
+  layout: ViewLayout
+  scrollY: number
+}
+
+/** Live judges by the present. The other views are ranked as at the last refresh, unless all that it brought has expired. */
+export function rankingTime({ preferences, rankedAt }: AppState, now: Time): Time {
+  return preferences.liveOnly || rankedAt === null || isExpired(rankedAt, now) ? now : rankedAt
+}
+
+export const rankView = (state: AppState, ranker: Ranker, now: Time): ReturnType<Ranker['rank']> =>
+  ranker.rank(state.news, state.preferences, rankingTime(state, now))
+
+export function placeStories(
+  stories: RankedStory[],
+  before: ViewState | undefined,
+  viewport: Viewport,
+  wantsRepack: (kept: ViewLayout) => boolean
+): Placement {
+  const isKept = before?.layout.width === viewport.width && before.layout.circles.some(({ id }) => stories.some((story) => story.id === id))
+  const kept = isKept && arrange(stories, before.layout, viewport)
+  if (kept && !wantsRepack(kept)) return { layout: kept, scrollY: reachableOffset(kept.circles, before.scrollY, viewport) }
+  return { layout: arrange(stories, undefined, viewport), scrollY: 0 }
+}

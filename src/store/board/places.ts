@@ -1,0 +1,47 @@
+import type { Viewport } from '@/src/layout/geometry'
+import { edgeOf, MARKED_RANKS, markersFor, type Marker } from '@/src/layout/markers'
+import type { Storage } from '@/src/storage/storage'
+import type { News, Time, ViewState } from '@/src/types'
+
+import { withoutExpired, type Views } from './views'
+
+/** Keeps the reader's place in every view: where its bubbles stand, how far it is scrolled, and what has been in sight. */
+export class Places {
+  private views: Views = {}
+
+  constructor(private readonly storage: Storage) {}
+
+  /** `seenAt` stands in for views that release 1.0 stored without one. */
+  async load(seenAt: Time | null): Promise<void> {
+    const views = await this.storage.views.read()
+    this.views = Object.fromEntries(Object.entries(views).map(([key, view]) => [key, { ...view, seenAt: view.seenAt ?? seenAt }]))
+  }
+
+  of(viewKey: string): ViewState | undefined {
+    const view = this.views[viewKey]
+    return view?.layout.circles.length ? view : undefined
+  }
+
+  update(viewKey: string, change: Partial<ViewState>): void {
+    const view = this.views[viewKey] ?? { layout: { width: 0, circles: [] }, scrollY: 0, seenAt: 0, sightedIds: [] }
+    this.views = { ...this.views, [viewKey]: { ...view, ...change } }
+  }
+
+  /** Notes which of the top five are in sight, and gives the markers for the others. */
+  look(viewKey: string, viewport: Viewport): Marker[] {
+    const view = this.of(viewKey)
+    if (!view) return []
+    const { layout, scrollY } = view
+    const sighted = layout.circles
+      .slice(0, MARKED_RANKS)
+      .filter((one) => view.sightedIds.includes(one.id) || !edgeOf(one, scrollY, viewport))
+    const sightedIds = sighted.map(({ id }) => id)
+    if (String(sightedIds) !== String(view.sightedIds)) this.update(viewKey, { sightedIds })
+    return markersFor(layout.circles, sightedIds, scrollY, viewport)
+  }
+
+  store(news: News): Promise<boolean> {
+    this.views = withoutExpired(this.views, news)
+    return this.storage.views.write(this.views)
+  }
+}
