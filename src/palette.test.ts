@@ -1,14 +1,23 @@
-import { CATEGORY_TINTS } from './palette'
+import { createThemeFromSourceColor } from '@pchmn/expo-material3-theme/build/utils/createMaterial3Theme'
+
+import { CATEGORY_HUES, FALLBACK_SOURCE_COLOUR, freshnessOf, tonesOf, worldHueOf } from './palette'
 import { contrast } from './testing/contrast'
 
-/** Material 3's `onPrimary` is white in light schemes and tone 20 in dark ones, whatever the hue. */
-const ON_PRIMARY = { light: '#FFFFFF', dark: '#303030' }
-
-const rgb = (hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16))
+/** Ours, and wallpapers from round the colour wheel for dynamic colour. */
+const SOURCES = [FALLBACK_SOURCE_COLOUR, '#FF0000', '#FF9900', '#FFFF00', '#00FF00', '#0000FF', '#FF00FF', '#808080']
+const ratio = (...colours) => contrast(...colours.map((hex) => hex.match(/\w\w/g).map((pair) => parseInt(pair, 16))))
 
 describe.each(['light', 'dark'])('%s', (mode) => {
-  test.each(Object.entries(CATEGORY_TINTS[mode]))('%s text has a contrast of 4.5', (_category, { soft, ink, bold }) => {
-    expect(contrast(rgb(soft), rgb(ink))).toBeGreaterThanOrEqual(4.5)
-    expect(contrast(rgb(bold), rgb(ON_PRIMARY[mode]))).toBeGreaterThanOrEqual(4.5)
+  test.each(SOURCES)('with a scheme from %s, text has a contrast of 4.5 and each step of freshness shows', (source) => {
+    const scheme = createThemeFromSourceColor(source)[mode]
+    for (const hue of [worldHueOf(scheme, mode), ...Object.values(CATEGORY_HUES[mode])]) {
+      const tones = tonesOf(hue, scheme.background, scheme.onPrimary)
+      for (const { fill, ink } of Object.values(tones)) expect(ratio(fill, ink)).toBeGreaterThanOrEqual(4.5)
+      expect(Math.min(ratio(tones.fresh.fill, tones.recent.fill), ratio(tones.recent.fill, tones.older.fill))).toBeGreaterThan(1.15)
+    }
   })
+})
+
+test('freshness falls at half an hour and at three hours', () => {
+  expect([29, 30, 179, 180, null].map(freshnessOf)).toEqual(['fresh', 'recent', 'recent', 'older', 'older'])
 })
