@@ -1,37 +1,45 @@
 import { monthOf } from './months'
 import { minutesEastOf, withSeason, type Day } from './zones'
 
-export interface WrittenDate extends Day {
+interface WrittenDate extends Day {
   hour: number
   minute: number
   second: number
   minutesEast: number
 }
 
+/** AM and PM as other languages write them after the time, where a zone may follow. */
+const OTHER_AM = String.raw`ص|صباح[اً]*|صبح|ق\.? ?ظ\.?|π\.?μ\.?|पूर्वाह्न|পূর্বাহ্ণ|sa|öö|午前|上午|오전`
+const OTHER_PM = String.raw`م|مساء[اً]*|ظهر[اً]*|عصر[اً]*|شام|ب\.? ?ظ\.?|μ\.?μ\.?|अपराह्न|অপরাহ্ণ|ch|ös|午後|下午|오후`
 const TIME_OF_DAY = String.raw`(\d\d?)(?:[:h時时]|시 ?)(\d\d)(?::(\d\d?(?:[.,]\d{1,3})?)\d*)?\s*(?:([ap])\.? ?m\b\.?|uhr|hr?s?\b)?`
 const ZONE = String.raw`\(?([a-z]{1,4}\b)?\s*(?:([+−-])(\d\d?)(?::?(\d\d))?(?![\d/.-]))?`
 const CLOCK = new RegExp(`${TIME_OF_DAY}\\s*${ZONE}`)
-const MORNING = /午前|上午|오전|\sص(?:\s|$)/
-const AFTERNOON = /午後|下午|오후|\sم(?:\s|$)/
+/** These may stand before the time. */
+const MORNING = /午前|上午|오전/
+const AFTERNOON = /午後|下午|오후/
+const OTHER_HALVES = new RegExp(`(\\d:\\d\\d)\\s*(?:(${OTHER_AM})|${OTHER_PM})(?=[\\s(+−,،-]|$)`)
 const UNIX_TIME = /^1\d{9}(?:\d{3})?$/
 const COMPACT = /^((?:19|20)\d\d)(\d\d)(\d\d)(?:t?(\d\d):?(\d\d):?(\d\d)?)?(?!\d)/
 const DOTTED_CLOCK = /(\d{4}\D{1,6}\s\d\d?|\d{4}\s\d\d?)\.(\d\d)(?:\.(\d\d))?/
 const VIETNAMESE_WEEKDAY = /^th(ứ)?\s?\d\b/
 /** Arabic, Persian, Devanagari and Bengali. */
 const OTHER_DIGITS = /[٠-٩۰-۹०-९০-৯]/g
+const DIRECTION_MARKS = /[\u061c\u200e\u200f]/g
 const WORD = /[^\s\d,،./|'’-]+/g
 const BUDDHIST_ERA = 543
 
-/** In lower case, with ASCII digits, and with the forms that lack the usual separators given them. */
+/** In lower case, with ASCII digits, AM and PM, and with the forms that lack the usual separators given them. */
 const respell = (written: string): string =>
   (UNIX_TIME.test(written) ? new Date(Number(written.padEnd(13, '0'))).toISOString() : written)
     .toLowerCase()
+    .replace(DIRECTION_MARKS, '')
     .replace(OTHER_DIGITS, (digit) => String((digit.charCodeAt(0) - (digit >= '०' ? 6 : 0)) % 16))
     .replace(
       COMPACT,
       (_, year, month, day, hour = '0', minute = '00', second = '0') => `${year}-${month}-${day} ${hour}:${minute}:${second}`
     )
     .replace(DOTTED_CLOCK, (_, upToHour, minute, second = '0') => `${upToHour}:${minute}:${second}`)
+    .replace(OTHER_HALVES, (_, clock, morning) => `${clock} ${morning ? 'am' : 'pm'} `)
     .replace(VIETNAMESE_WEEKDAY, 'thứ')
 
 function fullYear(written: string): number {

@@ -1,4 +1,3 @@
-import { detach } from '../xml/text'
 import { withoutTracking } from './tracking'
 
 // Written without URL, which on the phone is a slow polyfill.
@@ -59,27 +58,35 @@ function percentEncode(text: string): string | null {
   }
 }
 
-// A feed puts the same query and fragment on all its links.
-let last: { ending: string; cleaned: string | null } = { ending: '', cleaned: '' }
+/** Makes links canonical. It remembers the last query and fragment that it cleaned, since a feed puts the same on all its links. */
+export class LinkCleaner {
+  private ending = ''
+  private cleanEnding: string | null = ''
 
-function withEnding(page: string, ending: string): string | null {
-  if (!ending) return page
-  if (ending !== last.ending) last = { ending: detach(ending), cleaned: percentEncode(detach(withoutTracking(ending))) }
-  return last.cleaned === null ? null : page + last.cleaned
-}
+  clean(link: string): string | null {
+    const canonical = link.length <= MAX_LINK_LENGTH && this.respell(link)
+    return canonical && canonical.length <= MAX_LINK_LENGTH ? canonical : null
+  }
 
-function respell(link: string): string | null {
-  TIDY_PAGE.lastIndex = 0
-  const end = TIDY_PAGE.test(link) ? TIDY_PAGE.lastIndex : 0
-  if (end === link.length) return link
-  if (end > 0 && (link[end] === '?' || link[end] === '#')) return withEnding(link.slice(0, end), link.slice(end))
-  const parts = splitLink(link.replace(/[\t\n\r]/g, ''))
-  const path = parts && percentEncode(withoutDotSegments(parts.path))
-  return parts && path ? withEnding(`${parts.scheme}://${parts.host}${path}`, parts.query + parts.fragment) : null
+  private respell(link: string): string | null {
+    TIDY_PAGE.lastIndex = 0
+    const end = TIDY_PAGE.test(link) ? TIDY_PAGE.lastIndex : 0
+    if (end === link.length) return link
+    if (end > 0 && (link[end] === '?' || link[end] === '#')) return this.withEnding(link.slice(0, end), link.slice(end))
+    const parts = splitLink(link.replace(/[\t\n\r]/g, ''))
+    const path = parts && percentEncode(withoutDotSegments(parts.path))
+    return parts && path ? this.withEnding(`${parts.scheme}://${parts.host}${path}`, parts.query + parts.fragment) : null
+  }
+
+  private withEnding(page: string, ending: string): string | null {
+    if (!ending) return page
+    if (ending !== this.ending) {
+      this.ending = ending
+      this.cleanEnding = percentEncode(withoutTracking(ending))
+    }
+    return this.cleanEnding === null ? null : page + this.cleanEnding
+  }
 }
 
 /** One spelling per page, without tracking parameters. Null unless it is an http or https link. */
-export function canonicalLink(link: string): string | null {
-  const canonical = link.length <= MAX_LINK_LENGTH && respell(link)
-  return canonical && canonical.length <= MAX_LINK_LENGTH ? canonical : null
-}
+export const canonicalLink = (link: string): string | null => new LinkCleaner().clean(link)

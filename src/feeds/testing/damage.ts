@@ -3,7 +3,9 @@ import { FEED_CASES } from './feedCases'
 
 const PIECES =
   `< > </ /> & &amp; &lt; &gt; &# &#x110000; &#xD800; &quot; ; " ' = <![CDATA[ ]]> <!-- --> <item> </item> <title> </title> <link>
-  </link> <script> <pubDate> // ../ ? # : javascript: __proto__ &constructor; \0 \u2028 \u00a0 \ud83d 🐟 İ 12:00`.split(/[ \n]+/)
+  </link> <script> <p> </p> <a> </a> <time> <figure> <source> <pubDate> // ../ ? # : javascript: __proto__ &constructor; \0 \u2028 \u00a0 \ud83d 🐟 İ 12:00`.split(
+    /[ \n]+/
+  )
 
 const edit = fc.record({ at: fc.nat(), drop: fc.nat(12), insert: fc.oneof(fc.constantFrom(...PIECES), fc.string({ maxLength: 3 })) })
 

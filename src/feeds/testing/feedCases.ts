@@ -4,6 +4,7 @@ export const PAGE = 'https://gazette.example/a'
 const TITLE = '<title>Bridge reopens</title>'
 const LINK = `<link>${PAGE}</link>`
 const ATOM = 'http://www.w3.org/2005/Atom'
+const MEDIA = '<media:description>One</media:description>'
 const NOON = Date.UTC(2026, 3, 9, 12)
 
 export const rss = (item: string): string => `<rss version="2.0"><channel><title>Gazette</title><item>${item}</item></channel></rss>`
@@ -12,6 +13,11 @@ const atom = (entry: string, attributes = ''): string => `<feed xmlns="${ATOM}" 
 type Case = [name: string, feed: string, items: Partial<FeedItem>[]]
 
 const titled = (name: string, written: string, title: string): Case => [name, rss(`<title>${written}</title>${LINK}`), [{ title }]]
+const sourced = (name: string, written: string, source: string, title: string): Case => [
+  name,
+  rss(`<title>${written}</title>${LINK}<source>${source}</source>`),
+  [{ title }]
+]
 const summed = (name: string, fields: string, summary: string): Case => [name, rss(TITLE + LINK + fields), [{ summary }]]
 const described = (name: string, written: string, summary: string): Case => summed(name, `<description>${written}</description>`, summary)
 const linked = (name: string, fields: string, link: string | null): Case => [name, rss(TITLE + fields), link ? [{ link }] : []]
@@ -28,6 +34,15 @@ export const FEED_CASES: Case[] = [
   titled('line breaks, runs of spaces and control characters', '\r\n\tTi\x08de   tables\n\n revised\0 ', 'Tide tables revised'),
   titled('a comment', 'Bridge <!-- </title> -->reopens', 'Bridge reopens'),
   titled('a very long title', 'word '.repeat(5000), `${'word '.repeat(60).trim()}…`),
+  sourced("a title without its source's name", 'Ferry - and bus - return - Isle Times', 'Isle Times', 'Ferry - and bus - return'),
+  sourced("a title without its Atom source's name", 'Ferry returns | ISLE TIMES', '<id>1</id><title>Isle Times</title>', 'Ferry returns'),
+  sourced('a title about its source', 'Editor leaves Isle Times', 'Isle Times', 'Editor leaves Isle Times'),
+  sourced('a title that ends in another name', 'Ferry returns - mayor', 'Isle Times', 'Ferry returns - mayor'),
+  [
+    'no title and outlet as a summary',
+    rss(`<title>Ferry returns - Isle Times</title>${LINK}<description>Ferry returns  Isle Times</description><source>Isle Times</source>`),
+    [{ summary: '' }]
+  ],
   ['an Atom title of type text', atom(`<title type="text">&lt;b&gt;x&lt;/b&gt;</title><link href="${PAGE}"/>`), [{ title: '<b>x</b>' }]],
   whole('an Atom title of type html', atom(`<title type="html">&lt;b&gt;Bridge&lt;/b&gt; reopens</title><link href="${PAGE}"/>`)),
   whole('an Atom title of type xhtml', atom(`<title type="xhtml"><div><b>Bridge</b> reopens</div></title><link href="${PAGE}"/>`)),
@@ -46,7 +61,20 @@ export const FEED_CASES: Case[] = [
     'One'
   ),
   summed('the description before the content', '<content:encoded>Two</content:encoded><description>One</description>', 'One'),
-  summed('no caption as a summary', '<media:description>Photo</media:description>', ''),
+  summed('content when the description is the title', '<description>Bridge reopens</description><content>One</content>', 'One'),
+  described('no footer', `One. The post Bridge reopens appeared first on Gazette.`, 'One.'),
+  described('no byline or dead link', `<![CDATA[<p>By Ann Sample</p><p>One</p><p>Two. <a href="${PAGE}">More</a></p>]]>`, 'One. Two.'),
+  described('no "Read more" in another script', 'Один. ЧИТАТЬ ДАЛЕЕ', 'Один.'),
+  summed('a media description', MEDIA, 'One'),
+  summed('the description before a media description', `${MEDIA}<description>Two</description>`, 'Two'),
+  summed("a media group's description", `<media:group><media:title>Clip</media:title>${MEDIA}</media:group>`, 'One'),
+  summed(
+    "a video's description",
+    `<media:content url="/a" type="video/mp4">${MEDIA}<media:credit>Ann</media:credit></media:content>`,
+    'One'
+  ),
+  summed("no picture's description", `<media:content url="/a" medium="image">${MEDIA}</media:content>`, ''),
+  summed("no description beside a picture's credit", `<media:content url="/a"/><media:credit>Ann</media:credit>${MEDIA}`, ''),
   [
     'Atom xhtml content',
     atom(`${TITLE}<content type="xhtml"><div><p>One</p><link href="/x"/></div></content><link href="${PAGE}"/>`),
@@ -97,5 +125,10 @@ export const FEED_CASES: Case[] = [
   whole('a conditional section', rss(`<![if old]>${TITLE}<![endif]>${LINK}`)),
   whole('an item in a comment', rss(`${TITLE}${LINK}</item><!-- <item>${TITLE}${LINK} -->`)),
   whole('a document cut short', `<rss><channel><item>${TITLE}${LINK}</item><item>${TITLE}<link>https://gaze`),
+  [
+    'items whose tags differ by a letter',
+    rss(`${TITLE}${LINK}<summary>One</summary></item><item>${TITLE}${LINK}<sunmary>Two</sunmary>`),
+    [{ summary: 'One' }, { summary: '' }]
+  ],
   ['unclosed items', `<rss><channel><item>${TITLE}${LINK}<item>${TITLE}${LINK}</channel></rss>`, [{ link: PAGE }, { link: PAGE }]]
 ]

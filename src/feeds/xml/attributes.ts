@@ -11,10 +11,10 @@ export interface TagSpan {
 
 const MAX_LENGTH = 8000
 const ATTRIBUTE = /\s([\w:.-]+)\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+))/g
-const NONE: Attributes = new Map()
 
-export function attributesOf(text: string, { nameEnd, tagEnd }: TagSpan): Attributes {
-  if (tagEnd - nameEnd < ' a=b'.length) return NONE
+/** Null for a tag that has none, as most. */
+export function attributesOf(text: string, { nameEnd, tagEnd }: TagSpan): Attributes | null {
+  if (tagEnd - nameEnd < ' a=b'.length) return null
   const written = text.slice(nameEnd, Math.min(tagEnd, nameEnd + MAX_LENGTH))
   const values = new Map<string, string>()
   for (let match; (match = ATTRIBUTE.exec(written));) values.set(match[1].toLowerCase(), bareValue(match[2] ?? match[3] ?? match[4]))

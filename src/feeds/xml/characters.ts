@@ -1,14 +1,20 @@
-export const SPACE = 32
-export const BANG = 33
-export const QUOTE = 34
-export const AMPERSAND = 38
-export const APOSTROPHE = 39
-export const SLASH = 47
-export const LESS = 60
-export const GREATER = 62
-export const CLOSING_BRACKET = 93
-const OPENING_BRACKET = 91
+export const CDATA_START = '<![CDATA['
+export const CDATA_END = ']]>'
 
-/** Whether the "<" here starts "<![CDATA[". Its two brackets tell, and cost far less than startsWith. */
+/** Whether the "<" here starts "<![CDATA[". Checking its two brackets costs far less than startsWith. */
 export const startsCdata = (text: string, at: number): boolean =>
-  at + 8 < text.length && text.charCodeAt(at + 2) === OPENING_BRACKET && text.charCodeAt(at + 8) === OPENING_BRACKET
+  at + 8 < text.length && text.charAt(at + 2) === '[' && text.charAt(at + 8) === '['
+
+/** Where the next match of a sticky or global pattern ends, or -1. Unlike exec, this makes no array. */
+export function endOfMatch(pattern: RegExp, text: string, at: number): number {
+  pattern.lastIndex = at
+  return pattern.test(text) ? pattern.lastIndex : -1
+}
+
+export const LOWER_CASE_BIT = 32
+
+/** Adds a letter to a key. */
+export const mix = (key: number, code: number): number => (key * 37 + (code | LOWER_CASE_BIT)) & 0x3fffffff
+
+/** Tags are told apart by a number made from their name, whatever its case, so that reading one makes no strings. */
+export const keyOf = (name: string): number => [...name].reduce((key, letter) => mix(key, letter.charCodeAt(0)), 0)

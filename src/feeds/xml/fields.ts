@@ -1,77 +1,140 @@
 import type { FeedItem, Time } from '@/src/types'
-import type { Attributes, TagSpan } from './attributes'
-import type { Child, Children } from './children'
+import { attributesOf, type Attributes, type TagSpan } from './attributes'
+import { CDATA_END, CDATA_START, startsCdata } from './characters'
+import { byField, type Child, type Fields } from './children'
 import { parseDate } from '../dates/dates'
-import { canonicalLink, resolveLink } from '../links/links'
+import { LinkCleaner, resolveLink } from '../links/links'
+import { withoutOutlet, type Headline } from '../summary/headline'
+import { readSummary } from '../summary/summary'
+import { ParagraphReader } from './paragraphs'
 import { bareValue, detach, plainText } from './text'
+import { SLOT } from './vocabulary'
 
 const MAX_TITLE_LENGTH = 300
-const MAX_SUMMARY_LENGTH = 300
 const MAX_CATEGORY_LENGTH = 100
 const MAX_CATEGORIES = 50
 
-/** What an item inherits from its feed. */
-export interface Scope {
-  base: string
-  language: string | null
-}
-
 /** The address that relative links start from inside an element with these attributes. */
-export function baseWithin(attributes: Attributes, outerBase: string): string {
-  const base = attributes.get('xml:base')
+export function baseWithin(attributes: Attributes | null, outerBase: string): string {
+  const base = attributes?.get('xml:base')
   return base ? resolveLink(base, outerBase) : outerBase
-}
-
-const readTitle = (parent: Children, child: Child): string =>
-  plainText(parent.contentOf(child), MAX_TITLE_LENGTH, parent.attributesOf(child).get('type') === 'text')
-
-const readSummary = (parent: Children, child: Child): string => plainText(parent.contentOf(child), MAX_SUMMARY_LENGTH)
-
-const readCategory = (parent: Children, child: Child): string =>
-  plainText(parent.contentOf(child), MAX_CATEGORY_LENGTH) || plainText(parent.attributesOf(child).get('term') ?? '', MAX_CATEGORY_LENGTH)
-
-/** An id is often the article's address, but never a relative one. */
-const readId = (parent: Children, child: Child): string | null =>
-  parent.attributesOf(child).get('ispermalink')?.toLowerCase() === 'false' ? null : canonicalLink(bareValue(parent.contentOf(child)))
-
-function readLink(parent: Children, child: Child, itemBase: () => string, anyType: boolean): string | null {
-  const attributes = parent.attributesOf(child)
-  const rel = attributes.get('rel')
-  const type = attributes.get('type')
-  if ((rel && rel.toLowerCase() !== 'alternate') || (type && !anyType && !/html/i.test(type))) return null
-  const written = attributes.get('href') ?? bareValue(parent.contentOf(child))
-  // Nearly all are absolute. A placeholder such as "#" or "no link" must not pass for a relative one.
-  return (
-    canonicalLink(written) ?? (/^[^\s#]\S*$/.test(written) ? canonicalLink(resolveLink(written, baseWithin(attributes, itemBase()))) : null)
-  )
-}
-
-/** Null for an item without a title or a web link. */
-export function readItem(children: Children, itemTag: TagSpan, feed: Scope): FeedItem | null {
-  const base = (): string => baseWithin(children.attributesOf(itemTag), feed.base)
-  const readDate = (parent: Children, child: Child): Time | null => parseDate(bareValue(parent.contentOf(child)), feed.language)
-  const title = children.first('title', readTitle)
-  const link =
-    children.first('link', (parent, child) => readLink(parent, child, base, false)) ??
-    children.first('link', (parent, child) => readLink(parent, child, base, true)) ??
-    children.first('id', readId) ??
-    canonicalLink(children.attributesOf(itemTag).get('rdf:about') ?? '')
-  if (!title || !link) return null
-  const categories: string[] = []
-  children.all('category').forEach((child) => {
-    const category = categories.length < MAX_CATEGORIES && readCategory(children, child)
-    if (category) categories.push(category)
-  })
-  return {
-    title,
-    link: detach(link),
-    summary: children.first('summary', readSummary) ?? '',
-    publishedAt: children.first('published', readDate) ?? children.first('updated', readDate),
-    categories
-  }
 }
 
 /** The ISO 639-1 code that a language tag starts with. */
 export const languageOf = (tag: string): string | null => /^[a-z]{2}(?![a-z])/.exec(tag.toLowerCase())?.[0] ?? null
 
-export const readFeedTitle = (header: Children): string => header.first('title', readTitle) ?? ''
+/** Reads the values of one feed's elements. A field's value is the first that its children give. */
+export class FieldReader {
+  language: string | null = null
+  feedTitle = ''
+  private readonly links = new LinkCleaner()
+  private readonly paragraphs = new ParagraphReader()
+
+  /** `base` is where the feed's relative links start. */
+  constructor(
+    private readonly text: string,
+    public base: string
+  ) {}
+
+  /** Null for an item without a title or a web link. */
+  item(children: Child[], itemTag: TagSpan): FeedItem | null {
+    const fields = byField(children)
+    const written = this.title(fields[SLOT.title])
+    const link =
+      this.link(fields[SLOT.link], itemTag, false) ??
+      this.link(fields[SLOT.link], itemTag, true) ??
+      this.id(fields[SLOT.id]) ??
+      this.links.clean(attributesOf(this.text, itemTag)?.get('rdf:about') ?? '')
+    if (!written || !link) return null
+    const source = fields[SLOT.source]
+    const outlet = source ? this.title(source.inner ? byField(source.inner)[SLOT.title] : source) : ''
+    const title = outlet ? withoutOutlet(written, outlet) : written
+    const headline = { title, link, outlet, feedTitle: this.feedTitle }
+    return {
+      title,
+      link: detach(link),
+      summary: detach(this.summary(fields[SLOT.summary], headline) || this.mediaSummary(fields, headline, false)),
+      publishedAt: this.date(fields[SLOT.date]),
+      categories: this.categories(fields[SLOT.category])
+    }
+  }
+
+  title(first: Child | undefined): string {
+    let title = ''
+    for (let child = first; child && !title; child = child.next)
+      title = plainText(this.contentOf(child), MAX_TITLE_LENGTH, attributesOf(this.text, child)?.get('type') === 'text', this.paragraphs)
+    return title
+  }
+
+  private link(first: Child | undefined, itemTag: TagSpan, anyType: boolean): string | null {
+    for (let child = first; child; child = child.next) {
+      const attributes = attributesOf(this.text, child)
+      const rel = attributes?.get('rel')
+      const type = attributes?.get('type')
+      if ((rel && rel.toLowerCase() !== 'alternate') || (type && !anyType && !/html/i.test(type))) continue
+      const written = attributes?.get('href') ?? bareValue(this.contentOf(child))
+      const link = this.links.clean(written) ?? this.relativeLink(written, attributes, itemTag)
+      if (link) return link
+    }
+    return null
+  }
+
+  private relativeLink(written: string, attributes: Attributes | null, itemTag: TagSpan): string | null {
+    // A placeholder such as "#" or "no link" must not pass for a relative link.
+    if (!/^[^\s#]\S*$/.test(written)) return null
+    return this.links.clean(resolveLink(written, baseWithin(attributes, baseWithin(attributesOf(this.text, itemTag), this.base))))
+  }
+
+  /** An id is often the article's address, but never a relative one. */
+  private id(first: Child | undefined): string | null {
+    for (let child = first; child; child = child.next) {
+      const isAddress = attributesOf(this.text, child)?.get('ispermalink')?.toLowerCase() !== 'false'
+      const link = isAddress && this.links.clean(bareValue(this.contentOf(child)))
+      if (link) return link
+    }
+    return null
+  }
+
+  private summary(first: Child | undefined, headline: Headline): string {
+    let summary = ''
+    for (let child = first; child && !summary; child = child.next) summary = readSummary(this.contentOf(child), headline, this.paragraphs)
+    return summary
+  }
+
+  /** A `media:description` is a caption if it is inside a picture, or beside a credit outside a video or audio recording. */
+  private mediaSummary(fields: Fields, headline: Headline, inRecording: boolean): string {
+    let summary = fields[SLOT.mediaCredit] && !inRecording ? '' : this.summary(fields[SLOT.mediaDescription], headline)
+    for (let child = fields[SLOT.media]; child && !summary; child = child.next) {
+      if (!child.inner) continue
+      const attributes = attributesOf(this.text, child)
+      const isRecording = /^(?:video|audio)/.test(attributes?.get('medium') ?? attributes?.get('type') ?? '')
+      // A group has no address of its own.
+      if (isRecording || !attributes?.get('url')) summary = this.mediaSummary(byField(child.inner), headline, isRecording)
+    }
+    return summary
+  }
+
+  private date(first: Child | undefined): Time | null {
+    let time: Time | null = null
+    for (let child = first; child && !time; child = child.next) time = parseDate(bareValue(this.contentOf(child)), this.language)
+    return time
+  }
+
+  private categories(first: Child | undefined): string[] {
+    const categories: string[] = []
+    for (let child = first; child && categories.length < MAX_CATEGORIES; child = child.next) {
+      const category =
+        plainText(this.contentOf(child), MAX_CATEGORY_LENGTH, false, this.paragraphs) ||
+        plainText(attributesOf(this.text, child)?.get('term') ?? '', MAX_CATEGORY_LENGTH, false, this.paragraphs)
+      if (category) categories.push(category)
+    }
+    return categories
+  }
+
+  /** Without the CDATA marks around it, so that the rest can pass as plain text. */
+  private contentOf({ tagEnd, contentEnd }: Child): string {
+    const { text } = this
+    const isWrapped = text[tagEnd] === '<' && startsCdata(text, tagEnd) && text[contentEnd - 1] === '>' && text[contentEnd - 2] === ']'
+    return isWrapped ? text.slice(tagEnd + CDATA_START.length, contentEnd - CDATA_END.length) : text.slice(tagEnd, contentEnd)
+  }
+}

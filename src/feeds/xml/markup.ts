@@ -1,44 +1,141 @@
+import { endOfMatch, keyOf, LOWER_CASE_BIT, mix } from './characters'
+
 // Feeds hold HTML as it is, escaped, and by mistake escaped twice.
-const ESCAPED_LESS = '&(?:amp;)?(?:lt|#0?60|#x3c);'
-const ESCAPED_GREATER = '&(?:amp;)?(?:gt|#0?62|#x3e);'
-const GREATER = `(?:>|${ESCAPED_GREATER})`
+const ANY_ESCAPED_LESS = '&(?:amp;)?(?:[lL][tT]|#0?60|#[xX]3[cC]);'
+const ANY_ESCAPED_GREATER = '&(?:amp;)?(?:[gG][tT]|#0?62|#[xX]3[eE]);'
+const ANY_GREATER = `(?:>|${ANY_ESCAPED_GREATER})`
 const QUOTED = `"[^"]*"|'[^']*'|&quot;[^&]*(?:&(?!quot;)[^&]*)*&quot;`
-// Nothing after the name can fail to match, so the pattern never backtracks.
-const ATTRIBUTES = `[^<>&=]*(?:(?:=(?:${QUOTED})?|(?!${ESCAPED_LESS}|${ESCAPED_GREATER})&)[^<>&=]*)*`
-const TAG = new RegExp(`(<|${ESCAPED_LESS})(?:(!--)|([/!?]?)([a-z][\\w:-]*)(${ATTRIBUTES})${GREATER}?)`, 'iy')
-const COMMENT_END = new RegExp(`--${GREATER}`, 'gi')
+const ESCAPED_LESS = new RegExp(ANY_ESCAPED_LESS, 'y')
+// No part of this can fail to match, so it never backtracks.
+const REST_OF_TAG = new RegExp(
+  `[^<>&=]*(?:(?:=(?:${QUOTED})?|(?!${ANY_ESCAPED_LESS}|${ANY_ESCAPED_GREATER})&)[^<>&=]*)*${ANY_GREATER}?`,
+  'y'
+)
+const COMMENT_END = new RegExp(`--${ANY_GREATER}`, 'g')
+const SELF_CLOSING = new RegExp(`/${ANY_GREATER}$`)
+const CLASSES = /\sclass=(?:["']|&[#\w;]{3,9};)?([\w -]{1,300})/
+/** A class that says what its element is. "has-caption" and "tag-credit" only say something about an article. */
+const HIDDEN_CLASS =
+  /(?:^| )(?!(?:has|with|no|tag|category)-)(?:[\w-]*[_-]|image|img|photo|slide)?(?:caption|credits?|byline|copyright|legende?|bildunterschrift|(?:image|img|photo)[_-]desc\w*|related|read-?more|more-link|screen-reader|sr-only|visually-hidden)(?:[_-]+(?:text|link|posts|articles))?(?= |$)/i
 
-const words = (list: string): string[] => list.split(' ')
-const INLINE = new Set(words('a abbr b bdi bdo cite code em font i mark q s small span strong sub sup time u wbr'))
-const OFTEN_UNCLOSED = new Set(words('br hr img li p wbr'))
-const END_OF_HIDDEN = new Map(words('script style figcaption noscript').map((name) => [name, new RegExp(`/${name}\\s*${GREATER}`, 'gi')]))
+/** What a tag does to the text around it. */
+export type Role = 'inline' | 'link' | 'time' | 'space' | 'picture' | 'lineBreak' | 'block' | 'figure'
 
-interface Markup {
-  end: number
-  /** Whether the text on its two sides are separate words. */
-  separates: boolean
+interface HtmlElement {
+  role: Role
+  /** Whether its content is never part of the story's text. */
+  hidden: boolean
+  /** "optional" if feeds often leave out the closing tag. */
+  closingTag: 'required' | 'optional' | 'none'
 }
 
-function endOf(pattern: RegExp, html: string, from: number): number {
-  pattern.lastIndex = from
-  return pattern.test(html) ? pattern.lastIndex : html.length
-}
+const elements = (names: string, role: Role, traits: Partial<HtmlElement> = {}): [number, HtmlElement][] =>
+  names.split(' ').map((name) => [keyOf(name), { role, hidden: false, closingTag: 'required', ...traits }])
 
-/**
- * The tag, comment or hidden element that starts at `at`, if any. "<18s" and "<Interview>" are words of a headline,
- * so a bare name counts only in a text that also closes a tag. `closesTags` keeps that answer for each way of writing "<".
- */
-export function markupAt(html: string, at: number, closesTags: Record<string, boolean>): Markup | null {
-  TAG.lastIndex = at
-  const match = TAG.exec(html)
-  if (!match) return null
-  const end = TAG.lastIndex
-  if (match[2]) return { end: endOf(COMMENT_END, html, end), separates: false }
-  const less = match[1]
-  const name = match[4].toLowerCase()
-  if (!match[3] && !OFTEN_UNCLOSED.has(name) && !match[5].includes('=')) {
-    if (!(closesTags[less] ??= html.includes(`${less}/`))) return null
+const ELEMENTS = new Map([
+  ...elements('abbr b bdi bdo big cite code del em font i ins mark q s small span strong sub sup u', 'inline'),
+  ...elements('wbr', 'inline', { closingTag: 'none' }),
+  ...elements('a', 'link'),
+  ...elements('time', 'time'),
+  ...elements('img', 'picture', { closingTag: 'none' }),
+  ...elements('br', 'lineBreak', { closingTag: 'none' }),
+  ...elements('article blockquote center dd div dl dt h1 h2 h3 h4 h5 h6 main ol pre section table td th tr ul', 'block'),
+  ...elements('figure', 'figure'),
+  ...elements('hr', 'block', { closingTag: 'none' }),
+  ...elements('li p', 'block', { closingTag: 'optional' }),
+  ...elements('address aside caption figcaption footer header nav', 'block', { hidden: true }),
+  ...elements('audio button iframe noscript script style svg video', 'space', { hidden: true })
+])
+const UNKNOWN: HtmlElement = { role: 'space', hidden: false, closingTag: 'required' }
+
+/** Reads the HTML tags in a field's content. */
+export class MarkupReader {
+  role: Role = 'inline'
+  closing = false
+  /** Where the tag ends, or a hidden element as a whole. */
+  end = 0
+  private html = ''
+  private key = 0
+  private nameEnd = 0
+  private hasAttributes = false
+  /** Whether the text has a closing tag, by the length of the way in which it writes "<". */
+  private closesTags: boolean[] = []
+
+  open(html: string): void {
+    this.html = html
+    if (this.closesTags.length > 0) this.closesTags = []
   }
-  const hidden = !match[3] && !match[5].endsWith('/') && END_OF_HIDDEN.get(name)
-  return { end: hidden ? endOf(hidden, html, end) : end, separates: !INLINE.has(name) }
+
+  /** False if the "<" or "&" here starts no tag or comment. */
+  read(at: number, isLess: boolean): boolean {
+    const { html } = this
+    const afterLess = isLess ? at + 1 : html.startsWith('&lt;', at) ? at + 4 : endOfMatch(ESCAPED_LESS, html, at)
+    if (afterLess < 0 || afterLess >= html.length) return false
+    const first = html.charAt(afterLess)
+    if (first === '!' && html.startsWith('--', afterLess + 1)) return this.readComment(afterLess + 3)
+    this.closing = first === '/'
+    const opening = !this.closing && first !== '!' && first !== '?'
+    if (!this.readTag(opening ? afterLess : afterLess + 1)) return false
+    const element = ELEMENTS.get(this.key) ?? UNKNOWN
+    this.role = element.role
+    if (!opening || element.closingTag === 'none' || (!this.hasAttributes && element.closingTag === 'optional')) return true
+    const attributes = this.hasAttributes ? html.slice(this.nameEnd, this.end) : ''
+    // "<Interview>" is a word of a headline, so a bare name is a tag only in a text that also closes one.
+    if (element.closingTag === 'required' && !(attributes && attributes.includes('='))) {
+      if (!(this.closesTags[afterLess - at] ??= html.includes(html.slice(at, afterLess) + '/'))) return false
+    }
+    const hidden = element.hidden || (attributes && attributes.includes('class=') && HIDDEN_CLASS.test(CLASSES.exec(attributes)?.[1] ?? ''))
+    if (hidden && !SELF_CLOSING.test(attributes)) this.skipElement(html.slice(at, afterLess), element)
+    return true
+  }
+
+  private readComment(from: number): boolean {
+    const end = endOfMatch(COMMENT_END, this.html, from)
+    this.end = end < 0 ? this.html.length : end
+    this.role = 'inline'
+    this.closing = true
+    return true
+  }
+
+  private readTag(nameStart: number): boolean {
+    if (!this.readName(nameStart)) return false
+    const { html, nameEnd } = this
+    const bareEnd = html.startsWith('&gt;', nameEnd) ? nameEnd + 4 : html.charAt(nameEnd) === '>' ? nameEnd + 1 : 0
+    this.hasAttributes = !bareEnd
+    this.end = bareEnd || endOfMatch(REST_OF_TAG, html, nameEnd)
+    return true
+  }
+
+  private readName(start: number): boolean {
+    const { html } = this
+    let key = 0
+    let at = start
+    for (; at < html.length; at++) {
+      const code = html.charCodeAt(at)
+      const isLetter = (code | LOWER_CASE_BIT) >= 97 && (code | LOWER_CASE_BIT) <= 122
+      // Digits, ":" and "-" may follow a letter.
+      if (!isLetter && (at === start || code > 58 || (code < 48 && code !== 45))) break
+      key = mix(key, code)
+    }
+    this.key = key
+    this.nameEnd = at
+    return at > start
+  }
+
+  /** Moves `end` past the closing tag of the element that was just opened, or to the end of a text that was cut inside it. */
+  private skipElement(less: string, { closingTag }: HtmlElement): void {
+    const { html, key } = this
+    this.closing = true
+    for (let depth = 1, at = html.indexOf(less, this.end); at >= 0; at = html.indexOf(less, at + 1)) {
+      const closing = html.charAt(at + less.length) === '/'
+      const nameStart = at + less.length + (closing ? 1 : 0)
+      if (!this.readName(nameStart) || this.key !== key) continue
+      depth += closing || closingTag === 'optional' ? -1 : 1
+      if (depth > 0) continue
+      if (closing) this.readTag(nameStart)
+      else this.end = at
+      return
+    }
+    this.end = html.length
+  }
 }

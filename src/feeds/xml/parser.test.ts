@@ -43,9 +43,9 @@ test('what the RSS writer wrote is read back', () => {
   const word = fc.string({ unit: fc.constantFrom(...'aZ9é新🐟&>"\'[]'), minLength: 1, maxLength: 8 })
   const line = fc.array(word, { minLength: 1, maxLength: 5 }).map((words) => words.join(' '))
   const item = fc.record({
-    title: line,
+    title: line.map((text) => `Title ${text}`),
     link: fc.nat().map((id) => `${PAGE}?id=${id}&page=2`),
-    summary: line,
+    summary: line.map((text) => `Summary ${text}`),
     publishedAt: fc.option(fc.integer({ min: 1e9, max: 2e9 }).map((seconds) => seconds * 1000)),
     categories: fc.array(line, { maxLength: 3 })
   })

@@ -1,11 +1,11 @@
 import type { FeedItem } from '@/src/types'
 import type { Work } from '@/src/work'
 import { attributesOf, type TagSpan } from './attributes'
-import { Children } from './children'
-import { baseWithin, languageOf, readFeedTitle, readItem, type Scope } from './fields'
+import { byField, Children } from './children'
+import { baseWithin, FieldReader, languageOf } from './fields'
 import { TagScanner } from './tags'
 import { bareValue } from './text'
-import { USUAL_VOCABULARY, withPrefixes } from './vocabulary'
+import { SLOT } from './vocabulary'
 
 export interface ParsedFeed {
   kind: 'rss' | 'atom'
@@ -34,24 +34,25 @@ function findRoot(text: string, tag: TagScanner): string | null {
 /** Takes the tags that follow the root, and sorts them into the feed's own children and each item's. */
 class FeedBuilder {
   private readonly items: FeedItem[] = []
-  private readonly header: Children
-  private readonly scope: Scope
+  private readonly header = new Children()
+  private readonly itemChildren = new Children()
+  private readonly fields: FieldReader
   private readonly rootKey: number
   /** The header, or the children of the item that is open. */
   private children: Children
   private itemTag: TagSpan | null = null
-  private vocabulary = USUAL_VOCABULARY
   private closed = false
   private containers = 0
+  private itemCount = 0
 
   constructor(
     private readonly text: string,
     private readonly tag: TagScanner,
     feedUrl: string
   ) {
-    this.scope = { base: feedUrl, language: null }
-    this.children = this.header = new Children(text)
-    this.rootKey = tag.key
+    this.fields = new FieldReader(text, feedUrl)
+    this.children = this.header
+    this.rootKey = tag.name.key
     this.takeContainerTag()
   }
 
@@ -62,13 +63,13 @@ class FeedBuilder {
     for (let count = 0; count < TAGS_PER_STEP && items.length < itemCount + ITEMS_PER_STEP; count++) {
       if (!tag.next()) return false
       if (tag.kind === 'other') continue
-      const meaning = this.vocabulary.get(tag.key)
+      const { meaning, key } = tag.name
       // Inside an item, a leaf named "item" or "channel" is one of the publisher's own fields.
-      if (this.itemTag && tag.kind === 'leaf') this.children.add(tag, meaning)
+      if (this.itemTag && tag.kind === 'leaf') this.children.add(tag)
       else if (meaning?.field === 'item') this.takeItemTag()
-      else if (meaning?.field === 'channel' || tag.key === this.rootKey) this.takeContainerTag()
+      else if (meaning?.field === 'channel' || key === this.rootKey) this.takeContainerTag()
       else if (meaning?.field === 'language' && !this.itemTag) this.takeLanguage()
-      else this.children.add(tag, meaning)
+      else this.children.add(tag)
     }
     return true
   }
@@ -76,9 +77,11 @@ class FeedBuilder {
   /** An item that the document ends in the middle of is left out, since its link may be cut short. */
   result(kind: ParsedFeed['kind']): ParsedFeed | null {
     const isWhole = this.closed && (this.containers >= ROOT_AND_CHANNEL || kind === 'atom')
-    return this.items.length > 0 || isWhole
-      ? { kind, title: readFeedTitle(this.header), language: this.scope.language, items: this.items }
-      : null
+    return this.items.length > 0 || isWhole ? { kind, title: this.readTitle(), language: this.fields.language, items: this.items } : null
+  }
+
+  private readTitle(): string {
+    return this.fields.title(byField(this.header.list)[SLOT.title])
   }
 
   private takeContainerTag(): void {
@@ -88,25 +91,28 @@ class FeedBuilder {
     // A feed has one root and one channel. Heeding more would let a document pile up prefixes without end.
     if (tag.kind === 'close' || this.containers++ >= ROOT_AND_CHANNEL) return
     const attributes = attributesOf(this.text, tag)
-    this.vocabulary = withPrefixes(this.vocabulary, attributes)
-    this.scope.base = baseWithin(attributes, this.scope.base)
-    this.scope.language ??= languageOf(attributes.get('xml:lang') ?? '')
+    if (!attributes) return
+    tag.learnPrefixes(attributes)
+    this.fields.base = baseWithin(attributes, this.fields.base)
+    this.fields.language ??= languageOf(attributes.get('xml:lang') ?? '')
   }
 
   private takeLanguage(): void {
-    this.scope.language = languageOf(bareValue(this.text.slice(this.tag.tagEnd, this.tag.contentEnd))) ?? this.scope.language
+    this.fields.language = languageOf(bareValue(this.text.slice(this.tag.tagEnd, this.tag.contentEnd))) ?? this.fields.language
   }
 
   private takeItemTag(): void {
     this.endItem()
     if (this.tag.kind !== 'open') return
-    this.children = new Children(this.text)
+    if (this.itemCount++ === 0) this.fields.feedTitle = this.readTitle()
+    this.children = this.itemChildren
+    this.children.clear()
     this.itemTag = { nameEnd: this.tag.nameEnd, tagEnd: this.tag.tagEnd }
   }
 
   private endItem(): void {
     this.children.stopAt(this.tag)
-    const item = this.itemTag && readItem(this.children, this.itemTag, this.scope)
+    const item = this.itemTag && this.fields.item(this.children.list, this.itemTag)
     if (item) this.items.push(item)
     this.children = this.header
     this.itemTag = null

@@ -1,23 +1,15 @@
-import { APOSTROPHE, BANG, GREATER, LESS, QUOTE, SLASH, SPACE, startsCdata } from './characters'
+import type { Attributes } from './attributes'
+import { CDATA_END, startsCdata } from './characters'
+import { TagNames, type TagName } from './tagNames'
+import { USUAL_VOCABULARY, withPrefixes } from './vocabulary'
 
-const LOWER_CASE_BIT = 32
-const LONGEST_NAME = 64
 const QUOTED_OR_END = /"[^"]*"|'[^']*'|>/g
 
-const mix = (key: number, code: number): number => (key * 37 + (code | LOWER_CASE_BIT)) & 0x3fffffff
-
-/** Tags are told apart by a number made from their name, whatever its case, so that scanning makes no strings. */
-export function keyOf(name: string): number {
-  let key = 0
-  for (let index = 0; index < name.length; index++) key = mix(key, name.charCodeAt(index))
-  return key
-}
-
-/** Steps from one "<" to the next. It only ever moves forward, so no document can make it slow. */
+/** Steps from one "<" to the next. It only ever moves forward, so its time is in line with the document's length. */
 export class TagScanner {
   /** A leaf is a whole element with no element inside, as most are. */
   kind: 'open' | 'close' | 'leaf' | 'other' = 'other'
-  key = 0
+  name: TagName
   /** Where the tag starts, where its name ends, where it ends and, in a leaf, where the content does. */
   start = 0
   nameEnd = 0
@@ -25,76 +17,84 @@ export class TagScanner {
   contentEnd = 0
   private following: number
   private greater = -1
+  private names: TagNames
 
   constructor(private readonly text: string) {
+    this.names = new TagNames(text, USUAL_VOCABULARY)
+    this.name = this.names.none
     this.following = this.nextLess(0)
   }
 
   /** False at the end of the document. */
   next(): boolean {
     const { text, following: start } = this
-    if (start >= text.length) return false
+    if (start + 1 >= text.length) return false
     this.start = start
     this.kind = 'other'
-    const first = text.charCodeAt(start + 1)
-    if (first === BANG) {
-      this.skipSection()
+    const first = text[start + 1]
+    if (first === '!') {
+      this.following = this.afterSection(start)
       return true
     }
-    let at = first === SLASH ? start + 2 : start + 1
-    const limit = Math.min(at + LONGEST_NAME, text.length)
-    let key = 0
-    let code = 0
-    for (; at < limit; at++) {
-      code = text.charCodeAt(at)
-      if (code <= GREATER && (code <= SPACE || code >= LESS || code === SLASH)) break
-      key = mix(key, code)
-    }
-    this.following = this.nextLess(code === GREATER ? at + 1 : at)
-    const last = code === GREATER ? at : this.endOfAttributes(at)
+    const nameStart = first === '/' ? start + 2 : start + 1
+    const name = (this.name = this.names.read(nameStart, first === '/', this.name))
+    const nameEnd = nameStart + name.written.length
+    const bare = name.followedBy === '>'
+    this.following = this.nextLess(bare ? nameEnd + 1 : nameEnd)
+    const last = bare ? nameEnd : this.endOfAttributes(nameEnd)
     if (last >= this.following) return true
-    this.key = key
-    this.nameEnd = at
+    this.nameEnd = nameEnd
     this.tagEnd = this.contentEnd = last + 1
-    if (first === SLASH) this.kind = 'close'
-    else this.kind = (last > at && text.charCodeAt(last - 1) === SLASH) || this.takeClosingTag(first) ? 'leaf' : 'open'
+    if (first === '/') this.kind = 'close'
+    else this.kind = (!bare && text[last - 1] === '/') || this.takeClosingTag(first, nameEnd - nameStart) ? 'leaf' : 'open'
     return true
   }
 
-  /** Passes a CDATA section, a comment or a declaration. */
-  private skipSection(): void {
-    const { text, following } = this
-    const closer = startsCdata(text, following) ? ']]>' : text.startsWith('--', following + 2) ? '-->' : '!'
-    this.following = this.nextLess(this.find(closer, following) + closer.length)
+  /** From here on, knows the prefixes that these attributes declare. */
+  learnPrefixes(attributes: Attributes): void {
+    const vocabulary = withPrefixes(this.names.vocabulary, attributes)
+    if (vocabulary === this.names.vocabulary) return
+    this.names = new TagNames(this.text, vocabulary)
+    this.name = this.names.none
+  }
+
+  /** The next "<" after a CDATA section, a comment or a declaration. */
+  private afterSection(start: number): number {
+    const { text } = this
+    const closer = startsCdata(text, start) ? CDATA_END : text.startsWith('--', start + 2) ? '-->' : '!'
+    const end = text.indexOf(closer, start)
+    return end < 0 ? text.length : this.nextLess(end + closer.length)
   }
 
   /** The next tag is taken for this element's own if it closes a name of the same length and first letter. */
-  private takeClosingTag(firstLetter: number): boolean {
+  private takeClosingTag(firstLetter: string, length: number): boolean {
     const { text } = this
-    if (text.charCodeAt(this.following + 1) === BANG) this.skipSection()
-    const at = this.following
-    const last = at + 1 + this.nameEnd - this.start
-    if (text.charCodeAt(at + 1) !== SLASH || text.charCodeAt(at + 2) !== firstLetter || text.charCodeAt(last) !== GREATER) return false
+    let at = this.following
+    if (at + 1 < text.length && text[at + 1] === '!') at = this.following = this.afterSection(at)
+    const last = at + 2 + length
+    if (last >= text.length || text[at + 1] !== '/' || text[at + 2] !== firstLetter || text[last] !== '>') return false
     this.contentEnd = at
     this.following = this.nextLess(last + 1)
     return true
   }
 
   private nextLess(from: number): number {
-    return from < this.text.length && this.text.charCodeAt(from) === LESS ? from : this.find('<', from)
-  }
-
-  private find(mark: string, from: number): number {
-    const index = this.text.indexOf(mark, from)
-    return index < 0 ? this.text.length : index
+    const { text } = this
+    if (from < text.length && text[from] === '<') return from
+    const index = text.indexOf('<', from)
+    return index < 0 ? text.length : index
   }
 
   private endOfAttributes(from: number): number {
-    if (this.greater < from) this.greater = this.find('>', from)
-    const before = this.text.charCodeAt(this.greater - 1)
-    if (before === QUOTE || before === SLASH || before === APOSTROPHE || this.greater >= this.following) return this.greater
+    const { text } = this
+    if (this.greater < from) {
+      const index = text.indexOf('>', from)
+      this.greater = index < 0 ? text.length : index
+    }
+    const before = text[this.greater - 1]
+    if (before === '"' || before === '/' || before === "'" || this.greater >= this.following) return this.greater
     // This ">" may be inside a quoted value.
-    const rest = this.text.slice(from, this.following)
+    const rest = text.slice(from, this.following)
     QUOTED_OR_END.lastIndex = 0
     for (let match; (match = QUOTED_OR_END.exec(rest));) if (match[0] === '>') return from + match.index
     return this.greater

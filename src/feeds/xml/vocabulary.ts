@@ -1,7 +1,10 @@
 import type { Attributes } from './attributes'
-import { keyOf } from './tags'
+import { keyOf } from './characters'
 
-/** The elements that are read, in lower case and under their usual prefixes. Each list is in order of preference. */
+const PUBLISHED = ['pubdate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date', 'date', 'dcterms:created']
+const UPDATED = ['updated', 'atom:updated', 'modified', 'dcterms:modified']
+
+/** The elements that are read, in lower case and under their usual prefixes. Each list but the categories' is in order of preference. */
 const NAMES = {
   channel: ['channel'],
   item: ['item', 'entry', 'atom:entry'],
@@ -10,8 +13,11 @@ const NAMES = {
   link: ['feedburner:origlink', 'link', 'atom:link'],
   id: ['guid', 'id', 'atom:id'],
   summary: ['description', 'summary', 'atom:summary', 'dc:description', 'content:encoded', 'content', 'atom:content'],
-  published: ['pubdate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date', 'date', 'dcterms:created'],
-  updated: ['updated', 'atom:updated', 'modified', 'dcterms:modified'],
+  media: ['media:group', 'media:content'],
+  mediaDescription: ['media:description'],
+  mediaCredit: ['media:credit'],
+  source: ['source', 'atom:source', 'dc:source'],
+  date: [...PUBLISHED, ...UPDATED],
   category: ['category', 'atom:category', 'dc:subject']
 }
 
@@ -22,22 +28,31 @@ const USUAL_PREFIXES: [RegExp, string][] = [
   [/purl\.org\/dc\/elements/, 'dc:'],
   [/purl\.org\/dc\/terms/, 'dcterms:'],
   [/modules\/content/, 'content:'],
+  [/search\.yahoo\.com\/mrss/, 'media:'],
   [/feedburner|pheedo/, 'feedburner:']
 ]
 
 export type Field = keyof typeof NAMES
 
+/** A number for each field, since an array is quicker to fill than an object. */
+export const SLOT = Object.fromEntries(Object.keys(NAMES).map((field, slot) => [field, slot])) as Record<Field, number>
+
 export interface Meaning {
   field: Field
+  slot: number
   /** 0 for the field's preferred element. */
   rank: number
 }
 
 /** By tag key. */
-type Vocabulary = ReadonlyMap<number, Meaning>
+export type Vocabulary = ReadonlyMap<number, Meaning>
 
 const KNOWN = Object.entries(NAMES).flatMap(([field, names]) =>
-  names.map((name, rank) => ({ name, prefix: name.slice(0, name.indexOf(':') + 1), meaning: { field: field as Field, rank } }))
+  names.map((name, index) => ({
+    name,
+    prefix: name.slice(0, name.indexOf(':') + 1),
+    meaning: { field: field as Field, slot: SLOT[field as Field], rank: field === 'category' ? 0 : index }
+  }))
 )
 
 export const USUAL_VOCABULARY: Vocabulary = new Map(KNOWN.map(({ name, meaning }) => [keyOf(name), meaning]))

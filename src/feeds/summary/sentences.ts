@@ -1,0 +1,69 @@
+import { endOfMatch, LOWER_CASE_BIT } from '../xml/characters'
+
+// Written without \p{…}, which Babel expands into very large classes for Hermes.
+const PUNCTUATION = '\\s!-/:-@[-`{-~\\xa1-\\xbf،؛؟۔।॥၊။።\\u2000-\\u2bff\\u3000-\\u3003\\u3008-\\u301f！（），．：；？＞｜'
+const NOT_LETTERS = new RegExp(`[${PUNCTUATION}]+`, 'g')
+const LETTER = new RegExp(`[^${PUNCTUATION}]`)
+
+const SENTENCE_END = /[.!?…؟।۔።။]["'”“’»)\]]? |[。！？][」』）]? ?/g
+const FULL_STOPS = '.。．।۔።။'
+const STOPS = `${FULL_STOPS}!?…！？؟`
+const CLOSERS = '"\'”“’»«)]」』）'
+const OTHER_ENDINGS = ':;,：；，、،؛-–—'
+/** Thai ends a sentence with a space alone. */
+const STOP_BY_SCRIPT: [RegExp, string][] = [
+  [/[\u3040-\u30ff\u4e00-\u9fff]/, '。'],
+  [/[\u0900-\u09ff]/, '।'],
+  [/[\u1000-\u109f]/, '။'],
+  [/[\u1200-\u137f]/, '።'],
+  [/[\u0e00-\u0e7f]/, '']
+]
+const FIRST_WITH_OWN_STOP = '\u0900'
+
+/** A text without its case, spaces and punctuation, for comparing. Feeds often spell these differently in a title and a summary. */
+export const lettersOf = (text: string): string => text.toLowerCase().replace(NOT_LETTERS, '')
+
+/** The first letters are compared first, which rules out most pairs at a fraction of the cost. */
+export const haveSameLetters = (a: string, b: string): boolean =>
+  (a.charCodeAt(0) === b.charCodeAt(0) ||
+    a.charAt(0).toLowerCase() === b.charAt(0).toLowerCase() ||
+    !hasLetters(a.charAt(0)) ||
+    !hasLetters(b.charAt(0))) &&
+  lettersOf(a) === lettersOf(b)
+
+export function hasLetters(text: string): boolean {
+  if (text === '') return false
+  // Most text starts with one of a to z, which is quicker to test.
+  const first = text.charCodeAt(0) | LOWER_CASE_BIT
+  return (first >= 97 && first <= 122) || LETTER.test(text)
+}
+
+export const startsLowerCase = (text: string): boolean => text !== '' && text.charAt(0) !== text.charAt(0).toUpperCase()
+
+export const wordCount = (text: string): number => text.trim().split(' ').length
+
+/** The last character that is no closing quote or bracket. */
+function lastMark(text: string): string {
+  let at = text.length - 1
+  while (at > 0 && (CLOSERS.includes(text.charAt(at)) || text.charAt(at) === ' ')) at--
+  return at < 0 ? ' ' : text.charAt(at)
+}
+
+export const endsSentence = (text: string): boolean => text.charAt(text.length - 1) === '.' || STOPS.includes(lastMark(text))
+
+/** An ellipsis is no full stop. */
+export const endsInFullStop = (text: string): boolean => FULL_STOPS.includes(lastMark(text)) && !text.endsWith('..')
+
+/** Where the first sentence that starts after `from` does, or -1. */
+export function nextSentence(text: string, from: number): number {
+  const start = endOfMatch(SENTENCE_END, text, from)
+  return start < text.length ? start : -1
+}
+
+/** The text with a full stop, unless it already ends in punctuation. */
+export function withStop(text: string): string {
+  if (text.charAt(text.length - 1) === '.') return text
+  const last = lastMark(text)
+  if (STOPS.includes(last) || OTHER_ENDINGS.includes(last)) return text
+  return text + ((last >= FIRST_WITH_OWN_STOP ? STOP_BY_SCRIPT.find(([script]) => script.test(last))?.[1] : undefined) ?? '.')
+}

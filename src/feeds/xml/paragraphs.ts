@@ -1,0 +1,171 @@
+import { decodeEntity } from 'html-entities'
+import { CDATA_END, CDATA_START, endOfMatch, startsCdata } from './characters'
+import { MarkupReader, type Role } from './markup'
+
+export const MAX_READ = 64_000
+
+/** Words with single spaces between them, and about as many as a summary takes. */
+const WORDS = /[^\0- &<\]\x7f-\xa0\u2028\u2029]+(?: [^\0- &<\]\x7f-\xa0\u2028\u2029]+){0,55}/y
+const SPACES = /\s+/y
+/** Many feeds escape their entities a second time. */
+const ENTITY = /&(?:amp;|#0?38;)?(#?\w{1,32};)?/y
+const LINE_FEED = 10
+const AMPERSAND = 38
+const LESS = 60
+const CLOSING_BRACKET = 93
+
+const isSpace = (code: number): boolean => code === 32 || (code >= 9 && code <= 13) || code === 0xa0 || code === 0x2028 || code === 0x2029
+const isBlank = (code: number): boolean => code <= 32 || (code >= 0x7f && (code < 0xa0 || isSpace(code)))
+
+/** Whether the content is already one tidy line of plain text, as most titles are. */
+export const isPlainLine = (content: string): boolean => endOfMatch(WORDS, content, 0) === content.length
+
+export interface Link {
+  /** Its place in the paragraph's text. */
+  start: number
+  end: number
+  /** The opening tag, as written. */
+  tag: string
+}
+
+/** The text between two block tags or line breaks, with what its markup says about it. Places are in `text`. */
+export interface Paragraph {
+  text: string
+  /** False if reading stopped at the length that was asked for. */
+  whole: boolean
+  /** Only a `<br>` parts it from the text before. */
+  afterLineBreak: boolean
+  afterPicture: boolean
+  inFigure: boolean
+  links: Link[]
+  /** Where the first tag or new line falls, or 0. */
+  firstBreak: number
+  /** Where the last inline element other than a link opens, or -1. */
+  lastElement: number
+  /** Where the last `<time>` opens and closes, or -1. */
+  timeStart: number
+  timeEnd: number
+}
+
+/**
+ * Turns a field's content into plain text a paragraph at a time, since many feeds carry whole articles and only the start is wanted.
+ * Its own fields describe the latest paragraph, because making an object for each is slow on Hermes.
+ */
+export class ParagraphReader implements Paragraph {
+  text = ''
+  whole = false
+  afterLineBreak = false
+  afterPicture = false
+  inFigure = false
+  links: Link[] = []
+  firstBreak = 0
+  lastElement = -1
+  timeStart = -1
+  timeEnd = -1
+  private readonly markup = new MarkupReader()
+  private content = ''
+  private literal = false
+  private at = 0
+  private spaced = false
+  private openLink: Link | null = null
+  /** The role of the tag that ended the latest paragraph. */
+  private endedBy: Role = 'block'
+
+  /** A `literal` content keeps what looks like tags. */
+  open(content: string, literal: boolean): void {
+    this.content = content.length > MAX_READ ? content.slice(0, MAX_READ) : content
+    this.markup.open(this.content)
+    this.literal = literal
+    this.at = 0
+    this.inFigure = false
+    this.openLink = null
+    this.endedBy = 'block'
+  }
+
+  /** Reads the next paragraph until it is longer than `length`. False if there is none. */
+  next(length: number): boolean {
+    if (this.at >= this.content.length) return false
+    this.text = ''
+    this.whole = this.afterPicture = false
+    this.afterLineBreak = this.endedBy === 'lineBreak'
+    this.firstBreak = 0
+    this.lastElement = this.timeStart = this.timeEnd = -1
+    if (this.endedBy === 'figure') this.inFigure = !this.markup.closing
+    if (this.links.length > 0) this.links = []
+    if (this.openLink) this.openLink = { start: 0, end: 0, tag: this.openLink.tag }
+    this.readUpTo(length)
+    return this.text !== ''
+  }
+
+  /** Reads on in a paragraph that is not yet whole. */
+  readUpTo(length: number): void {
+    const { content, markup } = this
+    const size = content.length
+    let { at, spaced, text } = this
+    let written = text.length
+    let ended = false
+    for (let end = 0; at < size && written <= length && !ended; at = end) {
+      const code = content.charCodeAt(at)
+      let piece = ''
+      end = at + 1
+      if (code === LESS && startsCdata(content, at)) end = at + CDATA_START.length
+      else if (code === LESS || code === AMPERSAND) {
+        if (!this.literal && markup.read(at, code === LESS)) {
+          end = markup.end
+          spaced ||= markup.role === 'space' || markup.role === 'picture'
+          ended = this.takeTag(at, written)
+        } else if (code === LESS) piece = '<'
+        else {
+          ENTITY.lastIndex = at
+          const name = ENTITY.exec(content)![1]
+          end = ENTITY.lastIndex
+          piece = name ? decodeEntity('&' + name) : '&'
+          if (isBlank(piece.charCodeAt(0))) {
+            spaced ||= isSpace(piece.charCodeAt(0))
+            continue
+          }
+        }
+      } else if (code === CLOSING_BRACKET) {
+        if (content.startsWith(CDATA_END, at)) end = at + CDATA_END.length
+        else piece = ']'
+      } else if (isBlank(code)) {
+        if (!isSpace(code)) continue
+        spaced = true
+        if (code === LINE_FEED) this.firstBreak ||= written
+        if (end < size && isSpace(content.charCodeAt(end))) end = endOfMatch(SPACES, content, at)
+      } else {
+        end = endOfMatch(WORDS, content, at)
+        piece = content.slice(at, end)
+      }
+      if (!piece) continue
+      text = !written ? piece : spaced ? text + ' ' + piece : text + piece
+      written = text.length
+      spaced = false
+      const link = this.openLink
+      if (!link) continue
+      if (!link.end) this.links.push(link)
+      link.end = written
+    }
+    this.at = at
+    this.spaced = spaced
+    this.text = text
+    this.whole = ended || at >= size
+  }
+
+  /** Notes the tag that starts at `start` in the content and falls at `place` in the text. True if it ends the paragraph. */
+  private takeTag(start: number, place: number): boolean {
+    const { role, closing, end } = this.markup
+    if (place > 0 && (role === 'block' || role === 'lineBreak' || role === 'figure')) {
+      this.endedBy = role
+      return true
+    }
+    this.firstBreak ||= place
+    if (role === 'block') this.afterLineBreak = false
+    else if (role === 'link') this.openLink = closing ? null : { start: place, end: 0, tag: this.content.slice(start, end) }
+    else if (role === 'figure') this.inFigure = !closing
+    else if (role === 'picture') this.afterPicture ||= place === 0
+    else if (role === 'inline' && !closing) this.lastElement = place
+    else if (role === 'time') this[closing ? 'timeEnd' : 'timeStart'] = place
+    return false
+  }
+}
