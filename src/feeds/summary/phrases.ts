@@ -31,8 +31,8 @@ const THE_POST = anyOf(`
   Het bericht | Inlägget | Indlægget | Innlegget | Artikkeli | Artykuł | Článek | Příspěvek | Článok | Príspevok | Articolul | Objava | Članak | Чланак
   Prispevek | Įrašas | Postitus | Сообщение | Запись | Запис | Публикацията | Материалът | Το άρθρο | Artikel | Bài viết | ظهرت المقالة | نوشته | 投稿`)
 
-/** The words before the title in a blog's footer, as the group. */
-export const FOOTER_BEFORE_TITLE = new RegExp(`(?:^|[ 。])(${THE_POST} )$`)
+/** The words before the title in a blog's footer or its link to the rest, as the group. */
+export const FOOTER_BEFORE_TITLE = new RegExp(`(?:^|[ 。])((?:${THE_POST}|Continue reading) )$`)
 
 /** The words after the title, in languages whose footer starts with it. */
 export const FOOTER_AFTER_TITLE = /^ ?(?:yazısı ilk önce|bejegyzés először|最先出[现現]在|最早出現|首先出[现現]在)/

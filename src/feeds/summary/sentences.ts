@@ -1,11 +1,11 @@
-import { endOfMatch, LOWER_CASE_BIT } from '../xml/characters'
+import { endOfMatch, isAsciiLetter } from '../xml/characters'
 
 // Written without \p{…}, which Babel expands into very large classes for Hermes.
 const PUNCTUATION = '\\s!-/:-@[-`{-~\\xa1-\\xbf،؛؟۔।॥၊။።\\u2000-\\u2bff\\u3000-\\u3003\\u3008-\\u301f！（），．：；？＞｜'
 const NOT_LETTERS = new RegExp(`[${PUNCTUATION}]+`, 'g')
 const LETTER = new RegExp(`[^${PUNCTUATION}]`)
 
-const SENTENCE_END = /[.!?…؟।۔።။]["'”“’»)\]]? |[。！？][」』）]? ?/g
+const SENTENCE_END = /[.!?…؟।۔።။]["'”“’»)\]]? |[。！？…][」』）\]]? ?/g
 const FULL_STOPS = '.。．।۔።။'
 const STOPS = `${FULL_STOPS}!?…！？؟`
 const CLOSERS = '"\'”“’»«)]」』）'
@@ -31,12 +31,7 @@ export const haveSameLetters = (a: string, b: string): boolean =>
     !hasLetters(b.charAt(0))) &&
   lettersOf(a) === lettersOf(b)
 
-export function hasLetters(text: string): boolean {
-  if (text === '') return false
-  // Most text starts with one of a to z, which is quicker to test.
-  const first = text.charCodeAt(0) | LOWER_CASE_BIT
-  return (first >= 97 && first <= 122) || LETTER.test(text)
-}
+export const hasLetters = (text: string): boolean => text !== '' && (isAsciiLetter(text.charCodeAt(0)) || LETTER.test(text))
 
 export const startsLowerCase = (text: string): boolean => text !== '' && text.charAt(0) !== text.charAt(0).toUpperCase()
 

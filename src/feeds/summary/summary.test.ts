@@ -71,6 +71,7 @@ describe('a dead link', () => {
   leaves(STORY, [
     `<p>${STORY}</p> ${own('Continue reading...')}`,
     `${STORY} ${own('Endelea kusoma')}`,
+    `${STORY} Continue reading ${TITLE} →`,
     `${STORY} &gt;&gt; ${other('전체보기')}`,
     `${STORY} [${own('more')}]`,
     `${STORY} ${own(`Continue reading <span class="screen-reader-text">${TITLE}</span> →`)}`,
@@ -97,6 +98,7 @@ describe('a dead link', () => {
     `Sailings resume ${other('Leia mais')}`,
     `Sailings resume ${own('meira »')}`
   ])
+  leaves('Sailings resume…', ['Sailings resume…Read more'])
   leaves('', [own('Continue reading...')])
   keeps([
     'Island children now read more',

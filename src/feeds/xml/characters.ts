@@ -11,7 +11,9 @@ export function endOfMatch(pattern: RegExp, text: string, at: number): number {
   return pattern.test(text) ? pattern.lastIndex : -1
 }
 
-export const LOWER_CASE_BIT = 32
+const LOWER_CASE_BIT = 32
+
+export const isAsciiLetter = (code: number): boolean => (code | LOWER_CASE_BIT) >= 97 && (code | LOWER_CASE_BIT) <= 122
 
 /** Adds a letter to a key. */
 export const mix = (key: number, code: number): number => (key * 37 + (code | LOWER_CASE_BIT)) & 0x3fffffff

@@ -1,4 +1,4 @@
-import { endOfMatch, keyOf, LOWER_CASE_BIT, mix } from './characters'
+import { endOfMatch, isAsciiLetter, keyOf, mix } from './characters'
 
 // Feeds hold HTML as it is, escaped, and by mistake escaped twice.
 const ANY_ESCAPED_LESS = '&(?:amp;)?(?:[lL][tT]|#0?60|#[xX]3[cC]);'
@@ -11,6 +11,7 @@ const REST_OF_TAG = new RegExp(
   `[^<>&=]*(?:(?:=(?:${QUOTED})?|(?!${ANY_ESCAPED_LESS}|${ANY_ESCAPED_GREATER})&)[^<>&=]*)*${ANY_GREATER}?`,
   'y'
 )
+const AFTER_FIRST_LETTER = '0123456789:-'
 const COMMENT_END = new RegExp(`--${ANY_GREATER}`, 'g')
 const SELF_CLOSING = new RegExp(`/${ANY_GREATER}$`)
 const CLASSES = /\sclass=(?:["']|&[#\w;]{3,9};)?([\w -]{1,300})/
@@ -58,7 +59,7 @@ export class MarkupReader {
   private key = 0
   private nameEnd = 0
   private hasAttributes = false
-  /** Whether the text has a closing tag, by the length of the way in which it writes "<". */
+  /** Whether the text has a closing tag, for each length of "<", "&lt;" and the like. */
   private closesTags: boolean[] = []
 
   open(html: string): void {
@@ -71,7 +72,7 @@ export class MarkupReader {
     const { html } = this
     const afterLess = isLess ? at + 1 : html.startsWith('&lt;', at) ? at + 4 : endOfMatch(ESCAPED_LESS, html, at)
     if (afterLess < 0 || afterLess >= html.length) return false
-    const first = html.charAt(afterLess)
+    const first = html[afterLess]
     if (first === '!' && html.startsWith('--', afterLess + 1)) return this.readComment(afterLess + 3)
     this.closing = first === '/'
     const opening = !this.closing && first !== '!' && first !== '?'
@@ -100,7 +101,7 @@ export class MarkupReader {
   private readTag(nameStart: number): boolean {
     if (!this.readName(nameStart)) return false
     const { html, nameEnd } = this
-    const bareEnd = html.startsWith('&gt;', nameEnd) ? nameEnd + 4 : html.charAt(nameEnd) === '>' ? nameEnd + 1 : 0
+    const bareEnd = html.startsWith('&gt;', nameEnd) ? nameEnd + 4 : html[nameEnd] === '>' ? nameEnd + 1 : 0
     this.hasAttributes = !bareEnd
     this.end = bareEnd || endOfMatch(REST_OF_TAG, html, nameEnd)
     return true
@@ -112,9 +113,7 @@ export class MarkupReader {
     let at = start
     for (; at < html.length; at++) {
       const code = html.charCodeAt(at)
-      const isLetter = (code | LOWER_CASE_BIT) >= 97 && (code | LOWER_CASE_BIT) <= 122
-      // Digits, ":" and "-" may follow a letter.
-      if (!isLetter && (at === start || code > 58 || (code < 48 && code !== 45))) break
+      if (!isAsciiLetter(code) && (at === start || !AFTER_FIRST_LETTER.includes(html.charAt(at)))) break
       key = mix(key, code)
     }
     this.key = key

@@ -16,7 +16,10 @@ export function shorten(text: string, limit: number): string {
   return text.slice(0, space > limit - LONGEST_WORD ? space : limit - (splitsPair ? 2 : 1)) + '…'
 }
 
-/** An element's content as one line of plain text of at most `limit` characters. A `literal` one keeps what looks like tags. */
+/**
+ * An element's content as one line of plain text of at most `limit` characters. A `literal` one keeps what looks like tags.
+ * A caller with many to read passes its own `reader`.
+ */
 export function plainText(content: string, limit: number, literal = false, reader?: ParagraphReader): string {
   if (content.length <= limit && isPlainLine(content)) return detach(content)
   reader ??= new ParagraphReader()
