@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants'
 import pLimit from 'p-limit'
 
+import { isAdvert } from '@/src/feeds/adverts'
 import { NEVER_FETCHED, statusAfterAnswer, statusAfterFailure } from '@/src/feeds/http/status'
 import type { FeedItems, IdentifiedItem } from '@/src/stories/intake'
 import { newestItems } from '@/src/stories/retention'
@@ -60,7 +61,7 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
     if (outcome.result !== 'read') return []
     const { validators, lastFetchedAt } = store.getState().statuses[feed.id] ?? NEVER_FETCHED
     const firstFetch = validators === null || Math.abs(time - (lastFetchedAt ?? 0)) > millisecondsInHour
-    return [{ feed, firstFetch, items: await identify(newestItems(outcome.feed.items, time)) }]
+    return [{ feed, firstFetch, items: await identify(newestItems(outcome.feed.items, time).filter((item) => !isAdvert(item))) }]
   }
 
   function statusesAfter(answers: Attempt[], failures: Results['failures'], clockOffset: number): LatestNews['statuses'] {

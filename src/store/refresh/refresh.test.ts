@@ -257,3 +257,10 @@ test('a week of refreshes keeps storage and memory flat', async () => {
   expect(days[6].characters / days[2].characters).toBeCloseTo(1, 1)
   expect(JSON.stringify(phone.disk.contents)).not.toContain('/live')
 })
+
+test('an item that its publisher labels as an advert gets no bubble', async () => {
+  const phone = await createTestApp([feed('a')]).start()
+  phone.publish('a', FERRY, 'Sponsored: The quietest vacuum cleaner yet')
+  await phone.refresh()
+  expect(phone.headlines()).toEqual([FERRY])
+})
