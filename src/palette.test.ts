@@ -1,6 +1,7 @@
 import { createThemeFromSourceColor } from '@pchmn/expo-material3-theme/build/utils/createMaterial3Theme'
 
 import { CATEGORY_HUES, FALLBACK_SOURCE_COLOUR, freshnessOf, tonesOf, worldHueOf } from './palette'
+import { SCHEMES } from './schemes'
 import { contrast } from './testing/contrast'
 
 /** Ours, and wallpapers from round the colour wheel for dynamic colour. */
@@ -20,4 +21,8 @@ describe.each(['light', 'dark'])('%s', (mode) => {
 
 test('freshness falls at half an hour and at three hours', () => {
   expect([29, 30, 179, 180, null].map(freshnessOf)).toEqual(['fresh', 'recent', 'recent', 'older', 'older'])
+})
+
+test('the bundled schemes are those of the source colour', () => {
+  expect(SCHEMES).toEqual(createThemeFromSourceColor(FALLBACK_SOURCE_COLOUR))
 })

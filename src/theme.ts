@@ -1,11 +1,13 @@
-import { getMaterial3Theme } from '@pchmn/expo-material3-theme'
+import { createContext, use } from 'react'
 import { useColorScheme } from 'react-native'
 import { useTheme, type MD3Theme } from 'react-native-paper'
 
-import { CATEGORY_HUES, FALLBACK_SOURCE_COLOUR, tonesOf, worldHueOf, type Hue } from './palette'
+import { CATEGORY_HUES, tonesOf, worldHueOf, type Hue } from './palette'
+import { SCHEMES } from './schemes'
 import type { Category } from './types'
 
-export interface AppTheme extends MD3Theme {
+export interface AppTheme {
+  colors: MD3Theme['colors']
   hues: Record<Category, Hue>
   tones: Record<Category, ReturnType<typeof tonesOf>>
 }
@@ -28,10 +30,10 @@ export const TOUCH_SIZE = 44
 export const HEADER_FONT_SCALE = 1.4
 export const BUBBLE_FONT = 'RobotoCondensed_500Medium'
 
-/** Once, since working the schemes out takes tens of milliseconds. */
-const SCHEMES = getMaterial3Theme(FALLBACK_SOURCE_COLOUR)
+/** Apart from Paper's theme, which Paper copies deeply each time that one of its components draws another. */
+export const AppThemeContext = createContext<AppTheme | null>(null)
 
-export function useSystemTheme(): AppTheme {
+export function useSystemThemes(): { paper: MD3Theme; app: AppTheme } {
   const mode = useColorScheme() === 'dark' ? 'dark' : 'light'
   // Above the provider this is Paper's own theme. Importing it by name would bundle every component.
   const base = useTheme()
@@ -40,7 +42,7 @@ export function useSystemTheme(): AppTheme {
   const tones = Object.fromEntries(
     Object.entries(hues).map(([category, hue]) => [category, tonesOf(hue, colors.background, colors.onPrimary)])
   )
-  return { ...base, dark: mode === 'dark', colors, hues, tones: tones as AppTheme['tones'] }
+  return { paper: { ...base, dark: mode === 'dark', colors }, app: { colors, hues, tones: tones as AppTheme['tones'] } }
 }
 
-export const useAppTheme = (): AppTheme => useTheme<AppTheme>()
+export const useAppTheme = (): AppTheme => use(AppThemeContext)!

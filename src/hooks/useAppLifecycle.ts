@@ -1,16 +1,31 @@
+import { RobotoCondensed_500Medium } from '@expo-google-fonts/roboto-condensed/500Medium'
+import { loadAsync } from 'expo-font'
 import { addNetworkStateListener } from 'expo-network'
-import { useEffect } from 'react'
+import { useEffect, useState } from 'react'
 
 import { app, useApp } from '@/src/store/instance'
+import { BUBBLE_FONT } from '@/src/theme'
 
 import { useForeground } from './useForeground'
 
-/** Tells the store when the app is in the foreground, and what the system says of the network. */
+const nextFrame = (): Promise<number> => new Promise(requestAnimationFrame)
+
+async function load(): Promise<void> {
+  // A phone does not lay text out again when its font arrives, so the board waits for it. If it fails, the system's is used.
+  await app.loadBoard(loadAsync({ [BUBBLE_FONT]: RobotoCondensed_500Medium }).catch(() => {}))
+  // Reading the articles would hold back the stored board's first frame.
+  await nextFrame()
+  await nextFrame()
+  await app.loadNews()
+}
+
+/** Loads the store, and tells it when the app is in the foreground, and what the system says of the network. */
 export function useAppLifecycle(): void {
   const loaded = useApp((state) => state.loaded)
   const foreground = useForeground()
 
-  useEffect(() => void app.load(), [])
+  // Begun in the first render, so that storage is read while the screens mount.
+  useState(load)
 
   useEffect(() => {
     if (!loaded || !foreground) return

@@ -8,7 +8,7 @@ import { PaperProvider } from 'react-native-paper'
 import { useAppLifecycle } from '@/src/hooks/useAppLifecycle'
 import { StoryScreen } from '@/src/screens/Story'
 import { useApp } from '@/src/store/instance'
-import { useSystemTheme } from '@/src/theme'
+import { AppThemeContext, useSystemThemes } from '@/src/theme'
 
 /** TalkBack has no modal views, so what lies under the sheet must be hidden from it. */
 function HiddenUnderStory({ children }: { children: ReactNode }): ReactElement {
@@ -22,20 +22,22 @@ function HiddenUnderStory({ children }: { children: ReactNode }): ReactElement {
 
 export function RootStack(): ReactElement {
   useAppLifecycle()
-  const theme = useSystemTheme()
+  const { paper: theme, app: appTheme } = useSystemThemes()
   const base = theme.dark ? DarkTheme : DefaultTheme
 
   return (
     <GestureHandlerRootView>
-      <PaperProvider theme={theme}>
-        <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>
-          <StatusBar />
-          <HiddenUnderStory>
-            <Stack screenOptions={{ headerShown: false }} />
-          </HiddenUnderStory>
-          <StoryScreen />
-        </ThemeProvider>
-      </PaperProvider>
+      <AppThemeContext value={appTheme}>
+        <PaperProvider theme={theme}>
+          <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>
+            <StatusBar />
+            <HiddenUnderStory>
+              <Stack screenOptions={{ headerShown: false }} />
+            </HiddenUnderStory>
+            <StoryScreen />
+          </ThemeProvider>
+        </PaperProvider>
+      </AppThemeContext>
     </GestureHandlerRootView>
   )
 }

@@ -1,5 +1,3 @@
-import { RobotoCondensed_500Medium } from '@expo-google-fonts/roboto-condensed/500Medium'
-import { useFonts } from 'expo-font'
 import { Slot } from 'expo-router'
 import { useEffect, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native'
@@ -11,7 +9,6 @@ import { BOARD_NOTICES, NoticeBar } from '@/src/components/common/NoticeBar'
 import { useOnScreen } from '@/src/hooks/useOnScreen'
 import type { Viewport } from '@/src/layout/geometry'
 import { app, useApp } from '@/src/store/instance'
-import { BUBBLE_FONT } from '@/src/theme'
 
 function BoardNotices(): ReactElement | null {
   return useApp((state) => state.openStoryId === null) ? <NoticeBar aboveTabs own={BOARD_NOTICES} /> : null
@@ -22,8 +19,6 @@ export function BoardScreen(): ReactElement {
   const board = useApp((state) => state.board)
   const onScreen = useOnScreen()
   const [viewport, setViewport] = useState<Viewport | null>(null)
-  // A phone does not lay text out again when its font arrives.
-  const [hasFont, fontError] = useFonts({ [BUBBLE_FONT]: RobotoCondensed_500Medium })
 
   useEffect(() => {
     if (!onScreen) return
@@ -43,7 +38,7 @@ export function BoardScreen(): ReactElement {
     <SafeAreaView edges={['top', 'left', 'right']} style={styles.fill}>
       <BoardHeader />
       <View testID="board-area" style={styles.fill} onLayout={measure}>
-        {viewport && board && (hasFont || fontError) && <BubbleBoard board={board} viewport={viewport} onScreen={onScreen} />}
+        {viewport && board && <BubbleBoard board={board} viewport={viewport} onScreen={onScreen} />}
       </View>
       {onScreen && <BoardNotices />}
       <Slot />

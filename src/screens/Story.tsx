@@ -2,8 +2,7 @@ import { useEffect, useState, type ReactElement } from 'react'
 
 import { EmptyState } from '@/src/components/common/EmptyState'
 import { NoticeBar } from '@/src/components/common/NoticeBar'
-import { CoverageList } from '@/src/components/story/CoverageList'
-import { StoryHead } from '@/src/components/story/StoryHead'
+import { StoryContent } from '@/src/components/story/StoryContent'
 import { SLIDE_MS, StorySheet } from '@/src/components/story/StorySheet'
 import { useStoryRoute } from '@/src/hooks/useStoryRoute'
 import { t } from '@/src/locales/translate'
@@ -38,10 +37,7 @@ export function StoryScreen(): ReactElement | null {
   return (
     <StorySheet size={id === null || closing ? null : size} inUse={id !== null} onDismiss={close} overlay={id !== null && <NoticeBar />}>
       {details ? (
-        <>
-          <StoryHead details={details} onClose={close} />
-          <CoverageList details={details} />
-        </>
+        <StoryContent details={details} onClose={close} />
       ) : (
         rankedFrom && (
           <EmptyState icon="timer-sand-complete" message={t('story.gone')} steps={[{ label: t('story.toBoard'), onPress: close }]} />

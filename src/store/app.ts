@@ -24,8 +24,10 @@ export interface App {
   schedule: Pick<Schedule, 'setForeground' | 'setConnected'>
   /** The phone's clock, corrected by the hosts' if it is far off. */
   now(): Time
-  /** Reads storage and shows the cached board. It makes no network call. */
-  load(): Promise<void>
+  /** Reads a few small records, and shows the stored board once `canDraw` resolves. */
+  loadBoard(canDraw?: Promise<void>): Promise<void>
+  /** Reads the rest of storage, after `loadBoard`. Neither makes a network call. */
+  loadNews(): Promise<void>
   /** Resolves once the board shows the results, or is held. A pull ends with a notice of what it brought. */
   refresh(trigger: Exclude<Trigger, 'owed'>): Promise<void>
 }
@@ -74,12 +76,14 @@ export function createApp(services: Services): App {
     if (parts.some((part) => unread.has(part))) store.setState({ notice: { kind: 'readFailed' } })
   }
 
-  /** A few small records are enough to draw the board, so it does not wait for the articles. */
-  async function load(): Promise<void> {
-    const [record] = await Promise.all([services.storage.lastRefresh.read(), loadUnread([preferences])])
-    store.setState({ updatedAt: record.updatedAt, rankedAt: record.rankedAt })
-    await board.load()
-    const [stored] = await Promise.all([pipeline.load(record), loadUnread([sources, saved])])
+  async function loadBoard(canDraw?: Promise<void>): Promise<void> {
+    const [{ updatedAt, rankedAt }] = await Promise.all([services.storage.lastRefresh.read(), loadUnread([preferences])])
+    store.setState({ updatedAt, rankedAt })
+    await board.load(canDraw)
+  }
+
+  async function loadNews(): Promise<void> {
+    const [stored] = await Promise.all([pipeline.load(), loadUnread([sources, saved])])
     sourceList.setState({ ...stored, loaded: true })
     await board.whenCurrent()
   }
@@ -92,5 +96,5 @@ export function createApp(services: Services): App {
       store.setState({ notice: await services.run(pullNotice(requests, news, store.getState(), board.ranker(), now())) })
   }
 
-  return { store, board, preferences, saved, sources, schedule, now, load, refresh }
+  return { store, board, preferences, saved, sources, schedule, now, loadBoard, loadNews, refresh }
 }

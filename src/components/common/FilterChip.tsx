@@ -1,12 +1,13 @@
-import type { ReactElement } from 'react'
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import type { ComponentProps, ReactElement } from 'react'
 import { Pressable, StyleSheet, View } from 'react-native'
-import { Chip, Icon } from 'react-native-paper'
+import { Text } from 'react-native-paper'
 
 import { HEADER_FONT_SCALE, TOUCH_SIZE, useAppTheme } from '@/src/theme'
 
 interface Props<Value> {
   label: string
-  icon?: string
+  icon?: ComponentProps<typeof MaterialCommunityIcons>['name']
   colour: string
   role: 'radio' | 'switch'
   chosen: boolean
@@ -15,36 +16,49 @@ interface Props<Value> {
   onChoose: (value: Value) => void
 }
 
-/** Paper's chip is too low for a thumb and cannot say that it is checked, so a control of our own lies over it. */
+/** Material's chip. Paper's is too low for a thumb, cannot say that it is checked, and is slow to draw. */
 export function FilterChip<Value>({ label, icon, colour, role, chosen, value, onChoose }: Props<Value>): ReactElement {
-  const { onPrimary, background } = useAppTheme().colors
+  const { onPrimary, onSurfaceVariant, outline } = useAppTheme().colors
   return (
-    <View style={styles.target}>
-      <View aria-hidden>
-        <Chip
-          compact
-          maxFontSizeMultiplier={HEADER_FONT_SCALE}
-          mode={chosen ? 'flat' : 'outlined'}
-          icon={icon && (({ size }) => <Icon source={icon} size={size} color={chosen ? onPrimary : colour} />)}
-          textStyle={chosen && { color: onPrimary }}
-          style={chosen && [styles.filled, { backgroundColor: colour, borderColor: colour }]}>
+    <Pressable
+      role={role}
+      aria-checked={chosen}
+      aria-label={label}
+      onPress={() => onChoose(value)}
+      style={({ pressed }) => [styles.target, pressed && styles.pressed]}>
+      <View aria-hidden style={[styles.chip, chosen ? { backgroundColor: colour, borderColor: colour } : { borderColor: outline }]}>
+        {icon && (
+          <MaterialCommunityIcons
+            name={icon}
+            size={ICON_SIZE}
+            color={chosen ? onPrimary : colour}
+            allowFontScaling={false}
+            style={styles.icon}
+          />
+        )}
+        <Text variant="labelLarge" maxFontSizeMultiplier={HEADER_FONT_SCALE} style={{ color: chosen ? onPrimary : onSurfaceVariant }}>
           {label}
-        </Chip>
+        </Text>
       </View>
-      <Pressable
-        role={role}
-        aria-checked={chosen}
-        aria-label={label}
-        onPress={() => onChoose(value)}
-        style={({ pressed }) => [StyleSheet.absoluteFill, pressed && [styles.veil, { backgroundColor: background }]]}
-      />
-    </View>
+    </Pressable>
   )
 }
 
+const ICON_SIZE = 18
+
 const styles = StyleSheet.create({
   target: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center' },
-  veil: { opacity: 0.4 },
-  // The same size as an outlined chip, so that choosing one shifts no other.
-  filled: { borderWidth: 1 }
+  pressed: { opacity: 0.6 },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderWidth: 1,
+    borderRadius: 8
+  },
+  // It has its width before its font has loaded, so the row does not shift.
+  icon: { width: ICON_SIZE }
 })

@@ -32,11 +32,10 @@ function ageOf({ latestAt, timeUnknown }: RankedStory, now: Time): number | null
   return timeUnknown ? null : minutes < 60 ? minutes : minutes - (minutes % 60)
 }
 
-/** A key for each circle of another view. Those nearest to the screen take the keys of the bubbles that are nearest now. */
-export function keysForView(drawn: DrawnBubbles, circles: Circle[], sight: Sight, serial: number): string[] {
-  const spare = [...drawn].sort(([, a], [, b]) => distanceFrom(sight, a.circle) - distanceFrom(sight, b.circle)).map(([key]) => key)
-  const nearestFirst = [...circles].sort((a, b) => distanceFrom(sight, a) - distanceFrom(sight, b))
-  return circles.map((circle, index) => spare[nearestFirst.indexOf(circle)] ?? `${serial}/${index}`)
+/** A key for each circle of another view. They take the keys in use, in order, so that no bubble is mounted or moved in the tree. */
+export function keysForView(drawn: DrawnBubbles, circles: Circle[], serial: number): string[] {
+  const keys = [...drawn.keys()]
+  return circles.map((_, index) => keys[index] ?? `${serial}/${index}`)
 }
 
 /** A key for each circle after a refresh. A story that stays keeps its own. */

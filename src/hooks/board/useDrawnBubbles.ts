@@ -32,9 +32,7 @@ function queueFor(board: Board, before: DrawQueue | null, height: number): DrawQ
   const drawn = before?.drawn ?? new Map()
   const { circles, width } = board.layout
   const isRefresh = before?.board.viewKey === board.viewKey && before.board.layout.width === width
-  const keys = isRefresh
-    ? keysAfterRefresh(before.board.layout.circles, before.keys, circles, serial)
-    : keysForView(drawn, circles, sight, serial)
+  const keys = isRefresh ? keysAfterRefresh(before.board.layout.circles, before.keys, circles, serial) : keysForView(drawn, circles, serial)
   const settled = settledBubbles(board, keys, app.now())
   const target = isRefresh ? changingBubbles(drawn, settled) : settled
   return { board, serial, keys, target, ...drawTowards(drawn, target, sight, 0), isRefresh, isSettled: !isRefresh }

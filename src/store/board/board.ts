@@ -15,7 +15,7 @@ import { viewKeyOf } from './views'
 /** What the screen tells the board. The board follows the rest of the state by itself. */
 export interface BoardActions {
   /** Reads the places, and shows the stored board if the viewport is known. */
-  load(): Promise<void>
+  load(canDraw?: Promise<void>): Promise<void>
   setViewport(viewport: Viewport): void
   /** Whether the board is on screen: its tab is chosen and the app is in the foreground. */
   setVisible(visible: boolean): void
@@ -183,8 +183,8 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
 
   return {
     ranker,
-    async load() {
-      const [record] = await Promise.all([storage.board.read(), places.load(store.getState().rankedAt)])
+    async load(canDraw) {
+      const [record] = await Promise.all([storage.board.read(), places.load(store.getState().rankedAt), canDraw])
       storedBoard = record
       follow()
     },

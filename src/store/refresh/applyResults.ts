@@ -6,7 +6,7 @@ import { NEVER_FETCHED, statusAfterAnswer, statusAfterFailure } from '@/src/feed
 import type { FeedItems, IdentifiedItem } from '@/src/stories/intake'
 import { newestItems } from '@/src/stories/retention'
 import { createStoryIndex, type StoryIndex } from '@/src/stories/storyIndex'
-import type { FeedItem, FeedStatus, News, RefreshRecord, Time } from '@/src/types'
+import type { FeedItem, FeedStatus, News, Time } from '@/src/types'
 
 import { enabledSources, workingSources, type SourceList } from '../sources/sourceList'
 import type { AppStore, LatestNews, Services } from '../state'
@@ -26,7 +26,7 @@ export interface Results {
 /** The steps of a refresh after its fetches: group, store, publish. One set of results at a time. */
 export interface ResultPipeline {
   /** Reads what earlier refreshes stored. */
-  load(record: RefreshRecord): Promise<Pick<LatestNews, 'news' | 'statuses'>>
+  load(): Promise<Pick<LatestNews, 'news' | 'statuses'>>
   apply(results: Results): Promise<void>
 }
 
@@ -114,8 +114,12 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
   }
 
   return {
-    async load({ articleCount }) {
-      const [news, statuses] = await Promise.all([storage.news.read(), storage.statuses.read()])
+    async load() {
+      const [news, statuses, { articleCount }] = await Promise.all([
+        storage.news.read(),
+        storage.statuses.read(),
+        storage.lastRefresh.read()
+      ])
       index = createStoryIndex(news)
       if (news.articles.size === articleCount) return { news, statuses }
       return { news, statuses: Object.fromEntries(Object.entries(statuses).map(([id, status]) => [id, { ...status, validators: null }])) }

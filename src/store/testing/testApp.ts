@@ -84,7 +84,8 @@ export function createTestApp(catalogue, overrides = {}, stored = {}) {
       })
       phone.app.board.setViewport(VIEWPORT)
       phone.app.board.setVisible(true)
-      return phone.app
+      const { loadBoard, loadNews } = phone.app
+      return { ...phone.app, load: () => loadBoard().then(loadNews) }
     },
     /** Makes no request. */
     async start() {
