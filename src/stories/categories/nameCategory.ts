@@ -1,0 +1,44 @@
+import { CATEGORIES, type Category } from '@/src/types'
+import { fold } from '../text/folding'
+import { CATEGORY_NAMES } from './categoryNames'
+
+const WORD_BREAKS = /[\s_+-]+/g
+const APOSTROPHES = /['’ʼ]/g
+const FILLER_BEFORE =
+  /^(?:(?:us|uk|india|china|global|international|local|other|more|latest|top|noticias(?: de)?|actualites?|berita|новости|новини|اخبار) |ข่าว)/
+const FILLER_AFTER = /(?: (?:news|desk|stories|headlines|nachrichten|haberleri|समाचार)|新闻|新聞|ニュース|뉴스)$/
+/** Arabic writes its "and" against the next word. */
+const CONJUNCTIONS = / ?[,&、・·] ?| (?:and|et|y|e|und|i|a|en|in|ir|un|ja|og|och|es|si|ve|dan|na|dhe|и|і|та|και|ও|और|اور) | و ?/
+
+let knownNames: ReadonlyMap<string, Category> | undefined
+
+export const plainName = (name: string): string => fold(name).replace(APOSTROPHES, '').replace(WORD_BREAKS, ' ').trim()
+
+/** A name that counts in one language only is kept as "salute*it". */
+function listNames(): Map<string, Category> {
+  const known = new Map<string, Category>()
+  for (const [language, names] of Object.entries(CATEGORY_NAMES)) {
+    for (const category of CATEGORIES) {
+      for (const name of plainName(names[category]).split(', ')) known.set(name.endsWith('*') ? name + language : name, category)
+    }
+  }
+  return known
+}
+
+/** The category of a plain name that is listed just so. */
+export function listedCategory(name: string, language: string | null): Category | undefined {
+  knownNames ??= listNames()
+  return knownNames.get(name) ?? knownNames.get(`${name}*${language}`)
+}
+
+function categoryOfPart(part: string, language: string | null): Category | undefined {
+  return listedCategory(part, language) ?? listedCategory(part.replace(FILLER_AFTER, '').replace(FILLER_BEFORE, ''), language)
+}
+
+/** Every category that a plain name mentions: one for "us sports news" or "arts and leisure", two for "health & science". */
+export function categoriesOfName(name: string, language: string | null): Category[] {
+  const whole = categoryOfPart(name, language)
+  if (whole) return [whole]
+  const parts = name.split(CONJUNCTIONS)
+  return parts.length === 1 ? [] : [...new Set(parts.flatMap((part) => categoryOfPart(part, language) ?? []))]
+}
