@@ -1,23 +1,96 @@
+import { COUNTRIES } from '@/src/feeds/catalogue/countries'
 import { fold } from '@/src/stories/text/folding'
+
+import { countryName, otherCountryNames } from './countryNames'
 
 export interface Place {
   code: string
   name: string
 }
 
-/** Short names that people type and that are not ISO codes. */
-const NICKNAMES: Record<string, string> = { uk: 'GB', usa: 'US', uae: 'AE' }
+/** A name or a query, without case, accents, spaces or punctuation. */
+interface Spelling {
+  words: string[]
+  whole: string
+  /** Without its minor words, unless it has no others. */
+  short: string
+}
 
-const plain = (text: string): string => fold(text).replace(/[^\p{L}]/gu, '')
+/** A country's spellings, each between bars, so that one search of the text tries them all. */
+interface CountrySpellings {
+  names: string
+  /** Its everyday names from each later word on. Other names are left out, or Ireland would find the United Kingdom. */
+  endings: string
+}
 
-/** Ignores case, accents and punctuation. The best matches come first; with no query, the place in use does. */
+/** The ways in which a query can name a country, best first. */
+const MATCHES = ['exact', 'start', 'word', 'titled', 'titledStart'] as const
+type Match = (typeof MATCHES)[number]
+
+/** Spaces and punctuation. */
+const WORD_BREAKS = /[\0-/:-@[-`{-\xbf\u2000-\u206f]+/
+const SAINTS = new Set(['st', 'ste', 'sainte', 'sint'])
+const MINOR_WORDS = new Set(['the', 'of', 'and', 'islands', 'le', 'la', 'les', 'l', 'de', 'du', 'des', 'd', 'et', 'ile', 'iles'])
+const FORMAL_TITLE =
+  /\b(?:republi|kingdom|royaume|state\b|etat\b|principa|commonwealth|duch|sultanat|federation|union)[a-z ]*? (?:of|de|du|des|d) (.+)/
+
+let spellingsByCountry: ReadonlyMap<string, CountrySpellings> | undefined
+
+function spell(text: string): Spelling {
+  const words: string[] = []
+  let whole = ''
+  let short = ''
+  for (const typed of fold(text).split(WORD_BREAKS)) {
+    if (!typed) continue
+    const word = SAINTS.has(typed) ? 'saint' : typed
+    words.push(word)
+    whole += word
+    if (!MINOR_WORDS.has(word)) short += word
+  }
+  return { words, whole, short: short || whole }
+}
+
+const betweenBars = (spellings: string[]): string => `|${[...new Set(spellings)].join('|')}|`
+
+function spellCountry(country: string): CountrySpellings {
+  const everyday = [countryName(country, 'en'), countryName(country, 'fr')]
+  const endingsOf = ({ words }: Spelling): string[] =>
+    words.flatMap((word, at) => (at === 0 || MINOR_WORDS.has(word) ? [] : words.slice(at).join('')))
+  return {
+    names: betweenBars([...new Set([...everyday, ...otherCountryNames(country)])].map(spell).flatMap(({ whole, short }) => [whole, short])),
+    endings: betweenBars(everyday.map(spell).flatMap(endingsOf))
+  }
+}
+
+/** `titled` is a name after a formal title, as in "Kingdom of Spain". */
+function matchOf(country: string, { words, whole, short }: Spelling): Match | null {
+  if (!whole) return null
+  spellingsByCountry ??= new Map(COUNTRIES.map((code) => [code, spellCountry(code)]))
+  const spellings = spellingsByCountry.get(country)
+  if (!spellings) return null
+  const { names, endings } = spellings
+  if (whole === country.toLowerCase()) return 'exact'
+  if (names.includes(`|${whole}`) || names.includes(`|${short}`)) return names.includes(`|${short}|`) ? 'exact' : 'start'
+  if (endings.includes(`|${short}`)) return 'word'
+  const afterTitle = words.length > 2 && FORMAL_TITLE.exec(words.join(' '))?.[1]
+  if (!afterTitle) return null
+  const name = spell(afterTitle).short
+  return names.includes(`|${name}|`) ? 'titled' : names.includes(`|${name}`) ? 'titledStart' : null
+}
+
+/** Whether the query is a country's code or starts one of its names, in English, in French or in its own language. False if it is empty. */
+export const countryMatches = (countryCode: string, query: string): boolean => matchOf(countryCode, spell(query)) !== null
+
+/** Ignores case, accents, articles and punctuation. The best matches come first; with no query, the place in use does. */
 export function searchPlaces(places: Place[], query: string, chosen: string): Place[] {
-  const wanted = plain(query)
-  const named = wanted ? (NICKNAMES[wanted] ?? wanted.toUpperCase()) : chosen
+  const wanted = spell(query)
   return places
     .map((place) => {
-      const name = plain(place.name)
-      return { place, name, rank: [place.code === named, name.startsWith(wanted), name.includes(wanted)].indexOf(true) }
+      const name = spell(place.name).whole
+      const match = matchOf(place.code, wanted)
+      const isNamed = wanted.whole ? match === 'exact' : place.code === chosen
+      const ranks = [isNamed, name.startsWith(wanted.whole), ...MATCHES.map((kind) => kind === match), name.includes(wanted.short)]
+      return { place, name, rank: ranks.indexOf(true) }
     })
     .filter(({ rank }) => rank >= 0)
     .sort((a, b) => a.rank - b.rank || (a.name < b.name ? -1 : 1))
