@@ -9,6 +9,8 @@ const FILLER_BEFORE =
 const FILLER_AFTER = /(?: (?:news|desk|stories|headlines|nachrichten|haberleri|समाचार)|新闻|新聞|ニュース|뉴스)$/
 /** Arabic writes its "and" against the next word. */
 const CONJUNCTIONS = / ?[,&、・·] ?| (?:and|et|y|e|und|i|a|en|in|ir|un|ja|og|och|es|si|ve|dan|na|dhe|и|і|та|και|ও|और|اور) | و ?/
+/** A section such as "Culture & Life" is mostly travel, food and homes. */
+const LIFESTYLE = /^(?:life|lifestyle|living|style|styl|stil|leben|vida|estilo)$/
 
 let knownNames: ReadonlyMap<string, Category> | undefined
 
@@ -40,5 +42,6 @@ export function categoriesOfName(name: string, language: string | null): Categor
   const whole = categoryOfPart(name, language)
   if (whole) return [whole]
   const parts = name.split(CONJUNCTIONS)
-  return parts.length === 1 ? [] : [...new Set(parts.flatMap((part) => categoryOfPart(part, language) ?? []))]
+  if (parts.length === 1 || parts.some((part) => LIFESTYLE.test(part))) return []
+  return [...new Set(parts.flatMap((part) => categoryOfPart(part, language) ?? []))]
 }

@@ -45,6 +45,8 @@ test.each([
   [['Politics', 'World news', 'Foreign policy', 'Economy'], 'World'],
   [['Film', 'Markets', 'Banking'], 'Business'],
   [['Film', 'Markets'], undefined],
+  [['Culture & Life', 'Travel'], undefined],
+  [['Culture & Life', 'Film'], 'Entertainment'],
   [['Health & Science', 'Robotics'], 'Tech'],
   [['Health & Science, Politics, Valdoria'], 'World']
 ])('tags %j are %s', (tags, category) => {
