@@ -96,4 +96,3 @@ export function searchPlaces(places: Place[], query: string, chosen: string): Pl
     .sort((a, b) => a.rank - b.rank || (a.name < b.name ? -1 : 1))
     .map(({ place }) => place)
 }
-export const countryMatches = (code: string, query: string): boolean => code === query.toUpperCase()
