@@ -1,5 +1,5 @@
 import * as fc from 'fast-check'
-import { parseDate } from './dates'
+import { DateReader, parseDate } from './dates'
 import { DATE_CASES } from '../testing/dateCases'
 
 test.each(DATE_CASES.map(([written, utc, language = null]) => [written, utc, language]))('%j is %s', (written, utc, language) => {
@@ -20,6 +20,22 @@ test.each(LOCALES)('reads every month and weekday name in %s', (locale) => {
       expect([written, parseDate(written, locale.slice(0, 2))]).toEqual([written, time])
     }
   }
+})
+
+test.each([
+  ['Thu, 09 Apr 2026 12:00:00 +0200', 'Thu, 09 Apr 2026 23:59:07 +0200', Date.UTC(2026, 3, 9, 21, 59, 7)],
+  ['2026-04-09T12:00:00Z', '2026-04-09T00:00:01Z', Date.UTC(2026, 3, 9, 0, 0, 1)],
+  ['2026-04-09T12:00:00Z', '2026-04-10T12:00:00Z', null],
+  ['2026-04-09T12:00:00+02:00', '2026-04-09T12:00:00+03:00', null],
+  ['2026-04-09T12:00:00Z', '2026-04-09T12:00:00Z or so', null],
+  ['2026-04-09T12:00:00Z', '2026-04-09T25:00:00Z', null],
+  ['2026-04-09T12:00:00Z', '2026-04-09T 2:00:00Z', null],
+  ['2026-04-09T12:00:00Z', '2026-04-09T12.00.00Z', null],
+  ['2026-02-31T12:00:00Z', '2026-02-31T13:00:00Z', null]
+])('after %s, the clock alone gives %s as %s', (first, second, time) => {
+  const reader = new DateReader()
+  reader.read(first, null)
+  expect(reader.sameDayAt(`<date>${second}</date>`, 6, 6 + second.length)).toBe(time)
 })
 
 test('reads back any moment in the standard forms, in any zone', () => {

@@ -1,3 +1,4 @@
+import { anythingBut, endOfMatch } from '../xml/characters'
 import { withoutTracking } from './tracking'
 
 // Written without URL, which on the phone is a slow polyfill.
@@ -5,6 +6,7 @@ const MAX_LINK_LENGTH = 2048
 const WEB_LINK = /^(https?):\/\/([\w.\u00c0-\u1fff\u3040-\ud7a3-]+|\[[\da-f:]+\])(?::(\d{0,5}))?(\/[^?#]*)?(\?[^#]*)?(#.*)?$/i
 /** A link up to its query or fragment, if that much is already canonical, as it nearly always is. */
 const TIDY_PAGE = /https?:\/\/[a-z\d.-]+(?:\/(?!\.)[!$-.0-;=@-~]*)+/y
+const NOT_TIDY_PAGE = anythingBut(TIDY_PAGE.source)
 const SCHEME = /^[a-z][a-z\d+.-]*:/i
 const UNSAFE = /[^!#-;=?-~]+/g
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' }
@@ -69,8 +71,9 @@ export class LinkCleaner {
   }
 
   private respell(link: string): string | null {
-    TIDY_PAGE.lastIndex = 0
-    const end = TIDY_PAGE.test(link) ? TIDY_PAGE.lastIndex : 0
+    // In a feed that has had no query or fragment yet, the next link will hardly have one.
+    if (!this.ending && !NOT_TIDY_PAGE.test(link)) return link
+    const end = endOfMatch(TIDY_PAGE, link, 0)
     if (end === link.length) return link
     if (end > 0 && (link[end] === '?' || link[end] === '#')) return this.withEnding(link.slice(0, end), link.slice(end))
     const parts = splitLink(link.replace(/[\t\n\r]/g, ''))

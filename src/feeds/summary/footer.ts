@@ -17,8 +17,10 @@ const FRONT_PAGE = /href=\S{0,6}https?:\/\/[\w.:-]+(?:\/\w{2,10})?\/?(?![\w./:-]
 /** Only the title's start is looked for, since a footer may be cut short or spell its quotes differently. */
 const findTitle = (text: string, title: string, from: number): number => text.indexOf(title.slice(0, TITLE_START), from)
 
-const findTitleNearEnd = (text: string, title: string): number =>
-  text.length > title.length ? findTitle(text, title, text.length - title.length - LONGEST_TAIL) : -1
+function findTitleNearEnd(text: string, title: string): number {
+  const spare = text.length - title.length
+  return spare > 0 ? findTitle(text, title, spare - LONGEST_TAIL) : -1
+}
 
 /** How much more of a paragraph must be read to see a footer that may start in this much of it. */
 export const lengthOfFooterIn = (text: string, { title }: Headline): number =>
@@ -26,6 +28,7 @@ export const lengthOfFooterIn = (text: string, { title }: Headline): number =>
 
 /** Where the sentence that goes on at `place` starts, if that is at most a few words back. Else -1. */
 function startOfLeadIn(text: string, place: number): number {
+  if (place === 0) return 0
   let start = place <= LONGEST_LEAD_IN ? 0 : -1
   const from = Math.max(0, place - LONGEST_LEAD_IN)
   const before = text.slice(from, place + 1)

@@ -29,6 +29,10 @@ export function withoutOutlet(title: string, outlet: string): string {
 const isSpelling = (text: string, title: string): boolean =>
   Math.abs(text.length - title.length) <= SPELLING_SLACK && text !== '' && (text === title || haveSameLetters(text, title))
 
+/** Whether a text of this length may be the title, with or without its outlet. */
+export const mayBeTitle = (length: number, { title, outlet }: Headline): boolean =>
+  length <= title.length + outlet.length + 1 + SPELLING_SLACK && length >= title.length - SPELLING_SLACK
+
 export const isTitle = (text: string, { title, outlet }: Headline): boolean =>
   isSpelling(text, title) || (outlet !== '' && isSpelling(text, `${title} ${outlet}`))
 

@@ -1,19 +1,20 @@
 // What publishers put before the story: the headline again, a byline, a date or a caption.
 import type { Paragraph } from '../xml/paragraphs'
-import { afterTitle, isTitle, type Headline } from './headline'
+import { afterTitle, isTitle, mayBeTitle, type Headline } from './headline'
 import { isNames } from './names'
-import { BYLINE } from './phrases'
+import { BYLINE, mayBeByline } from './phrases'
 import { endsSentence, startsLowerCase } from './sentences'
 
 const LONGEST_DATE_LINE = 120
 const CAPTION_START = '[caption'
 const CAPTION_END = '[/caption]'
+const OPENING_BRACKET = 91
 const SEPARATOR = /^[\s.:|–—-]*/
 const GOES_ON = /^(?:[,;]|['’]s\b)/
 
 /** A byline names at least two words, which tells it from "By Monday". */
 function withoutByline(text: string): string {
-  const match = BYLINE.exec(text)
+  const match = mayBeByline(text, text.charCodeAt(0)) && BYLINE.exec(text)
   if (!match) return text
   const names = match[1]
   const rest = text.slice(match[0].length)
@@ -36,8 +37,16 @@ function afterFirstBreak(paragraph: Paragraph, headline: Headline): string | nul
   return startsLowerCase(rest) || GOES_ON.test(rest) ? null : rest
 }
 
+/** One cheap test for all the rules here, since most paragraphs start with the story. */
+function mayHaveOpening({ text, length, firstBreak, timeStart }: Paragraph, headline: Headline): boolean {
+  if (timeStart >= 0 || (firstBreak > 0 && firstBreak < length) || mayBeTitle(length, headline)) return true
+  const first = text.charCodeAt(0)
+  return first === headline.title.charCodeAt(0) || first === OPENING_BRACKET || mayBeByline(text, first)
+}
+
 /** Where the story starts in a paragraph. Its length if it holds none. */
 export function startOfStory(paragraph: Paragraph, headline: Headline): number {
+  if (!mayHaveOpening(paragraph, headline)) return 0
   const { text, firstBreak } = paragraph
   if (isTitle(text, headline) || isDateLine(paragraph, 0)) return text.length
   // WordPress leaves its own mark for a caption in some excerpts.

@@ -46,7 +46,14 @@ const PICTURE = anyOf(`
 /** "Photo: Ann Sample" or "(Foto: Agency)". The group is the name. */
 export const PICTURE_CREDIT = new RegExp(`^[[(（]?(?:${PICTURE} ?[:：/=]|photo by |fot\\.) ?(.+)$`, 'i')
 
-const BY = anyOf('(?:Written )?[Bb]y | BY | Von | Par | Por | Di | Door | Av | Af | Oleh | (?:Autor|Author|Автор|Text|Tekst|Yazan) ?:')
+const BY_WORDS =
+  'By | by | BY | Written [Bb]y | Von | Par | Por | Di | Door | Av | Af | Oleh | Autor ?: | Author ?: | Автор ?: | Text ?: | Tekst ?: | Yazan ?:'
+const BY = anyOf(BY_WORDS)
+
+const BY_STARTS = new Set(BY_WORDS.split(' | ').map((words) => (words.charCodeAt(0) << 14) ^ words.charCodeAt(1)))
+
+/** Two characters rule out most texts, at a fraction of the pattern's cost. */
+export const mayBeByline = (text: string, first: number): boolean => BY_STARTS.has((first << 14) ^ text.charCodeAt(1))
 
 /** "By", then the names as the group, up to the end, a dash or a full stop that is not an initial's. */
 export const BYLINE = new RegExp(`^${BY} (.{3,100}?)(?:$| [|–—-] |(?<=[^A-Z][^A-Z.])\\.(?: |$))`)

@@ -19,17 +19,21 @@ const STOP_BY_SCRIPT: [RegExp, string][] = [
   [/[\u0e00-\u0e7f]/, '']
 ]
 const FIRST_WITH_OWN_STOP = '\u0900'
+const COMPARED_START = 16
 
 /** A text without its case, spaces and punctuation, for comparing. Feeds often spell these differently in a title and a summary. */
 export const lettersOf = (text: string): string => text.toLowerCase().replace(NOT_LETTERS, '')
 
-/** The first letters are compared first, which rules out most pairs at a fraction of the cost. */
-export const haveSameLetters = (a: string, b: string): boolean =>
-  (a.charCodeAt(0) === b.charCodeAt(0) ||
-    a.charAt(0).toLowerCase() === b.charAt(0).toLowerCase() ||
-    !hasLetters(a.charAt(0)) ||
-    !hasLetters(b.charAt(0))) &&
-  lettersOf(a) === lettersOf(b)
+/** False if two different letters are where the texts first part, which rules out most pairs at a fraction of the cost. */
+function startAlike(a: string, b: string): boolean {
+  let at = 0
+  while (at < COMPARED_START && a[at] === b[at]) at++
+  const inA = a.charAt(at)
+  const inB = b.charAt(at)
+  return inA.toLowerCase() === inB.toLowerCase() || !hasLetters(inA) || !hasLetters(inB)
+}
+
+export const haveSameLetters = (a: string, b: string): boolean => startAlike(a, b) && lettersOf(a) === lettersOf(b)
 
 export const hasLetters = (text: string): boolean => text !== '' && (isAsciiLetter(text.charCodeAt(0)) || LETTER.test(text))
 

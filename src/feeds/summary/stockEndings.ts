@@ -26,11 +26,13 @@ const isStockEnding = (text: string): boolean =>
 export function endBeforeStockEnding(text: string): number {
   const { length } = text
   const from = length > LONGEST_ENDING ? length - LONGEST_ENDING : 0
-  if (text.charAt(0) === '©') return 0
+  if (text[0] === '©') return 0
+  const last = text[length - 1]
+  const endsInOneDot = last === '.' && text[length - 2] !== '.'
   // Most summaries end in a long sentence, and this shows it without a pattern.
-  if (from > 0 && text.charAt(length - 1) === '.' && text.charAt(length - 2) !== '.' && !text.includes('. ', from)) return text.length
+  if (from > 0 && endsInOneDot && !text.includes('. ', from)) return length
   for (let start = from && nextSentence(text, from); start >= 0; start = nextSentence(text, start))
     if (isStockEnding(text.slice(start))) return start
-  const words = CLOSING_MARKS.includes(text.charAt(length - 1)) && MARKED_WORDS.exec(text.slice(-LONGEST_MARKED_WORDS))?.[1]
-  return words && isReadMore(words) ? text.length - words.length : text.length
+  const words = !endsInOneDot && CLOSING_MARKS.includes(last) && MARKED_WORDS.exec(text.slice(-LONGEST_MARKED_WORDS))?.[1]
+  return words && isReadMore(words) ? length - words.length : length
 }

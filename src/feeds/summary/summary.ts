@@ -35,7 +35,7 @@ export function readSummary(content: string, headline: Headline, paragraph: Para
   for (let count = 0, room = MAX_LENGTH; count < MAX_PARAGRAPHS && room >= 0 && paragraph.next(room + LOOK_AHEAD); count++) {
     const start = startOfStory(paragraph, headline)
     if (!paragraph.whole) paragraph.readUpTo(start + room + LOOK_AHEAD + lengthOfFooterIn(paragraph.text, headline))
-    const { length } = paragraph.text
+    const { length } = paragraph
     const end = paragraph.whole && start < length ? endOfStory(paragraph, headline, !summary) : length
     const text = start > 0 || end < length ? paragraph.text.slice(start, end).trim() : paragraph.text
     if (!hasLetters(text)) continue

@@ -5,11 +5,18 @@ export const CDATA_END = ']]>'
 export const startsCdata = (text: string, at: number): boolean =>
   at + 8 < text.length && text.charAt(at + 2) === '[' && text.charAt(at + 8) === '['
 
-/** Where the next match of a sticky or global pattern ends, or -1. Unlike exec, this makes no array. */
+/** Whether "&lt;" or "&gt;" starts here, as `letter` says. */
+export const startsEntity = (text: string, at: number, letter: 'l' | 'g'): boolean =>
+  text[at + 1] === letter && text[at + 2] === 't' && text[at + 3] === ';' && text[at] === '&'
+
+/** Where the next match of a sticky or global pattern ends, or -1. Unlike exec, this makes no array on V8. */
 export function endOfMatch(pattern: RegExp, text: string, at: number): number {
   pattern.lastIndex = at
   return pattern.test(text) ? pattern.lastIndex : -1
 }
+
+/** A pattern that matches any text but one that is `source` from start to end. Hermes is far quicker to fail than to report a match. */
+export const anythingBut = (source: string): RegExp => new RegExp(`^(?!(?:${source})$)`)
 
 const LOWER_CASE_BIT = 32
 

@@ -1,38 +1,42 @@
 import type { TagSpan } from './attributes'
 import type { TagScanner } from './tags'
-import { SLOT, type Meaning } from './vocabulary'
+import type { Meaning } from './vocabulary'
 
 const MAX_DEPTH = 32
 const MAX_CHILDREN = 500
 
+/** Children are chained, not kept in arrays, since growing an array costs more than reading a tag. */
 export interface Child extends TagSpan {
   meaning: Meaning
   contentEnd: number
+  /** The child that was written before it. */
+  previous: Child | null
   /** The next child to try for the same field. */
-  next: Child | undefined
-  /** Its own known children. */
-  inner?: Child[]
+  next: Child | null
+  /** The last of its own known children, whose chain leads back to this one. */
+  lastInner: Child | null
 }
 
 interface OpenElement {
   key: number
   /** Null if it is unknown. */
   child: Child | null
-  /** How many children stay once it closes. */
-  kept: number
+  /** The last child that stays once it closes, and how many do. */
+  lastKept: Child | null
+  keptCount: number
+  parent: OpenElement | null
+  depth: number
 }
 
 /** Each field's preferred child, by SLOT. The others follow through `next`. */
-export type Fields = (Child | undefined)[]
+export type Fields = (Child | null)[]
 
-const SLOT_COUNT = Object.keys(SLOT).length
-
-export function byField(children: Child[]): Fields {
-  const fields: Fields = new Array(SLOT_COUNT)
-  for (let index = children.length - 1; index >= 0; index--) {
-    const child = children[index]
+function byField(last: Child | null, parent: Child | null): Fields {
+  // Every slot is written out, because Hermes is slow to read an array's holes.
+  const fields: Fields = [null, null, null, null, null, null, null, null, null, null, null, null, null]
+  for (let child = last; child && child !== parent; child = child.previous) {
     const { slot, rank } = child.meaning
-    let before: Child | undefined
+    let before: Child | null = null
     let after = fields[slot]
     for (; after && after.meaning.rank < rank; after = after.next) before = after
     child.next = after
@@ -42,50 +46,60 @@ export function byField(children: Child[]): Fields {
   return fields
 }
 
+export const fieldsWithin = (child: Child): Fields => byField(child.lastInner, child)
+
 /**
  * Collects the known children of an item or a channel. What an element holds moves into it when it closes, so a picture's
  * title never passes for the item's. An element that is never closed ends at the next tag and hides nothing.
  */
 export class Children {
-  list: Child[] = []
-  private open: OpenElement[] = []
-  private latest: Child | null = null
+  private last: Child | null = null
+  private count = 0
+  private innermost: OpenElement | null = null
+  private unended: Child | null = null
+
+  fields(): Fields {
+    return byField(this.last, null)
+  }
 
   clear(): void {
-    this.list = []
-    if (this.open.length > 0) this.open = []
+    this.last = this.innermost = null
+    this.count = 0
   }
 
   /** Ends an element that was left open, if this is the tag after it. */
   stopAt(tag: TagScanner): void {
-    if (this.latest) this.latest.contentEnd = tag.start
-    this.latest = null
+    if (this.unended) this.unended.contentEnd = tag.start
+    this.unended = null
   }
 
   add(tag: TagScanner): void {
-    const { list } = this
-    const { meaning, key } = tag.name
-    if (this.latest) this.stopAt(tag)
-    if (tag.kind === 'close') return this.close(key, tag.start)
+    const { name, kind } = tag
+    if (this.unended) this.stopAt(tag)
+    if (kind === 'close') return this.close(name.key, tag.start)
+    const { meaning } = name
     let child: Child | null = null
-    if (meaning && list.length < MAX_CHILDREN) {
-      child = { next: undefined, meaning, nameEnd: tag.nameEnd, tagEnd: tag.tagEnd, contentEnd: tag.contentEnd }
-      list.push(child)
+    if (meaning && this.count < MAX_CHILDREN) {
+      const { nameEnd, tagEnd, contentEnd } = tag
+      child = this.last = { next: null, lastInner: null, previous: this.last, meaning, nameEnd, tagEnd, contentEnd }
+      this.count++
     }
-    if (tag.kind === 'leaf') return
-    this.latest = child
-    if (this.open.length < MAX_DEPTH) this.open.push({ key, child, kept: list.length })
+    if (kind === 'leaf') return
+    this.unended = child
+    const parent = this.innermost
+    const depth = parent ? parent.depth + 1 : 1
+    if (depth <= MAX_DEPTH) this.innermost = { key: name.key, child, lastKept: this.last, keptCount: this.count, parent, depth }
   }
 
   private close(key: number, contentEnd: number): void {
-    const { list, open } = this
-    let depth = open.length - 1
-    while (depth >= 0 && open[depth].key !== key) depth--
-    if (depth < 0) return
-    const { child, kept } = open[depth]
+    let element = this.innermost
+    while (element && element.key !== key) element = element.parent
+    if (!element) return
+    const { child } = element
     if (child) child.contentEnd = contentEnd
-    if (child && list.length > kept) child.inner = list.slice(kept)
-    while (list.length > kept) list.pop()
-    while (open.length > depth) open.pop()
+    if (child && this.last !== child) child.lastInner = this.last
+    this.last = element.lastKept
+    this.count = element.keptCount
+    this.innermost = element.parent
   }
 }

@@ -1,8 +1,8 @@
 import type { FeedItem, Time } from '@/src/types'
 import { attributesOf, type Attributes, type TagSpan } from './attributes'
 import { CDATA_END, CDATA_START, startsCdata } from './characters'
-import { byField, type Child, type Fields } from './children'
-import { parseDate } from '../dates/dates'
+import { fieldsWithin, type Child, type Fields } from './children'
+import { DateReader } from '../dates/dates'
 import { LinkCleaner, resolveLink } from '../links/links'
 import { withoutOutlet, type Headline } from '../summary/headline'
 import { readSummary } from '../summary/summary'
@@ -27,6 +27,7 @@ export const languageOf = (tag: string): string | null => /^[a-z]{2}(?![a-z])/.e
 export class FieldReader {
   language: string | null = null
   feedTitle = ''
+  private readonly dates = new DateReader()
   private readonly links = new LinkCleaner()
   private readonly paragraphs = new ParagraphReader()
 
@@ -37,8 +38,7 @@ export class FieldReader {
   ) {}
 
   /** Null for an item without a title or a web link. */
-  item(children: Child[], itemTag: TagSpan): FeedItem | null {
-    const fields = byField(children)
+  item(fields: Fields, itemTag: TagSpan): FeedItem | null {
     const written = this.title(fields[SLOT.title])
     const link =
       this.link(fields[SLOT.link], itemTag, false) ??
@@ -47,7 +47,7 @@ export class FieldReader {
       this.links.clean(attributesOf(this.text, itemTag)?.get('rdf:about') ?? '')
     if (!written || !link) return null
     const source = fields[SLOT.source]
-    const outlet = source ? this.title(source.inner ? byField(source.inner)[SLOT.title] : source) : ''
+    const outlet = source ? this.title(source.lastInner ? fieldsWithin(source)[SLOT.title] : source) : ''
     const title = outlet ? withoutOutlet(written, outlet) : written
     const headline = { title, link, outlet, feedTitle: this.feedTitle }
     return {
@@ -59,14 +59,14 @@ export class FieldReader {
     }
   }
 
-  title(first: Child | undefined): string {
+  title(first: Child | null): string {
     let title = ''
     for (let child = first; child && !title; child = child.next)
       title = plainText(this.contentOf(child), MAX_TITLE_LENGTH, attributesOf(this.text, child)?.get('type') === 'text', this.paragraphs)
     return title
   }
 
-  private link(first: Child | undefined, itemTag: TagSpan, anyType: boolean): string | null {
+  private link(first: Child | null, itemTag: TagSpan, anyType: boolean): string | null {
     for (let child = first; child; child = child.next) {
       const attributes = attributesOf(this.text, child)
       const rel = attributes?.get('rel')
@@ -86,7 +86,7 @@ export class FieldReader {
   }
 
   /** An id is often the article's address, but never a relative one. */
-  private id(first: Child | undefined): string | null {
+  private id(first: Child | null): string | null {
     for (let child = first; child; child = child.next) {
       const isAddress = attributesOf(this.text, child)?.get('ispermalink')?.toLowerCase() !== 'false'
       const link = isAddress && this.links.clean(bareValue(this.contentOf(child)))
@@ -95,7 +95,7 @@ export class FieldReader {
     return null
   }
 
-  private summary(first: Child | undefined, headline: Headline): string {
+  private summary(first: Child | null, headline: Headline): string {
     let summary = ''
     for (let child = first; child && !summary; child = child.next) summary = readSummary(this.contentOf(child), headline, this.paragraphs)
     return summary
@@ -105,22 +105,24 @@ export class FieldReader {
   private mediaSummary(fields: Fields, headline: Headline, inRecording: boolean): string {
     let summary = fields[SLOT.mediaCredit] && !inRecording ? '' : this.summary(fields[SLOT.mediaDescription], headline)
     for (let child = fields[SLOT.media]; child && !summary; child = child.next) {
-      if (!child.inner) continue
+      if (!child.lastInner) continue
       const attributes = attributesOf(this.text, child)
       const isRecording = /^(?:video|audio)/.test(attributes?.get('medium') ?? attributes?.get('type') ?? '')
       // A group has no address of its own.
-      if (isRecording || !attributes?.get('url')) summary = this.mediaSummary(byField(child.inner), headline, isRecording)
+      if (isRecording || !attributes?.get('url')) summary = this.mediaSummary(fieldsWithin(child), headline, isRecording)
     }
     return summary
   }
 
-  private date(first: Child | undefined): Time | null {
+  private date(first: Child | null): Time | null {
     let time: Time | null = null
-    for (let child = first; child && !time; child = child.next) time = parseDate(bareValue(this.contentOf(child)), this.language)
+    for (let child = first; child && !time; child = child.next)
+      time =
+        this.dates.sameDayAt(this.text, child.tagEnd, child.contentEnd) ?? this.dates.read(bareValue(this.contentOf(child)), this.language)
     return time
   }
 
-  private categories(first: Child | undefined): string[] {
+  private categories(first: Child | null): string[] {
     const categories: string[] = []
     for (let child = first; child && categories.length < MAX_CATEGORIES; child = child.next) {
       const category =

@@ -1,17 +1,16 @@
-import { endOfMatch, isAsciiLetter, keyOf, mix } from './characters'
+import { endOfMatch, isAsciiLetter, keyOf, mix, startsEntity } from './characters'
 
 // Feeds hold HTML as it is, escaped, and by mistake escaped twice.
 const ANY_ESCAPED_LESS = '&(?:amp;)?(?:[lL][tT]|#0?60|#[xX]3[cC]);'
 const ANY_ESCAPED_GREATER = '&(?:amp;)?(?:[gG][tT]|#0?62|#[xX]3[eE]);'
 const ANY_GREATER = `(?:>|${ANY_ESCAPED_GREATER})`
 const QUOTED = `"[^"]*"|'[^']*'|&quot;[^&]*(?:&(?!quot;)[^&]*)*&quot;`
-const ESCAPED_LESS = new RegExp(ANY_ESCAPED_LESS, 'y')
+const ESCAPED_LESS = new RegExp(`^${ANY_ESCAPED_LESS}$`)
 // No part of this can fail to match, so it never backtracks.
 const REST_OF_TAG = new RegExp(
   `[^<>&=]*(?:(?:=(?:${QUOTED})?|(?!${ANY_ESCAPED_LESS}|${ANY_ESCAPED_GREATER})&)[^<>&=]*)*${ANY_GREATER}?`,
   'y'
 )
-const AFTER_FIRST_LETTER = '0123456789:-'
 const COMMENT_END = new RegExp(`--${ANY_GREATER}`, 'g')
 const SELF_CLOSING = new RegExp(`/${ANY_GREATER}$`)
 const CLASSES = /\sclass=(?:["']|&[#\w;]{3,9};)?([\w -]{1,300})/
@@ -49,6 +48,11 @@ const ELEMENTS = new Map([
 ])
 const UNKNOWN: HtmlElement = { role: 'space', hidden: false, closingTag: 'required' }
 
+export const isEscapedLess = (entity: string): boolean => ESCAPED_LESS.test(entity)
+
+/** A digit, ":" or "-". */
+const mayFollowFirstLetter = (code: number): boolean => (code >= 48 && code <= 58) || code === 45
+
 /** Reads the HTML tags in a field's content. */
 export class MarkupReader {
   role: Role = 'inline'
@@ -67,11 +71,10 @@ export class MarkupReader {
     if (this.closesTags.length > 0) this.closesTags = []
   }
 
-  /** False if the "<" or "&" here starts no tag or comment. */
-  read(at: number, isLess: boolean): boolean {
+  /** False if the "<" from `at` to `afterLess`, however it is spelt, starts no tag or comment. */
+  read(at: number, afterLess: number): boolean {
     const { html } = this
-    const afterLess = isLess ? at + 1 : html.startsWith('&lt;', at) ? at + 4 : endOfMatch(ESCAPED_LESS, html, at)
-    if (afterLess < 0 || afterLess >= html.length) return false
+    if (afterLess >= html.length) return false
     const first = html[afterLess]
     if (first === '!' && html.startsWith('--', afterLess + 1)) return this.readComment(afterLess + 3)
     this.closing = first === '/'
@@ -101,7 +104,7 @@ export class MarkupReader {
   private readTag(nameStart: number): boolean {
     if (!this.readName(nameStart)) return false
     const { html, nameEnd } = this
-    const bareEnd = html.startsWith('&gt;', nameEnd) ? nameEnd + 4 : html[nameEnd] === '>' ? nameEnd + 1 : 0
+    const bareEnd = html[nameEnd] === '>' ? nameEnd + 1 : startsEntity(html, nameEnd, 'g') ? nameEnd + 4 : 0
     this.hasAttributes = !bareEnd
     this.end = bareEnd || endOfMatch(REST_OF_TAG, html, nameEnd)
     return true
@@ -111,9 +114,9 @@ export class MarkupReader {
     const { html } = this
     let key = 0
     let at = start
-    for (; at < html.length; at++) {
+    for (const size = html.length; at < size; at++) {
       const code = html.charCodeAt(at)
-      if (!isAsciiLetter(code) && (at === start || !AFTER_FIRST_LETTER.includes(html.charAt(at)))) break
+      if (!isAsciiLetter(code) && (at === start || !mayFollowFirstLetter(code))) break
       key = mix(key, code)
     }
     this.key = key

@@ -1,14 +1,16 @@
-import { decodeEntity } from 'html-entities'
-import { CDATA_END, CDATA_START, endOfMatch, startsCdata } from './characters'
+import { anythingBut, CDATA_END, CDATA_START, endOfMatch, startsCdata, startsEntity } from './characters'
+import { EntityReader, type Entity } from './entities'
 import { MarkupReader, type Role } from './markup'
 
 export const MAX_READ = 64_000
 
+const WORD = /[^\0- &<\]\x7f-\xa0\u2028\u2029]+/.source
 /** Words with single spaces between them, and about as many as a summary takes. */
-const WORDS = /[^\0- &<\]\x7f-\xa0\u2028\u2029]+(?: [^\0- &<\]\x7f-\xa0\u2028\u2029]+){0,55}/y
+const WORDS = new RegExp(`${WORD}(?: ${WORD}){0,55}`, 'y')
+const NOT_PLAIN_LINE = anythingBut(`${WORD}(?: ${WORD})*`)
 const SPACES = /\s+/y
-/** Many feeds escape their entities a second time. */
-const ENTITY = /&(?:amp;|#0?38;)?(#?\w{1,32};)?/y
+const ESCAPED_LESS: Entity = { length: 4, text: '<', isLess: true }
+const BARE_LESS: Entity = { length: 1, text: '<', isLess: true }
 const LINE_FEED = 10
 const AMPERSAND = 38
 const LESS = 60
@@ -17,8 +19,8 @@ const CLOSING_BRACKET = 93
 const isSpace = (code: number): boolean => code === 32 || (code >= 9 && code <= 13) || code === 0xa0 || code === 0x2028 || code === 0x2029
 const isBlank = (code: number): boolean => code <= 32 || (code >= 0x7f && (code < 0xa0 || isSpace(code)))
 
-/** Whether the content is already one tidy line of plain text, as most titles are. */
-export const isPlainLine = (content: string): boolean => endOfMatch(WORDS, content, 0) === content.length
+/** Whether the content is already one tidy line of plain text, as most titles and many summaries are. */
+export const isPlainLine = (content: string): boolean => !NOT_PLAIN_LINE.test(content)
 
 export interface Link {
   /** Its place in the paragraph's text. */
@@ -31,6 +33,8 @@ export interface Link {
 /** The text between two block tags or line breaks, with what its markup says about it. Places are in `text`. */
 export interface Paragraph {
   text: string
+  /** The text's length, which is quicker to read here than from a string. */
+  length: number
   /** False if reading stopped at the length that was asked for. */
   whole: boolean
   /** Only a `<br>` parts it from the text before. */
@@ -53,6 +57,7 @@ export interface Paragraph {
  */
 export class ParagraphReader implements Paragraph {
   text = ''
+  length = 0
   whole = false
   afterLineBreak = false
   afterPicture = false
@@ -63,7 +68,9 @@ export class ParagraphReader implements Paragraph {
   timeStart = -1
   timeEnd = -1
   private readonly markup = new MarkupReader()
+  private readonly entities = new EntityReader()
   private content = ''
+  private size = 0
   private literal = false
   private at = 0
   private spaced = false
@@ -73,7 +80,9 @@ export class ParagraphReader implements Paragraph {
 
   /** A `literal` content keeps what looks like tags. */
   open(content: string, literal: boolean): void {
-    this.content = content.length > MAX_READ ? content.slice(0, MAX_READ) : content
+    const size = content.length
+    this.size = size > MAX_READ ? MAX_READ : size
+    this.content = size > MAX_READ ? content.slice(0, MAX_READ) : content
     this.markup.open(this.content)
     this.literal = literal
     this.at = 0
@@ -84,25 +93,25 @@ export class ParagraphReader implements Paragraph {
 
   /** Reads the next paragraph until it is longer than `length`. False if there is none. */
   next(length: number): boolean {
-    if (this.at >= this.content.length) return false
+    if (this.at >= this.size) return false
     this.text = ''
     this.whole = this.afterPicture = false
     this.afterLineBreak = this.endedBy === 'lineBreak'
-    this.firstBreak = 0
+    this.length = this.firstBreak = 0
     this.lastElement = this.timeStart = this.timeEnd = -1
     if (this.endedBy === 'figure') this.inFigure = !this.markup.closing
     if (this.links.length > 0) this.links = []
     if (this.openLink) this.openLink = { start: 0, end: 0, tag: this.openLink.tag }
-    this.readUpTo(length)
-    return this.text !== ''
+    if (this.at === 0 && this.size <= length && isPlainLine(this.content)) this.takeAsWritten()
+    else this.readUpTo(length)
+    return this.length > 0
   }
 
   /** Reads on in a paragraph that is not yet whole. */
   readUpTo(length: number): void {
-    const { content, markup } = this
-    const size = content.length
+    const { content, size, markup } = this
     let { at, spaced, text } = this
-    let written = text.length
+    let written = this.length
     let ended = false
     for (let end = 0; at < size && written <= length && !ended; at = end) {
       const code = content.charCodeAt(at)
@@ -110,20 +119,19 @@ export class ParagraphReader implements Paragraph {
       end = at + 1
       if (code === LESS && startsCdata(content, at)) end = at + CDATA_START.length
       else if (code === LESS || code === AMPERSAND) {
-        if (!this.literal && markup.read(at, code === LESS)) {
+        const entity = code === LESS ? BARE_LESS : startsEntity(content, at, 'l') ? ESCAPED_LESS : this.entities.read(content, at)
+        end = at + entity.length
+        if (entity.isLess && !this.literal && markup.read(at, end)) {
+          const { role } = markup
           end = markup.end
-          spaced ||= markup.role === 'space' || markup.role === 'picture'
+          spaced ||= role === 'space' || role === 'picture'
           ended = this.takeTag(at, written)
-        } else if (code === LESS) piece = '<'
-        else {
-          ENTITY.lastIndex = at
-          const name = ENTITY.exec(content)![1]
-          end = ENTITY.lastIndex
-          piece = name ? decodeEntity('&' + name) : '&'
-          if (isBlank(piece.charCodeAt(0))) {
-            spaced ||= isSpace(piece.charCodeAt(0))
-            continue
-          }
+          continue
+        }
+        piece = entity.text
+        if (isBlank(piece.charCodeAt(0))) {
+          spaced ||= isSpace(piece.charCodeAt(0))
+          continue
         }
       } else if (code === CLOSING_BRACKET) {
         if (content.startsWith(CDATA_END, at)) end = at + CDATA_END.length
@@ -149,7 +157,14 @@ export class ParagraphReader implements Paragraph {
     this.at = at
     this.spaced = spaced
     this.text = text
+    this.length = written
     this.whole = ended || at >= size
+  }
+
+  private takeAsWritten(): void {
+    this.text = this.content
+    this.length = this.at = this.size
+    this.whole = true
   }
 
   /** Notes the tag that starts at `start` in the content and falls at `place` in the text. True if it ends the paragraph. */

@@ -1,7 +1,7 @@
 import type { FeedItem } from '@/src/types'
 import type { Work } from '@/src/work'
 import { attributesOf, type TagSpan } from './attributes'
-import { byField, Children } from './children'
+import { Children } from './children'
 import { baseWithin, FieldReader, languageOf } from './fields'
 import { TagScanner } from './tags'
 import { bareValue } from './text'
@@ -58,18 +58,17 @@ class FeedBuilder {
 
   /** False at the end of the document. */
   step(): boolean {
-    const { tag, items } = this
-    const itemCount = items.length
-    for (let count = 0; count < TAGS_PER_STEP && items.length < itemCount + ITEMS_PER_STEP; count++) {
+    const { tag } = this
+    const lastItem = this.itemCount + ITEMS_PER_STEP
+    for (let count = 0; count < TAGS_PER_STEP; count++) {
       if (!tag.next()) return false
-      if (tag.kind === 'other') continue
-      const { meaning, key } = tag.name
+      const { kind } = tag
       // Inside an item, a leaf named "item" or "channel" is one of the publisher's own fields.
-      if (this.itemTag && tag.kind === 'leaf') this.children.add(tag)
-      else if (meaning?.field === 'item') this.takeItemTag()
-      else if (meaning?.field === 'channel' || key === this.rootKey) this.takeContainerTag()
-      else if (meaning?.field === 'language' && !this.itemTag) this.takeLanguage()
-      else this.children.add(tag)
+      if (kind === 'leaf' && this.itemTag) this.children.add(tag)
+      else if (kind !== 'other') {
+        this.takeTag()
+        if (this.itemCount >= lastItem) break
+      }
     }
     return true
   }
@@ -81,7 +80,16 @@ class FeedBuilder {
   }
 
   private readTitle(): string {
-    return this.fields.title(byField(this.header.list)[SLOT.title])
+    return this.fields.title(this.header.fields()[SLOT.title])
+  }
+
+  private takeTag(): void {
+    const { meaning, key } = this.tag.name
+    const field = meaning?.field
+    if (field === 'item') this.takeItemTag()
+    else if (field === 'channel' || key === this.rootKey) this.takeContainerTag()
+    else if (field === 'language' && !this.itemTag) this.takeLanguage()
+    else this.children.add(this.tag)
   }
 
   private takeContainerTag(): void {
@@ -112,7 +120,7 @@ class FeedBuilder {
 
   private endItem(): void {
     this.children.stopAt(this.tag)
-    const item = this.itemTag && this.fields.item(this.children.list, this.itemTag)
+    const item = this.itemTag && this.fields.item(this.children.fields(), this.itemTag)
     if (item) this.items.push(item)
     this.children = this.header
     this.itemTag = null

@@ -2,20 +2,26 @@ import { mix } from './characters'
 import type { Meaning, Vocabulary } from './vocabulary'
 
 const LONGEST_NAME = 64
-/** V8 is slow to compare longer slices. */
-const LONGEST_GUESS = 12
+/** On V8, comparing a slice is quicker than startsWith up to this length, and far slower past it. */
+const LONGEST_COMPARED = 12
 const MAX_REMEMBERED = 500
 const SPACE = 32
 const SLASH = 47
 const LESS = 60
 const GREATER = 62
 
+/** How a tag starts, with all that follows from that, so that it is worked out once for a document. */
 export interface TagName {
   key: number
   meaning: Meaning | undefined
+  closes: boolean
+  /** Whether ">" comes straight after the name. */
+  isBare: boolean
+  /** From after the "<" up to and with the character after the name, such as "title>", "/item>" or "guid ". */
   written: string
-  /** The character after it. */
-  followedBy: string
+  /** Its length and first character, which Hermes is slow to read from a string. */
+  length: number
+  first: string
   /** The name that came after this one last time. */
   next: TagName | null
 }
@@ -23,7 +29,7 @@ export interface TagName {
 /** Reads the names of one document's tags. */
 export class TagNames {
   /** Stands for the name before the first. */
-  readonly none: TagName = { key: 0, meaning: undefined, written: '', followedBy: '', next: null }
+  readonly none: TagName = { key: 0, meaning: undefined, closes: false, isBare: false, written: '', length: 0, first: '', next: null }
   private readonly seen = new Map<number, TagName>()
 
   constructor(
@@ -31,23 +37,26 @@ export class TagNames {
     readonly vocabulary: Vocabulary
   ) {}
 
-  /** Items repeat their tags in one order, and checking the name that followed `previous` last time is quicker than reading one. */
-  read(start: number, closes: boolean, previous: TagName): TagName {
+  /**
+   * Null if "!" comes first. Items repeat their tags in one order, and checking the name that followed `previous` last time is
+   * quicker than reading one.
+   */
+  read(start: number, previous: TagName): TagName | null {
     const { text } = this
     const guess = previous.next
     if (guess) {
-      const end = start + guess.written.length
-      if (end < text.length && text[end] === guess.followedBy && text.slice(start, end) === guess.written) return guess
+      const { written, length } = guess
+      if (length > LONGEST_COMPARED ? text.startsWith(written, start) : text.slice(start, start + length) === written) return guess
     }
-    const name = this.readInFull(start, closes)
-    previous.next = name.written.length <= LONGEST_GUESS ? name : null
-    return name
+    return text[start] === '!' ? null : (previous.next = this.readInFull(start))
   }
 
-  private readInFull(start: number, closes: boolean): TagName {
+  private readInFull(start: number): TagName {
     const { text, seen } = this
-    const limit = Math.min(start + LONGEST_NAME, text.length)
-    let end = start
+    const first = text[start]
+    const closes = first === '/'
+    let end = closes ? start + 1 : start
+    const limit = Math.min(end + LONGEST_NAME, text.length)
     let key = 0
     for (; end < limit; end++) {
       const code = text.charCodeAt(end)
@@ -55,17 +64,12 @@ export class TagNames {
       key = mix(key, code)
     }
     // Opening and closing tags are remembered apart, since different names follow them.
-    const id = closes ? -key : key
-    const followedBy = text.charAt(end)
+    const id = closes ? ~key : key
+    const length = end + 1 - start
     const known = seen.get(id)
-    if (known && known.followedBy === followedBy && known.written.length === end - start) return known
-    const name: TagName = {
-      key,
-      meaning: this.vocabulary.get(key),
-      written: text.slice(start, end),
-      followedBy,
-      next: null
-    }
+    if (known && known.length === length && text.startsWith(known.written, start)) return known
+    const written = text.slice(start, start + length)
+    const name: TagName = { key, meaning: this.vocabulary.get(key), closes, isBare: text[end] === '>', written, length, first, next: null }
     if (seen.size < MAX_REMEMBERED) seen.set(id, name)
     return name
   }

@@ -15,11 +15,13 @@ export class TagScanner {
   nameEnd = 0
   tagEnd = 0
   contentEnd = 0
+  private readonly size: number
   private following: number
   private greater = -1
   private names: TagNames
 
   constructor(private readonly text: string) {
+    this.size = text.length
     this.names = new TagNames(text, USUAL_VOCABULARY)
     this.name = this.names.none
     this.following = this.nextLess(0)
@@ -27,26 +29,21 @@ export class TagScanner {
 
   /** False at the end of the document. */
   next(): boolean {
-    const { text, following: start } = this
-    if (start + 1 >= text.length) return false
+    const { text, size, following: start } = this
+    if (start + 1 >= size) return false
     this.start = start
-    this.kind = 'other'
-    const first = text[start + 1]
-    if (first === '!') {
-      this.following = this.afterSection(start)
-      return true
-    }
-    const nameStart = first === '/' ? start + 2 : start + 1
-    const name = (this.name = this.names.read(nameStart, first === '/', this.name))
-    const nameEnd = nameStart + name.written.length
-    const bare = name.followedBy === '>'
-    this.following = this.nextLess(bare ? nameEnd + 1 : nameEnd)
-    const last = bare ? nameEnd : this.endOfAttributes(nameEnd)
-    if (last >= this.following) return true
+    const name = this.names.read(start + 1, this.name)
+    if (!name) return this.skipTo(this.afterSection(start))
+    this.name = name
+    const { isBare } = name
+    const nameEnd = start + name.length
+    const less = text.indexOf('<', nameEnd)
+    const following = (this.following = less < 0 ? size : less)
+    const last = isBare ? nameEnd : this.endOfAttributes(nameEnd)
+    if (last >= following) return this.skipTo(following)
     this.nameEnd = nameEnd
     this.tagEnd = this.contentEnd = last + 1
-    if (first === '/') this.kind = 'close'
-    else this.kind = (!bare && text[last - 1] === '/') || this.takeClosingTag(first, nameEnd - nameStart) ? 'leaf' : 'open'
+    this.kind = name.closes ? 'close' : (!isBare && text[last - 1] === '/') || this.takeClosingTag(name) ? 'leaf' : 'open'
     return true
   }
 
@@ -58,38 +55,50 @@ export class TagScanner {
     this.name = this.names.none
   }
 
+  /** Passes over what is no tag. */
+  private skipTo(following: number): true {
+    this.kind = 'other'
+    this.following = following
+    return true
+  }
+
   /** The next "<" after a CDATA section, a comment or a declaration. */
   private afterSection(start: number): number {
     const { text } = this
     const closer = startsCdata(text, start) ? CDATA_END : text.startsWith('--', start + 2) ? '-->' : '!'
     const end = text.indexOf(closer, start)
-    return end < 0 ? text.length : this.nextLess(end + closer.length)
+    return end < 0 ? this.size : this.nextLess(end + closer.length)
   }
 
   /** The next tag is taken for this element's own if it closes a name of the same length and first letter. */
-  private takeClosingTag(firstLetter: string, length: number): boolean {
-    const { text } = this
+  private takeClosingTag({ first, length }: TagName): boolean {
+    const { text, size } = this
     let at = this.following
-    if (at + 1 < text.length && text[at + 1] === '!') at = this.following = this.afterSection(at)
-    const last = at + 2 + length
-    if (last >= text.length || text[at + 1] !== '/' || text[at + 2] !== firstLetter || text[last] !== '>') return false
+    if (at + 1 >= size) return false
+    let mark = text[at + 1]
+    if (mark === '!') {
+      at = this.following = this.afterSection(at)
+      mark = text.charAt(at + 1)
+    }
+    const last = at + 1 + length
+    if (mark !== '/' || last >= size || text[at + 2] !== first || text[last] !== '>') return false
     this.contentEnd = at
     this.following = this.nextLess(last + 1)
     return true
   }
 
   private nextLess(from: number): number {
-    const { text } = this
-    if (from < text.length && text[from] === '<') return from
+    const { text, size } = this
+    if (from < size && text[from] === '<') return from
     const index = text.indexOf('<', from)
-    return index < 0 ? text.length : index
+    return index < 0 ? size : index
   }
 
   private endOfAttributes(from: number): number {
     const { text } = this
     if (this.greater < from) {
       const index = text.indexOf('>', from)
-      this.greater = index < 0 ? text.length : index
+      this.greater = index < 0 ? this.size : index
     }
     const before = text[this.greater - 1]
     if (before === '"' || before === '/' || before === "'" || this.greater >= this.following) return this.greater

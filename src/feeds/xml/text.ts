@@ -1,13 +1,16 @@
 import { decode } from 'html-entities'
-import { isPlainLine, MAX_READ, ParagraphReader } from './paragraphs'
+import { isPlainLine, MAX_READ, type ParagraphReader } from './paragraphs'
 
 /** A cut falls between words unless that would lose more than this. */
 const LONGEST_WORD = 40
 const SHORTEST_SLICE = 13
 const CDATA_MARKS = /<!\[CDATA\[|\]\]>/g
 
-/** V8 makes a slice point into its parent, so one kept headline would hold its whole feed in memory. This trims and copies. */
-export const detach = (text: string): string => (text.length < SHORTEST_SLICE ? text : text + ' ').trim()
+/** Hermes copies every slice. V8 makes one point into its parent, so one kept headline would hold its whole feed in memory. */
+const SLICES_ARE_COPIES = 'HermesInternal' in globalThis
+
+/** The text trimmed, and in memory of its own. */
+export const detach = (text: string): string => (SLICES_ARE_COPIES || text.length < SHORTEST_SLICE ? text : text + ' ').trim()
 
 export function shorten(text: string, limit: number): string {
   if (text.length <= limit) return text
@@ -16,13 +19,9 @@ export function shorten(text: string, limit: number): string {
   return text.slice(0, space > limit - LONGEST_WORD ? space : limit - (splitsPair ? 2 : 1)) + '…'
 }
 
-/**
- * An element's content as one line of plain text of at most `limit` characters. A `literal` one keeps what looks like tags.
- * A caller with many to read passes its own `reader`.
- */
-export function plainText(content: string, limit: number, literal = false, reader?: ParagraphReader): string {
+/** An element's content as one line of plain text of at most `limit` characters. A `literal` one keeps what looks like tags. */
+export function plainText(content: string, limit: number, literal: boolean, reader: ParagraphReader): string {
   if (content.length <= limit && isPlainLine(content)) return detach(content)
-  reader ??= new ParagraphReader()
   reader.open(content, literal)
   let text = ''
   while (text.length <= limit && reader.next(limit - text.length)) text = text ? text + ' ' + reader.text : reader.text
