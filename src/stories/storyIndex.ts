@@ -44,7 +44,7 @@ export function createStoryIndex(stored: News, retention: number = RETENTION): S
     // An update that throws or is abandoned leaves the grouping half changed, so the next one must not find it.
     grouping = undefined
     const current = restored ?? new Grouping()
-    if (!restored) yield* current.restore(news.articles.values(), feeds)
+    if (!restored) yield* current.restore([...news.articles.values()], feeds)
     const moved = yield* current.apply(gone, [...written.values()], feeds)
     grouping = current
     return moved

@@ -1,135 +1,130 @@
 import type { Article } from '@/src/types'
+import { HIRAGANA } from '../text/characters'
 import { everydayWordsOf, fillerOf, withoutSuffix } from '../text/filler'
-import { fold } from '../text/folding'
-import { stemOf } from '../text/stem'
-import { stopwordsOf } from '../text/stopwords'
-import { newMark, type Term } from './terms'
-import { isCapitalTelling, isUnspaced, slicesOf, wordsOf } from '../text/words'
+import { isCountry, Stemmer } from '../text/stem'
+import { AS_NAME, AS_OPENING, WordReader } from '../text/wordReader'
+import type { Language, Term, TermKind, TermVector } from './indexTypes'
+import { SUMMARY_STRENGTH, UNIT } from './termIndex'
 
-/** An article's text as the two steps see it. No list repeats itself. */
 export interface ArticleTokens {
-  /** The title's content words. */
-  words: string[]
-  titleTerms: Term[]
-  /** Those that the title lacks. */
-  summaryTerms: Term[]
-  /** Of both lists, those written as names are, and those written without a capital. */
-  nameTerms: Term[]
-  lowerCaseTerms: Term[]
+  /** The ids of the title's content words, each once. */
+  words: number[]
+  vector: TermVector
 }
 
-/** A link in the chain of what stands between two spaces, which is most often one word. */
-interface Token {
-  word: string | null
-  term: Term | null
-  lowerCase: boolean
-  next: Token | null
-}
-
-const EVERYDAY_SCALE = 0.5
 /** With more capitals than this, a title gives every word one. */
 const TITLE_CASE_SHARE = 0.8
 
-/** The vocabulary of one language. Stories in two languages share no term, so they never merge. */
-export class Lexicon {
-  readonly corpus = { articles: 0 }
-  private readonly terms = new Map<string, Term>()
-  private readonly tokens = new Map<string, Token | null>()
-  private readonly fold: (text: string) => string
-  private readonly stopwords: Set<string>
-  private readonly filler: Set<string>
-  private readonly everydayStems: Set<string>
+/** A day of the month or a recent year, which unrelated titles share. */
+const DATE_NUMBER = /^(?:[1-9]|[12]\d|3[01]|20\d\d)(?!\d)/
+const isDateNumber = (word: string): boolean => word[0] <= '9' && DATE_NUMBER.test(word)
 
-  constructor(private readonly language: string) {
-    // Vietnamese accents tell one short word from another.
-    this.fold = language === 'vi' ? (text) => text.normalize().toLowerCase() : fold
-    this.stopwords = new Set(this.fold(stopwordsOf(language).join('\n')).split('\n'))
-    this.filler = new Set(fillerOf(language))
-    this.everydayStems = new Set(everydayWordsOf(language).map((word) => stemOf(word, language)))
+/** Turns the articles of one language into words and terms, and keeps count of how they use each term. */
+export class Lexicon {
+  readonly language: Language
+  /** Filler has no term. */
+  private readonly reader: WordReader<Term | null>
+  private readonly stemmer: Stemmer
+  private readonly filler: Set<string>
+  private readonly everydayStems: Set<number>
+  /** By the number of title terms. Articles share these lists, which may be longer than their terms. */
+  private readonly strengths: number[][] = []
+  /** Scratch space, so that an article's own list is made at its final length. */
+  private readonly terms: Term[] = []
+
+  constructor(code: string) {
+    this.language = { code, terms: new Map(), articleCount: 0, storyCount: 0, version: 0, lastMark: 0, rarities: [0] }
+    this.reader = new WordReader(code, (word, script) => this.termOf(word, script))
+    this.stemmer = new Stemmer(code)
+    this.filler = new Set(fillerOf(code))
+    this.everydayStems = new Set(everydayWordsOf(code).map((word) => this.stemmer.stemOf(word)))
   }
 
-  read({ title, summary }: Pick<Article, 'title' | 'summary'>): ArticleTokens {
-    const tokens: ArticleTokens = { words: [], titleTerms: [], summaryTerms: [], nameTerms: [], lowerCaseTerms: [] }
-    const chunks = title.split(' ')
-    let capitals = 0
-    for (let index = 0; index < chunks.length; index++) {
-      for (let token = this.tokensOf(chunks[index]); token; token = token.next) {
-        if (!token.word || tokens.words.includes(token.word)) continue
-        tokens.words.push(token.word)
-        if (!token.lowerCase) capitals++
-      }
-    }
-    const mark = newMark()
-    this.addTerms(withoutSuffix(title), tokens.titleTerms, tokens, mark, capitals > TITLE_CASE_SHARE * tokens.words.length)
-    this.addTerms(summary, tokens.summaryTerms, tokens, mark, false)
-    return tokens
+  add(article: Article): ArticleTokens {
+    return this.count(article, 1)
+  }
+
+  /** Reading it again is cheaper than remembering for two days how it wrote each word. */
+  remove(article: Article): void {
+    this.count(article, -1)
   }
 
   /** How much the text looks like this language. */
   countStopwords(text: string): number {
-    const words = this.fold(text).split(' ')
-    return words.filter((word) => this.stopwords.has(word)).length
+    this.reader.read(text)
+    return this.reader.stopwordCount
   }
 
-  /** Lets go of what only the last refresh needed, and of terms that no article uses any more. */
+  /** Lets go of the words of the last refresh, and of those among their terms that no article has. */
   tidy(): void {
-    this.tokens.clear()
-    this.terms.forEach((term, stem) => term.articles === 0 && this.terms.delete(stem))
+    this.reader.values.forEach((term) => term?.articleCount === 0 && this.language.terms.delete(term.stem))
+    this.reader.forgetWords()
   }
 
-  private addTerms(text: string, terms: Term[], { nameTerms, lowerCaseTerms }: ArticleTokens, mark: number, isTitleCase: boolean): void {
-    const chunks = text.split(' ')
-    for (let index = 0; index < chunks.length; index++) {
-      for (let token = this.tokensOf(chunks[index]); token; token = token.next) {
-        const term = token.term
-        if (!term || term.mark === mark) continue
-        term.mark = mark
-        terms.push(term)
-        if (token.lowerCase) lowerCaseTerms.push(term)
-        else if (!isTitleCase && isCapitalTelling(chunks, index)) nameTerms.push(term)
-      }
+  private count({ title, summary }: Article, change: 1 | -1): ArticleTokens {
+    const { reader, language } = this
+    language.lastMark++
+    language.articleCount += change
+
+    reader.read(title)
+    const words = reader.distinctWords(reader.ids)
+    let capitals = 0
+    for (let index = 0; index < reader.count; index++) if (reader.forms[index] >= AS_OPENING) capitals++
+    const isTitleCase = capitals > TITLE_CASE_SHARE * reader.count
+
+    const bareTitle = withoutSuffix(title)
+    if (bareTitle.length < title.length) reader.read(bareTitle)
+    const titleTermCount = this.countTerms(0, change, isTitleCase)
+    reader.read(summary)
+    const termCount = this.countTerms(titleTermCount, change, false)
+    const strengths = (this.strengths[titleTermCount] ??= [])
+    while (strengths.length < termCount) strengths.push(strengths.length < titleTermCount ? UNIT : SUMMARY_STRENGTH)
+    return { words, vector: { terms: this.terms.slice(0, termCount), titleTermCount, strengths } }
+  }
+
+  /** Adds the new terms of the text just read to the `termCount` found so far, and returns their new number. */
+  private countTerms(termCount: number, change: 1 | -1, isTitleCase: boolean): number {
+    const { places, forms, values, count } = this.reader
+    const { terms } = this
+    const mark = this.language.lastMark
+    for (let index = 0; index < count; index++) {
+      const term = values[places[index]]
+      if (!term || term.mark === mark) continue
+      term.mark = mark
+      term.articleCount += change
+      terms[termCount++] = term
+      if (forms[index] < AS_OPENING) term.nameVotes -= change
+      else if (forms[index] === AS_NAME && !isTitleCase) term.nameVotes += change
     }
+    return termCount
   }
 
-  private tokensOf(chunk: string): Token | null {
-    let first = this.tokens.get(chunk)
-    if (first === undefined) {
-      const words = wordsOf(chunk)
-      first = null
-      for (let index = words.length - 1; index >= 0; index--) first = this.prepend(words[index], first)
-      this.tokens.set(chunk, first)
-    }
-    return first
-  }
-
-  private prepend(written: string, next: Token | null): Token | null {
-    const word = this.fold(written)
-    if (this.stopwords.has(word)) return next
-    if (isUnspaced(word)) {
-      return slicesOf(word)
-        .filter(({ text }) => !this.stopwords.has(text))
-        .reduceRight(
-          (rest, { text, scale, isWord }) => ({
-            word: isWord ? text : null,
-            term: this.termOf(text, scale, true),
-            lowerCase: true,
-            next: rest
-          }),
-          next
-        )
-    }
-    const isFiller = this.filler.has(word) || (word.length === 1 && word > '9')
-    const term = isFiller ? null : this.termOf(stemOf(word, this.language), 1, false)
-    return { word, term, lowerCase: written === word || written[0] === written[0].toLowerCase(), next }
-  }
-
-  private termOf(stem: string, scale: number, isSlice: boolean): Term {
-    let term = this.terms.get(stem)
+  private termOf(word: string, script: number | null): Term | null {
+    if (script === null && (this.filler.has(word) || (word.length === 1 && word > '9'))) return null
+    const stem = this.stemmer.stemOf(word)
+    let term = this.language.terms.get(stem)
     if (!term) {
-      if (this.everydayStems.has(stem)) scale = EVERYDAY_SCALE
-      term = { scale, isSlice, corpus: this.corpus, termCounts: [], articles: 0, nameVotes: 0, weight: 0, mark: 0, termCount: undefined }
-      this.terms.set(stem, term)
+      const kind = this.kindOf(word, stem, script)
+      term = {
+        stem,
+        kind,
+        articleCount: 0,
+        storyCount: 0,
+        nameVotes: 0,
+        weight: 0,
+        loneStories: null,
+        grownStories: null,
+        mark: 0,
+        markedAt: 0
+      }
+      this.language.terms.set(stem, term)
     }
     return term
+  }
+
+  private kindOf(word: string, stem: number, script: number | null): TermKind {
+    // Hiragana is mostly grammar.
+    if (script !== null) return script === HIRAGANA || word.length === 1 ? 'weakSlice' : 'slice'
+    return isCountry(stem) ? 'country' : this.everydayStems.has(stem) || isDateNumber(word) ? 'weakWord' : 'word'
   }
 }

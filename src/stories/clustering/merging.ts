@@ -1,65 +1,70 @@
 import type { Work } from '@/src/work'
-import { neighboursOf } from './neighbours'
-import { compareText } from '../order'
-import { similarity, subjectOf } from './similarity'
-import { byStanding, type Story } from './story'
+import { survivorOf } from './clusters'
+import type { Language, Story } from './indexTypes'
+import { bestFirst, matchesOf, unite, type Match, type StepContext } from './matches'
+import { similarity } from './similarity'
 
-const LEAST_SIMILARITY = 0.34
-/** A match that earlier merges have weakened below this share waits for the next round, where a better one may win. */
-const LEAST_SHARE_LEFT = 0.85
-const TERMS_PER_STEP = 150
+// Fitted with the values in similarity.ts.
+const LEAST_SIMILARITY = 0.29
+const STORY_SHARE_POWER = 0.05
+const RUNNER_UP_SHARE = 0.1
 
-interface Match {
-  story: Story
-  other: Story
-  similarity: number
-}
+const ARTICLES_PER_STEP = 20
 
-function bestFirst(a: Match, b: Match): number {
-  return b.similarity - a.similarity || compareText(a.story.id, b.story.id) || compareText(a.other.id, b.other.id)
-}
+/** Lower where many articles have already found a story, since the rest are then likelier to have one too. */
+const barIn = ({ storyCount, articleCount }: Language): number => LEAST_SIMILARITY * (storyCount / articleCount) ** STORY_SHARE_POWER
 
-function survivorOf(story: Story): Story {
-  while (story.mergedInto) story = story.mergedInto
-  return story
-}
-
-function* matchesOf(stories: Set<Story>): Work<Match[]> {
-  const matches: Match[] = []
-  let terms = 0
-  for (const story of stories) {
-    if ((terms += story.termCounts.length) > TERMS_PER_STEP) {
-      terms = 0
+/** Each story's best match, if it clears the bar. A good runner-up is the sign of a crowded topic, and raises it. */
+function* proposalsOf(grown: Set<Story>, context: StepContext): Work<Match[]> {
+  const proposals: Match[] = []
+  const seekers = [...grown]
+  const woken = new Set<Story>()
+  let articles = 0
+  for (let index = 0; index < seekers.length; index++) {
+    const story = seekers[index]
+    if ((articles += story.articles.length) > ARTICLES_PER_STEP) {
+      articles = 0
       yield
     }
-    const neighbours = neighboursOf(story, stories.size)
-    if (neighbours.length === 0) continue
-    const subject = subjectOf(story)
-    for (const other of neighbours) {
-      const match = { story, other, similarity: similarity(subject, other) }
-      if (match.similarity >= LEAST_SIMILARITY) matches.push(match)
+    const matches = matchesOf(story, story.language, similarity, context)
+    if (matches.length === 0) continue
+    const bar = barIn(story.language)
+    if (matches[0].similarity >= bar + RUNNER_UP_SHARE * (matches.length > 1 ? matches[1].similarity : 0)) proposals.push(matches[0])
+
+    // A story that has grown may now be the best match of one that has not.
+    for (let at = 0; index < grown.size && at < matches.length && matches[at].similarity >= bar; at++) {
+      const { other } = matches[at]
+      if (!grown.has(other) && !woken.has(other)) seekers.push(other)
+      woken.add(other)
     }
   }
   yield
-  return matches.sort(bestFirst)
+  return proposals.sort(bestFirst)
 }
 
 /**
- * The second step of grouping: merges stories that are evidently one, the most similar first, in rounds until none is left.
- * Only stories that have just grown look for a match, so the rest of the board stays as it is. Both sides of a merge go into `touched`.
+ * The second step of grouping: merges stories of one language that are evidently one, in rounds until none is left.
+ * Only stories that have just grown start a search, so the rest of the board stays as it is. Returns those and all that merged.
  */
-export function* mergeStories(grown: Set<Story>, touched: Set<Story>): Work<void> {
+export function* mergeStories(grown: Set<Story>, context: StepContext): Work<Set<Story>> {
+  const changed = [...grown]
   while (grown.size > 0) {
-    const matches = yield* matchesOf(grown)
-    grown = new Set()
-    for (const match of matches) {
-      const [kept, other] = [survivorOf(match.story), survivorOf(match.other)].sort(byStanding)
-      if (kept === other) continue
-      yield
-      if (similarity(subjectOf(kept), other) < Math.max(LEAST_SIMILARITY, match.similarity * LEAST_SHARE_LEFT)) continue
-      kept.absorb(other)
-      grown.add(kept).delete(other)
-      touched.add(kept).add(other)
+    const joiners = new Set<Story>()
+    const joined = new Set<Story>()
+    const waiting: Story[] = []
+    for (const proposal of yield* proposalsOf(grown, context)) {
+      const { story, other } = proposal
+      // A story that has merged is no longer the one that was compared. Only lone articles may still join it in this round.
+      if (joined.has(story) || joiners.has(other) || (joined.has(other) && story.articles.length > 1)) waiting.push(story)
+      else if (unite(proposal, context)) {
+        joiners.add(story)
+        joined.add(other)
+        changed.push(other)
+        yield
+      }
     }
+    yield* context.clusters.recount()
+    grown = new Set([...joined, ...waiting].map(survivorOf))
   }
+  return new Set(changed.map(survivorOf))
 }

@@ -1,70 +1,64 @@
-import { compareText } from '../order'
-import type { Story } from './story'
-import { newMark, UNIT, type TermCount } from './terms'
+import { byId, STORY_WINDOW } from './clusters'
+import type { Language, Story } from './indexTypes'
+import { UNIT } from './termIndex'
 
-/** How many uses of its terms a story may follow, which bounds the cost of an article however many there are. */
-const VISITS_PER_ARTICLE = 600
-/** When a whole day comes at once, the first pass is hasty: what it merges is searched again with care. */
-const HASTY_VISITS_PER_ARTICLE = 80
-const MOST_CAREFUL_SEARCHES = 500
-/** A term in the summary only is followed if it is this much rarer than one in a title. */
-const SUMMARY_COST = 4
-/** Far under what a merge takes. The overlap, over both masses' roots, is about a cosine times a typical squared weight. */
-const LEAST_OVERLAP = 1.5
-const SPARE_NEIGHBOURS = 4
+/** A term in the titles of more stories than this is not followed, which bounds the cost of an article however many there are. */
+const MOST_VISITS = 15
+const MOST_VISITS_OF_GROWN_STORY = 120
+/** An overlap is about the cosine of two stories' key terms, times a typical squared weight. This is far under what a merge takes. */
+const LEAST_OVERLAP = 1.25
+const SPARE_NEIGHBOURS = 2
 
-function costOf({ term, titles }: TermCount): number {
-  return titles > 0 ? term.termCounts.length : term.termCounts.length * SUMMARY_COST
+const isInWindow = (a: Story, b: Story): boolean => Math.max(a.earliestAt - b.latestAt, b.earliestAt - a.latestAt) <= STORY_WINDOW
+
+function isNearer(a: Story, b: Story): boolean {
+  const lead = a.overlap * a.overlap * b.keyTerms.length - b.overlap * b.overlap * a.keyTerms.length
+  return lead > 0 || (lead === 0 && byId(a, b) < 0)
 }
 
-/** The uses of the rarest terms that other stories have too, as many as the budget allows. */
-function leadsOf({ termCounts, entries }: Story, visitsPerArticle: number): TermCount[] {
-  for (let limit = visitsPerArticle / 2; ; limit *= 0.75) {
-    const leads: TermCount[] = []
-    let visits = 0
-    for (let index = 0; index < termCounts.length; index++) {
-      const count = termCounts[index].term.termCounts.length
-      if (count === 1 || costOf(termCounts[index]) > limit) continue
-      leads.push(termCounts[index])
-      visits += count
+/** Finds the few stories that are worth an exact comparison, by the rarer terms of their titles. */
+export class NeighbourSearch {
+  /** Scratch space. */
+  private readonly found: Story[] = []
+  private foundCount = 0
+
+  neighboursOf(story: Story, language: Language): Story[] {
+    this.addUpOverlaps(story, language)
+    const { found, foundCount } = this
+    const least = LEAST_OVERLAP * LEAST_OVERLAP * story.keyTerms.length
+    const most = SPARE_NEIGHBOURS + story.articles.length
+    const nearest: Story[] = []
+    for (let index = 0; index < foundCount; index++) {
+      const other = found[index]
+      if (other.overlap * other.overlap < least * other.keyTerms.length || other === story) continue
+      let at = nearest.length
+      if ((at === most && !isNearer(other, nearest[--at])) || !isInWindow(story, other)) continue
+      for (; at > 0 && isNearer(other, nearest[at - 1]); at--) nearest[at] = nearest[at - 1]
+      nearest[at] = other
     }
-    if (visits <= visitsPerArticle * entries.length) return leads
+    for (let index = 0; index < foundCount; index++) found[index].overlap = 0
+    return nearest
   }
-}
 
-function nearness({ overlap, mass }: Story): number {
-  return (overlap * overlap) / mass
-}
-
-/** The few stories that are worth an exact comparison with this one, which is one of so many `searches` in its round. */
-export function neighboursOf(story: Story, searches: number): Story[] {
-  const mark = newMark()
-  const found: Story[] = []
-  const termCounts = leadsOf(story, searches > MOST_CAREFUL_SEARCHES ? HASTY_VISITS_PER_ARTICLE : VISITS_PER_ARTICLE)
-  story.mark = mark
-  for (let index = 0; index < termCounts.length; index++) {
-    const { term, strength } = termCounts[index]
-    const others = term.termCounts
-    const count = others.length
-    // A small whole number, which engines add up without boxing.
-    const value = ((strength * term.weight * term.weight) / (UNIT * UNIT)) | 0
-    for (let at = 0; at < count; at++) {
-      const termCount = others[at]
-      const other = termCount.story
-      if (other.mark === mark) other.overlap += value * termCount.strength
-      else {
-        other.mark = mark
-        other.overlap = value * termCount.strength
-        found.push(other)
-      }
+  private addUpOverlaps(story: Story, language: Language): void {
+    const { keyTerms } = story
+    const mostVisits = story.articles.length > 1 ? MOST_VISITS_OF_GROWN_STORY : MOST_VISITS
+    this.foundCount = 0
+    for (let at = 0; at < keyTerms.length; at++) {
+      const term = language === story.language ? keyTerms[at] : language.terms.get(keyTerms[at].stem)
+      if (!term) continue
+      // A small whole number, which engines add up without boxing.
+      const value = 1 + (((keyTerms[at].weight * term.weight) / (UNIT * UNIT)) | 0)
+      if (term.loneStories && term.loneStories.length <= mostVisits) this.visit(term.loneStories, value)
+      if (term.grownStories && term.grownStories.length <= mostVisits) this.visit(term.grownStories, value)
     }
   }
 
-  const near: Story[] = []
-  const least = LEAST_OVERLAP * LEAST_OVERLAP * story.mass
-  for (let index = 0; index < found.length; index++) {
-    if (nearness(found[index]) > least) near.push(found[index])
+  private visit(stories: Story[], value: number): void {
+    for (let index = 0; index < stories.length; index++) {
+      const story = stories[index]
+      if (story.overlap === 0) this.found[this.foundCount++] = story
+      story.overlap += value
+    }
   }
-  const most = SPARE_NEIGHBOURS + story.entries.length
-  return near.length > most ? near.sort((a, b) => nearness(b) - nearness(a) || compareText(a.id, b.id)).slice(0, most) : near
 }

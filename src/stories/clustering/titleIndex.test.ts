@@ -1,11 +1,12 @@
-import { Lexicon } from './lexicon'
 import { HOUR, NOON } from '../testing/storyFixtures'
 import { TitleIndex } from './titleIndex'
 
-const words = (prefix, count) => Array.from({ length: count }, (_, index) => `${prefix}${index}`)
-const entry = (titleWords, story = { latestAt: NOON }) => ({
+const words = (first, count) => Array.from({ length: count }, (_, index) => first + index)
+const entry = (titleWords, latestAt = NOON) => ({
+  article: { link: String(titleWords), publishedAt: NOON },
   words: titleWords,
-  story
+  sharedWords: 0,
+  story: { cluster: { stories: [{ latestAt }] } }
 })
 
 function indexOf(...entries) {
@@ -25,37 +26,24 @@ test.each([
   { shared: 22, old: 14, fresh: 13, joins: false },
   { shared: 0, old: 0, fresh: 0, joins: false }
 ])('$shared shared words beside $old and $fresh others: joins at a Jaccard of 0.45 or more ($joins)', ({ shared, old, fresh, joins }) => {
-  const held = entry([...words('s', shared), ...words('o', old)])
-  expect(indexOf(held).storyFor([...words('s', shared), ...words('f', fresh)], NOON)).toBe(joins ? held.story : undefined)
+  const held = entry([...words(0, shared), ...words(100, old)])
+  expect(indexOf(held).clusterFor([...words(0, shared), ...words(200, fresh)], NOON)).toBe(joins ? held.story.cluster : undefined)
 })
 
 test('the most similar title wins', () => {
-  const [near, nearest] = [entry(['a', 'b', 'c', 'x']), entry(['a', 'b', 'c', 'd', 'y'])]
-  expect(indexOf(near, nearest).storyFor(['a', 'b', 'c', 'd'], NOON)).toBe(nearest.story)
+  const [near, nearest] = [entry([1, 2, 3, 8]), entry([1, 2, 3, 4, 9])]
+  expect(indexOf(near, nearest).clusterFor([1, 2, 3, 4], NOON)).toBe(nearest.story.cluster)
 })
 
-test('the window is 24 hours from the latest article of the story, not from the matching one', () => {
-  const held = entry(['a', 'b'], { latestAt: NOON + 10 * HOUR })
-  expect(indexOf(held).storyFor(['a', 'b'], NOON + 34 * HOUR)).toBe(held.story)
-  expect(indexOf(held).storyFor(['a', 'b'], NOON + 34 * HOUR + 1)).toBeUndefined()
+test('the window is 24 hours from the latest article of the cluster, not from the matching one', () => {
+  const held = entry([1, 2], NOON + 10 * HOUR)
+  expect(indexOf(held).clusterFor([1, 2], NOON + 34 * HOUR)).toBe(held.story.cluster)
+  expect(indexOf(held).clusterFor([1, 2], NOON + 34 * HOUR + 1)).toBeUndefined()
 })
 
 test('a removed title matches no more', () => {
-  const held = entry(['a', 'b'])
+  const held = entry([1, 2])
   const index = indexOf(held)
   index.remove(held)
-  expect(index.storyFor(['a', 'b'], NOON)).toBeUndefined()
-})
-
-test.each([
-  ['en', 'The U.S. envoy’s plane, at last, LANDS in Valdoria!', ['us', 'envoy', 'plane', 'last', 'lands', 'valdoria']],
-  ['en', 'Floods displace 12,000 — floods worsen', ['floods', 'displace', '12000', 'worsen']],
-  ['en', '🔴 … ?!', []],
-  ['fr', "L'Élysée annonce la réforme", ['elysee', 'annonce', 'reforme']],
-  ['de', 'Neues Recht für die Straße', ['neues', 'recht', 'strasse']],
-  ['ro', 'Acord în Iaşi şi Iași', ['acord', 'iasi']],
-  ['vi', 'Giá cá và giá đô', ['giá', 'cá', 'đô']],
-  ['ja', '新空港でＡＩ実験', ['ai', '実験', '新空', '空港']]
-])('the content words in %s of "%s"', (language, title, expected) => {
-  expect(new Lexicon(language).read({ title, summary: '' }).words.sort()).toEqual(expected.sort())
+  expect(index.clusterFor([1, 2], NOON)).toBeUndefined()
 })

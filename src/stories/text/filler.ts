@@ -13,13 +13,30 @@ const ENGLISH_EVERYDAY = `add agree allow announce ask become begin best big bri
   official open part plan play point power president prime public push put reach real release remain return reveal right rise run second
   see seek set share show sign start state stop take talk tell thing think three top try turn use want warn way win woman work world`
 
-const LAST_SEGMENT = /(?: [-–—] |[|｜])([^|｜–—]{2,40})$/
+/** Days and months, by which listings, horoscopes and exchange rates look alike. They are folded. */
+const DATE_WORDS: Record<string, string | undefined> = {
+  en: 'today january february april june july august september october november december jan feb aug sept oct nov dec',
+  es: `hoy lunes martes miercoles jueves viernes sabado domingo
+    enero febrero marzo abril mayo junio julio agosto septiembre octubre noviembre diciembre`,
+  fr: `aujourd hui lundi mardi mercredi jeudi vendredi samedi dimanche
+    janvier fevrier mars avril mai juin juillet aout septembre octobre novembre decembre`,
+  de: `montag dienstag mittwoch donnerstag freitag samstag sonntag
+    januar februar marz april mai juni juli august september oktober november dezember`,
+  it: `oggi lunedi martedi mercoledi giovedi venerdi sabato domenica
+    gennaio febbraio marzo aprile maggio giugno luglio agosto settembre ottobre novembre dicembre`,
+  pt: 'hoje feira sabado domingo fevereiro abril maio junho julho agosto setembro outubro novembro dezembro',
+  pl: 'stycznia lutego marca kwietnia maja czerwca lipca sierpnia wrzesnia pazdziernika listopada grudnia',
+  ru: 'января февраля марта апреля мая июня июля августа сентября октября ноября декабря'
+}
+
+const SEPARATOR = / - |[–—―|｜]/
+const LAST_SEGMENT = /(?: [-–—] |[|｜―])([^|｜–—―]{2,40})$/
 const LAST_BRACKETS = /(?:[(（][^()（）]{1,30}[)）] ?){1,2}$/
 const MOST_WORDS_IN_OUTLET = 5
 
 /** Words that count in a title's overlap, but are no evidence that two stories are one. */
 export function fillerOf(language: string): string[] {
-  return (language === 'en' ? `${LABELS} ${ENGLISH_FILLER}` : LABELS).split(/\s+/)
+  return `${LABELS} ${language === 'en' ? ENGLISH_FILLER : ''} ${DATE_WORDS[language] ?? ''}`.trim().split(/\s+/)
 }
 
 /** Words that would look rare, and so telling, among a few hundred headlines. */
@@ -29,7 +46,9 @@ export function everydayWordsOf(language: string): string[] {
 
 /** "Harbour reopens (video) | The Example Post" without the outlet, columnist, credit or date at its end. */
 export function withoutSuffix(title: string): string {
-  const match = LAST_SEGMENT.exec(title)
+  // Both patterns are slow to fail, and most titles have neither.
+  const match = SEPARATOR.test(title) && LAST_SEGMENT.exec(title)
   const isSuffix = match && match[1].trim().split(' ').length <= MOST_WORDS_IN_OUTLET && match.index > match[1].length / 2
-  return (isSuffix ? title.slice(0, match.index) : title).replace(LAST_BRACKETS, '')
+  if (isSuffix) return withoutSuffix(title.slice(0, match.index))
+  return ')） '.includes(title.slice(-1)) ? title.replace(LAST_BRACKETS, '') : title
 }
