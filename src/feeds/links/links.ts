@@ -4,8 +4,8 @@ import { withoutTracking } from './tracking'
 // Written without URL, which on the phone is a slow polyfill.
 const MAX_LINK_LENGTH = 2048
 const WEB_LINK = /^(https?):\/\/([\w.\u00c0-\u1fff\u3040-\ud7a3-]+|\[[\da-f:]+\])(?::(\d{0,5}))?(\/[^?#]*)?(\?[^#]*)?(#.*)?$/i
-/** A link up to its query or fragment, if that much is already canonical, as it nearly always is. */
-const TIDY_PAGE = /https?:\/\/[a-z\d.-]+(?:\/(?!\.)[!$-.0-;=@-~]*)+/y
+/** A link up to its query or fragment, if that much is already canonical, as it nearly always is. It has no ";", so no entity. */
+const TIDY_PAGE = /https?:\/\/[a-z\d.-]+(?:\/(?!\.)[!$-.0-:=@-~]*)+/y
 const NOT_TIDY_PAGE = anythingBut(TIDY_PAGE.source)
 const SCHEME = /^[a-z][a-z\d+.-]*:/i
 const UNSAFE = /[^!#-;=?-~]+/g
@@ -65,14 +65,17 @@ export class LinkCleaner {
   private ending = ''
   private cleanEnding: string | null = ''
 
+  /** A quick test for a link that needs no decoding or cleaning. It is skipped in a feed whose links have queries or fragments. */
+  isCanonical(link: string): boolean {
+    return !this.ending && link.length <= MAX_LINK_LENGTH && !NOT_TIDY_PAGE.test(link)
+  }
+
   clean(link: string): string | null {
     const canonical = link.length <= MAX_LINK_LENGTH && this.respell(link)
     return canonical && canonical.length <= MAX_LINK_LENGTH ? canonical : null
   }
 
   private respell(link: string): string | null {
-    // In a feed that has had no query or fragment yet, the next link will hardly have one.
-    if (!this.ending && !NOT_TIDY_PAGE.test(link)) return link
     const end = endOfMatch(TIDY_PAGE, link, 0)
     if (end === link.length) return link
     if (end > 0 && (link[end] === '?' || link[end] === '#')) return this.withEnding(link.slice(0, end), link.slice(end))

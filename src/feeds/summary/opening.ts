@@ -14,7 +14,7 @@ const GOES_ON = /^(?:[,;]|['’]s\b)/
 
 /** A byline names at least two words, which tells it from "By Monday". */
 function withoutByline(text: string): string {
-  const match = mayBeByline(text, text.charCodeAt(0)) && BYLINE.exec(text)
+  const match = mayBeByline(text) && BYLINE.exec(text)
   if (!match) return text
   const names = match[1]
   const rest = text.slice(match[0].length)
@@ -41,7 +41,7 @@ function afterFirstBreak(paragraph: Paragraph, headline: Headline): string | nul
 function mayHaveOpening({ text, length, firstBreak, timeStart }: Paragraph, headline: Headline): boolean {
   if (timeStart >= 0 || (firstBreak > 0 && firstBreak < length) || mayBeTitle(length, headline)) return true
   const first = text.charCodeAt(0)
-  return first === headline.title.charCodeAt(0) || first === OPENING_BRACKET || mayBeByline(text, first)
+  return first === headline.title.charCodeAt(0) || first === OPENING_BRACKET || mayBeByline(text)
 }
 
 /** Where the story starts in a paragraph. Its length if it holds none. */

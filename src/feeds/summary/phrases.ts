@@ -46,14 +46,16 @@ const PICTURE = anyOf(`
 /** "Photo: Ann Sample" or "(Foto: Agency)". The group is the name. */
 export const PICTURE_CREDIT = new RegExp(`^[[(（]?(?:${PICTURE} ?[:：/=]|photo by |fot\\.) ?(.+)$`, 'i')
 
+/** Each starts with two plain letters, which `mayBeByline` goes by. */
 const BY_WORDS =
   'By | by | BY | Written [Bb]y | Von | Par | Por | Di | Door | Av | Af | Oleh | Autor ?: | Author ?: | Автор ?: | Text ?: | Tekst ?: | Yazan ?:'
 const BY = anyOf(BY_WORDS)
 
-const BY_STARTS = new Set(BY_WORDS.split(' | ').map((words) => (words.charCodeAt(0) << 14) ^ words.charCodeAt(1)))
+const firstTwoOf = (text: string): number => (text.charCodeAt(0) << 14) ^ text.charCodeAt(1)
+const BY_STARTS = new Set(BY_WORDS.split(' | ').map(firstTwoOf))
 
 /** Two characters rule out most texts, at a fraction of the pattern's cost. */
-export const mayBeByline = (text: string, first: number): boolean => BY_STARTS.has((first << 14) ^ text.charCodeAt(1))
+export const mayBeByline = (text: string): boolean => text.length > 1 && BY_STARTS.has(firstTwoOf(text))
 
 /** "By", then the names as the group, up to the end, a dash or a full stop that is not an initial's. */
 export const BYLINE = new RegExp(`^${BY} (.{3,100}?)(?:$| [|–—-] |(?<=[^A-Z][^A-Z.])\\.(?: |$))`)

@@ -130,5 +130,19 @@ export const FEED_CASES: Case[] = [
     rss(`${TITLE}${LINK}<summary>One</summary></item><item>${TITLE}${LINK}<sunmary>Two</sunmary>`),
     [{ summary: 'One' }, { summary: '' }]
   ],
+  [
+    'items whose long tags differ by their last letter',
+    rss(`${TITLE}${LINK}<content:encoded>One</content:encoded></item><item>${TITLE}${LINK}<content:encodes>Two</content:encodes>`),
+    [{ summary: 'One' }, { summary: '' }]
+  ],
+  [
+    'dates that share a day but not a zone',
+    rss(
+      ['14:00:00 +0200', '15:00:00 +0200', '15:00:00 +0300']
+        .map((time) => `${TITLE}${LINK}<pubDate>Thu, 09 Apr 2026 ${time}</pubDate>`)
+        .join('</item><item>')
+    ),
+    [{ publishedAt: NOON }, { publishedAt: NOON + 3_600_000 }, { publishedAt: NOON }]
+  ],
   ['unclosed items', `<rss><channel><item>${TITLE}${LINK}<item>${TITLE}${LINK}</channel></rss>`, [{ link: PAGE }, { link: PAGE }]]
 ]

@@ -7,7 +7,8 @@ import { LinkCleaner, resolveLink } from '../links/links'
 import { withoutOutlet, type Headline } from '../summary/headline'
 import { readSummary } from '../summary/summary'
 import { ParagraphReader } from './paragraphs'
-import { bareValue, detach, plainText } from './text'
+import { detach } from './strings'
+import { bareValue, plainText } from './text'
 import { SLOT } from './vocabulary'
 
 const MAX_TITLE_LENGTH = 300
@@ -22,6 +23,13 @@ export function baseWithin(attributes: Attributes | null, outerBase: string): st
 
 /** The ISO 639-1 code that a language tag starts with. */
 export const languageOf = (tag: string): string | null => /^[a-z]{2}(?![a-z])/.exec(tag.toLowerCase())?.[0] ?? null
+
+/** A link of any type will do if there is none to a web page. */
+function leadsToArticle(attributes: Attributes, anyType: boolean): boolean {
+  const rel = attributes.get('rel')
+  const type = attributes.get('type')
+  return (!rel || rel.toLowerCase() === 'alternate') && (!type || anyType || /html/i.test(type))
+}
 
 /** Reads the values of one feed's elements. A field's value is the first that its children give. */
 export class FieldReader {
@@ -69,10 +77,11 @@ export class FieldReader {
   private link(first: Child | null, itemTag: TagSpan, anyType: boolean): string | null {
     for (let child = first; child; child = child.next) {
       const attributes = attributesOf(this.text, child)
-      const rel = attributes?.get('rel')
-      const type = attributes?.get('type')
-      if ((rel && rel.toLowerCase() !== 'alternate') || (type && !anyType && !/html/i.test(type))) continue
-      const written = attributes?.get('href') ?? bareValue(this.contentOf(child))
+      if (attributes && !leadsToArticle(attributes, anyType)) continue
+      const href = attributes?.get('href')
+      const content = href ?? this.contentOf(child)
+      if (this.links.isCanonical(content)) return content
+      const written = href ?? bareValue(content)
       const link = this.links.clean(written) ?? this.relativeLink(written, attributes, itemTag)
       if (link) return link
     }

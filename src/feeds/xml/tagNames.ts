@@ -1,9 +1,8 @@
 import { mix } from './characters'
+import { Expected } from './strings'
 import type { Meaning, Vocabulary } from './vocabulary'
 
 const LONGEST_NAME = 64
-/** On V8, comparing a slice is quicker than startsWith up to this length, and far slower past it. */
-const LONGEST_COMPARED = 12
 const MAX_REMEMBERED = 500
 const SPACE = 32
 const SLASH = 47
@@ -18,10 +17,10 @@ export interface TagName {
   /** Whether ">" comes straight after the name. */
   isBare: boolean
   /** From after the "<" up to and with the character after the name, such as "title>", "/item>" or "guid ". */
-  written: string
-  /** Its length and first character, which Hermes is slow to read from a string. */
-  length: number
+  written: Expected
+  /** Its first and last characters. */
   first: string
+  last: string
   /** The name that came after this one last time. */
   next: TagName | null
 }
@@ -29,7 +28,16 @@ export interface TagName {
 /** Reads the names of one document's tags. */
 export class TagNames {
   /** Stands for the name before the first. */
-  readonly none: TagName = { key: 0, meaning: undefined, closes: false, isBare: false, written: '', length: 0, first: '', next: null }
+  readonly none: TagName = {
+    key: 0,
+    meaning: undefined,
+    closes: false,
+    isBare: false,
+    written: new Expected(''),
+    first: '',
+    last: '',
+    next: null
+  }
   private readonly seen = new Map<number, TagName>()
 
   constructor(
@@ -44,10 +52,7 @@ export class TagNames {
   read(start: number, previous: TagName): TagName | null {
     const { text } = this
     const guess = previous.next
-    if (guess) {
-      const { written, length } = guess
-      if (length > LONGEST_COMPARED ? text.startsWith(written, start) : text.slice(start, start + length) === written) return guess
-    }
+    if (guess && guess.written.isAt(text, start)) return guess
     return text[start] === '!' ? null : (previous.next = this.readInFull(start))
   }
 
@@ -65,11 +70,12 @@ export class TagNames {
     }
     // Opening and closing tags are remembered apart, since different names follow them.
     const id = closes ? ~key : key
-    const length = end + 1 - start
+    const length = Math.min(end + 1, text.length) - start
     const known = seen.get(id)
-    if (known && known.length === length && text.startsWith(known.written, start)) return known
-    const written = text.slice(start, start + length)
-    const name: TagName = { key, meaning: this.vocabulary.get(key), closes, isBare: text[end] === '>', written, length, first, next: null }
+    const last = text.charAt(end)
+    if (known && known.written.length === length && known.first === first && known.last === last) return known
+    const written = new Expected(text.slice(start, start + length))
+    const name: TagName = { key, meaning: this.vocabulary.get(key), closes, isBare: last === '>', written, first, last, next: null }
     if (seen.size < MAX_REMEMBERED) seen.set(id, name)
     return name
   }

@@ -36,7 +36,7 @@ export class TagScanner {
     if (!name) return this.skipTo(this.afterSection(start))
     this.name = name
     const { isBare } = name
-    const nameEnd = start + name.length
+    const nameEnd = start + name.written.length
     const less = text.indexOf('<', nameEnd)
     const following = (this.following = less < 0 ? size : less)
     const last = isBare ? nameEnd : this.endOfAttributes(nameEnd)
@@ -71,7 +71,7 @@ export class TagScanner {
   }
 
   /** The next tag is taken for this element's own if it closes a name of the same length and first letter. */
-  private takeClosingTag({ first, length }: TagName): boolean {
+  private takeClosingTag({ first, written }: TagName): boolean {
     const { text, size } = this
     let at = this.following
     if (at + 1 >= size) return false
@@ -80,7 +80,7 @@ export class TagScanner {
       at = this.following = this.afterSection(at)
       mark = text.charAt(at + 1)
     }
-    const last = at + 1 + length
+    const last = at + 1 + written.length
     if (mark !== '/' || last >= size || text[at + 2] !== first || text[last] !== '>') return false
     this.contentEnd = at
     this.following = this.nextLess(last + 1)

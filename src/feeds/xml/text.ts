@@ -1,16 +1,10 @@
 import { decode } from 'html-entities'
 import { isPlainLine, MAX_READ, type ParagraphReader } from './paragraphs'
+import { detach } from './strings'
 
 /** A cut falls between words unless that would lose more than this. */
 const LONGEST_WORD = 40
-const SHORTEST_SLICE = 13
 const CDATA_MARKS = /<!\[CDATA\[|\]\]>/g
-
-/** Hermes copies every slice. V8 makes one point into its parent, so one kept headline would hold its whole feed in memory. */
-const SLICES_ARE_COPIES = 'HermesInternal' in globalThis
-
-/** The text trimmed, and in memory of its own. */
-export const detach = (text: string): string => (SLICES_ARE_COPIES || text.length < SHORTEST_SLICE ? text : text + ' ').trim()
 
 export function shorten(text: string, limit: number): string {
   if (text.length <= limit) return text
