@@ -4,6 +4,7 @@ import type { Meaning, Vocabulary } from './vocabulary'
 
 const LONGEST_NAME = 64
 const MAX_REMEMBERED = 500
+const WITH_ATTRIBUTES = 1 << 29
 const SPACE = 32
 const SLASH = 47
 const LESS = 60
@@ -39,6 +40,7 @@ export class TagNames {
     next: null
   }
   private readonly seen = new Map<number, TagName>()
+  private created = 0
 
   constructor(
     private readonly text: string,
@@ -53,7 +55,11 @@ export class TagNames {
     const { text } = this
     const guess = previous.next
     if (guess && guess.written.isAt(text, start)) return guess
-    return text[start] === '!' ? null : (previous.next = this.readInFull(start))
+    if (text[start] === '!') return null
+    const name = this.readInFull(start)
+    // Past the limit, guesses would chain every name of a hostile document together in memory.
+    if (this.created <= MAX_REMEMBERED) previous.next = name
+    return name
   }
 
   private readInFull(start: number): TagName {
@@ -68,15 +74,15 @@ export class TagNames {
       if (code <= GREATER && (code <= SPACE || code >= LESS || code === SLASH)) break
       key = mix(key, code)
     }
-    // Opening and closing tags are remembered apart, since different names follow them.
-    const id = closes ? ~key : key
     const length = Math.min(end + 1, text.length) - start
-    const known = seen.get(id)
     const last = text.charAt(end)
-    if (known && known.written.length === length && known.first === first && known.last === last) return known
+    // Tags that close, open and open with attributes are remembered apart, since feeds mix them.
+    const id = closes ? ~key : last === '>' ? key : key ^ WITH_ATTRIBUTES
+    const known = seen.get(id)
+    if (known && known.key === key && known.written.length === length && known.first === first && known.last === last) return known
     const written = new Expected(text.slice(start, start + length))
     const name: TagName = { key, meaning: this.vocabulary.get(key), closes, isBare: last === '>', written, first, last, next: null }
-    if (seen.size < MAX_REMEMBERED) seen.set(id, name)
+    if (++this.created <= MAX_REMEMBERED) seen.set(id, name)
     return name
   }
 }
