@@ -23,10 +23,10 @@ const drawBar = ({ state, navigation, insets }: BottomTabBarProps): ReactElement
 
 export function BottomTabs(): ReactElement {
   // A browser's first history entry lacks the routes' keys until the state changes, and Back to it would mount the board anew.
-  const loaded = useApp((state) => state.loaded)
+  const hasBoard = useApp((state) => state.loaded && state.board !== null)
   useEffect(() => {
-    if (loaded && Platform.OS === 'web') router.setParams({})
-  }, [loaded])
+    if (hasBoard && Platform.OS === 'web') router.setParams({})
+  }, [hasBoard])
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={drawBar}>
