@@ -1,4 +1,4 @@
-import { endOfMatch, isAsciiLetter } from '../xml/characters'
+import { anythingBut, endOfMatch, isAsciiLetter } from '../xml/characters'
 
 // Written without \p{…}, which Babel expands into very large classes for Hermes.
 const PUNCTUATION = '\\s!-/:-@[-`{-~\\xa1-\\xbf،؛؟۔।॥၊။።\\u2000-\\u2bff\\u3000-\\u3003\\u3008-\\u301f！（），．：；？＞｜'
@@ -8,6 +8,7 @@ const LETTER = new RegExp(`[^${PUNCTUATION}]`)
 const SENTENCE_END = /[.!?…؟।۔።။]["'”“’»)\]]? |[。！？…][」』）\]]? ?/g
 const FULL_STOPS = '.。．।۔።။'
 const STOPS = `${FULL_STOPS}!?…！？؟`
+const HAS_STOP = anythingBut(`[^${STOPS}]*`)
 const CLOSERS = '"\'”“’»«)]」』）'
 const OTHER_ENDINGS = ':;,：；，、،؛-–—'
 /** Thai ends a sentence with a space alone. */
@@ -52,6 +53,9 @@ export const endsSentence = (text: string): boolean => text.charAt(text.length -
 
 /** An ellipsis is no full stop. */
 export const endsInFullStop = (text: string): boolean => FULL_STOPS.includes(lastMark(text)) && !text.endsWith('..')
+
+/** A quick test before `nextSentence`, since a sentence can start only after a stop. */
+export const hasStopBeforeEnd = (text: string, from: number): boolean => HAS_STOP.test(text.slice(from, -1))
 
 /** Where the first sentence that starts after `from` does, or -1. */
 export function nextSentence(text: string, from: number): number {

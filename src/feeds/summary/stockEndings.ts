@@ -1,7 +1,7 @@
 // Endings that are known by their words: "Read more", a picture's credit and a copyright notice.
 import { isNames } from './names'
 import { COPYRIGHT_NOTICE, PICTURE_CREDIT, READ_MORE } from './phrases'
-import { nextSentence, startsLowerCase } from './sentences'
+import { hasStopBeforeEnd, nextSentence, startsLowerCase } from './sentences'
 
 const LONGEST_ENDING = 48
 /** Two or three words that start with a capital and end in dots or an arrow. */
@@ -31,8 +31,8 @@ export function endBeforeStockEnding(text: string): number {
   const endsInOneDot = last === '.' && text[length - 2] !== '.'
   // Most summaries end in a long sentence, and this shows it without a pattern.
   if (from > 0 && endsInOneDot && !text.includes('. ', from)) return length
-  for (let start = from && nextSentence(text, from); start >= 0; start = nextSentence(text, start))
-    if (isStockEnding(text.slice(start))) return start
+  const firstStart = from && (hasStopBeforeEnd(text, from) ? nextSentence(text, from) : -1)
+  for (let start = firstStart; start >= 0; start = nextSentence(text, start)) if (isStockEnding(text.slice(start))) return start
   const words = !endsInOneDot && CLOSING_MARKS.includes(last) && MARKED_WORDS.exec(text.slice(-LONGEST_MARKED_WORDS))?.[1]
   return words && isReadMore(words) ? length - words.length : length
 }

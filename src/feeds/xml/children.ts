@@ -54,6 +54,8 @@ export const fieldsWithin = (child: Child): Fields => byField(child.lastInner, c
  */
 export class Children {
   private last: Child | null = null
+  /** Children of the item before, which are filled again because that is quicker on Hermes than making new ones. */
+  private spare: Child | null = null
   private count = 0
   private innermost: OpenElement | null = null
   private unended: Child | null = null
@@ -63,6 +65,7 @@ export class Children {
   }
 
   clear(): void {
+    this.spare = this.last
     this.last = this.innermost = null
     this.count = 0
   }
@@ -80,8 +83,7 @@ export class Children {
     const { meaning } = name
     let child: Child | null = null
     if (meaning && this.count < MAX_CHILDREN) {
-      const { nameEnd, tagEnd, contentEnd } = tag
-      child = this.last = { next: null, lastInner: null, previous: this.last, meaning, nameEnd, tagEnd, contentEnd }
+      child = this.last = this.childOf(tag, meaning)
       this.count++
     }
     if (kind === 'leaf') return
@@ -89,6 +91,19 @@ export class Children {
     const parent = this.innermost
     const depth = parent ? parent.depth + 1 : 1
     if (depth <= MAX_DEPTH) this.innermost = { key: name.key, child, lastKept: this.last, keptCount: this.count, parent, depth }
+  }
+
+  private childOf({ nameEnd, tagEnd, contentEnd }: TagScanner, meaning: Meaning): Child {
+    const child = this.spare
+    if (!child) return { next: null, lastInner: null, previous: this.last, meaning, nameEnd, tagEnd, contentEnd }
+    this.spare = child.previous
+    child.lastInner = null
+    child.previous = this.last
+    child.meaning = meaning
+    child.nameEnd = nameEnd
+    child.tagEnd = tagEnd
+    child.contentEnd = contentEnd
+    return child
   }
 
   private close(key: number, contentEnd: number): void {
