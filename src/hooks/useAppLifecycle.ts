@@ -10,13 +10,12 @@ import { useForeground } from './useForeground'
 
 const nextFrame = (): Promise<number> => new Promise(requestAnimationFrame)
 
-async function load(): Promise<void> {
-  // A phone does not lay text out again when its font arrives, so the board waits for it. If it fails, the system's is used.
-  await app.loadBoard(loadAsync({ [BUBBLE_FONT]: RobotoCondensed_500Medium }).catch(() => {}))
-  // Reading the articles would hold back the stored board's first frame.
-  await nextFrame()
-  await nextFrame()
-  await app.loadNews()
+function load(): Promise<void> {
+  return app.load({
+    // A phone does not lay text out again when its font arrives. If the font fails, the system's is used.
+    canDraw: loadAsync({ [BUBBLE_FONT]: RobotoCondensed_500Medium }).catch(() => {}),
+    untilDrawn: async () => void (await nextFrame().then(nextFrame))
+  })
 }
 
 /** Loads the store, and tells it when the app is in the foreground, and what the system says of the network. */

@@ -15,6 +15,12 @@ import { createSourceList, NO_CHOICES } from './sources/sourceList'
 import { createSources, type SourceActions } from './sources/sources'
 import type { AppState, AppStore, Services } from './state'
 
+/** What a start waits for on screen. */
+interface Drawing {
+  canDraw: Promise<void>
+  untilDrawn(): Promise<void>
+}
+
 export interface App {
   store: AppStore
   board: BoardActions
@@ -24,10 +30,8 @@ export interface App {
   schedule: Pick<Schedule, 'setForeground' | 'setConnected'>
   /** The phone's clock, corrected by the hosts' if it is far off. */
   now(): Time
-  /** Reads a few small records, and shows the stored board once `canDraw` resolves. */
-  loadBoard(canDraw?: Promise<void>): Promise<void>
-  /** Reads the rest of storage, after `loadBoard`. Neither makes a network call. */
-  loadNews(): Promise<void>
+  /** Shows the stored board from a few small records, then reads the rest. Only the first call does anything. It makes no network call. */
+  load(drawing?: Drawing): Promise<void>
   /** Resolves once the board shows the results, or is held. A pull ends with a notice of what it brought. */
   refresh(trigger: Exclude<Trigger, 'owed'>): Promise<void>
 }
@@ -69,6 +73,7 @@ export function createApp(services: Services): App {
   const saved = createSaved(store, services.storage, now)
   const sources = createSources(store, services, { sourceList, readFeed, fetchNewSources, accept: refresher.accept })
   const unread = new Set<{ load(): Promise<void> }>([preferences, sources, saved])
+  let loading: Promise<void> | undefined
 
   /** What cannot be read now is left untouched in storage, and tried again at each refresh. */
   async function loadUnread(parts = [...unread]): Promise<void> {
@@ -76,13 +81,12 @@ export function createApp(services: Services): App {
     if (parts.some((part) => unread.has(part))) store.setState({ notice: { kind: 'readFailed' } })
   }
 
-  async function loadBoard(canDraw?: Promise<void>): Promise<void> {
+  async function load(drawing?: Drawing): Promise<void> {
     const [{ updatedAt, rankedAt }] = await Promise.all([services.storage.lastRefresh.read(), loadUnread([preferences])])
     store.setState({ updatedAt, rankedAt })
-    await board.load(canDraw)
-  }
-
-  async function loadNews(): Promise<void> {
+    await board.load(drawing?.canDraw)
+    // Reading the articles would hold back the stored board's first frame.
+    await drawing?.untilDrawn()
     const [stored] = await Promise.all([pipeline.load(), loadUnread([sources, saved])])
     sourceList.setState({ ...stored, loaded: true })
     await board.whenCurrent()
@@ -96,5 +100,5 @@ export function createApp(services: Services): App {
       store.setState({ notice: await services.run(pullNotice(requests, news, store.getState(), board.ranker(), now())) })
   }
 
-  return { store, board, preferences, saved, sources, schedule, now, loadBoard, loadNews, refresh }
+  return { store, board, preferences, saved, sources, schedule, now, load: (drawing) => (loading ??= load(drawing)), refresh }
 }

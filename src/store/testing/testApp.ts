@@ -84,8 +84,7 @@ export function createTestApp(catalogue, overrides = {}, stored = {}) {
       })
       phone.app.board.setViewport(VIEWPORT)
       phone.app.board.setVisible(true)
-      const { loadBoard, loadNews } = phone.app
-      return { ...phone.app, load: () => loadBoard().then(loadNews) }
+      return phone.app
     },
     /** Makes no request. */
     async start() {
