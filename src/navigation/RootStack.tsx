@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 
 import { useAppLifecycle } from '@/src/hooks/useAppLifecycle'
+import { useAppStart } from '@/src/hooks/useAppStart'
 import { StoryScreen } from '@/src/screens/Story'
 import { useApp } from '@/src/store/instance'
 import { AppThemeContext, useSystemThemes } from '@/src/theme'
@@ -21,12 +22,13 @@ function HiddenUnderStory({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function RootStack(): ReactElement {
+  const onLayout = useAppStart()
   useAppLifecycle()
   const { paper: theme, app: appTheme } = useSystemThemes()
   const base = theme.dark ? DarkTheme : DefaultTheme
 
   return (
-    <GestureHandlerRootView>
+    <GestureHandlerRootView onLayout={onLayout}>
       <AppThemeContext value={appTheme}>
         <PaperProvider theme={theme}>
           <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>

@@ -30,7 +30,11 @@ export function BoardHeader(): ReactElement {
         />
       </View>
       <ScopeSelector />
-      <CategoryChips chosen={category} onChoose={(chosen) => app.preferences.set({ category: chosen })} />
+      <CategoryChips
+        chosen={category}
+        onChoose={(chosen) => app.preferences.set({ category: chosen })}
+        onTouchStart={(pressed) => app.board.prepare({ category: pressed })}
+      />
     </View>
   )
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Icon, Text, TouchableRipple } from 'react-native-paper'
+import { useShallow } from 'zustand/react/shallow'
 
 import { placeName, t } from '@/src/locales/translate'
 import { openPlacePicker } from '@/src/navigation/actions'
@@ -11,7 +12,7 @@ import { SCOPES, type Scope } from '@/src/types'
 /** Segments as wide as their names: Paper's are all equal, and cut long names. A name that does not fit takes two lines. */
 export function ScopeSelector(): ReactElement {
   const { colors } = useAppTheme()
-  const view = useApp((state) => state.preferences)
+  const view = useApp(useShallow(({ preferences: { scope, region, country } }) => ({ scope, region, country })))
 
   function press(scope: Scope): void {
     if (scope !== view.scope) void app.preferences.set({ scope })
@@ -31,6 +32,7 @@ export function ScopeSelector(): ReactElement {
             role="radio"
             aria-checked={chosen}
             aria-label={scope === 'global' ? place : t(`board.scope.${scope}`, { place })}
+            onTouchStart={() => app.board.prepare({ scope })}
             onPress={() => press(scope)}
             style={[styles.segment, /[ -]/.test(place) && styles.shrinking, chosen && { backgroundColor: colors.primary }]}>
             <View style={styles.name}>

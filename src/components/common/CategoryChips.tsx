@@ -10,11 +10,12 @@ import { FilterChip } from './FilterChip'
 interface Props {
   chosen: CategoryFilter
   onChoose: (category: CategoryFilter) => void
+  onTouchStart?: (category: CategoryFilter) => void
 }
 
 const FILTERS: CategoryFilter[] = ['All', ...CATEGORIES]
 
-export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
+export function CategoryChips({ chosen, onChoose, onTouchStart }: Props): ReactElement {
   const { colors, hues } = useAppTheme()
   const { width } = useWindowDimensions()
   const [contentWidth, setContentWidth] = useState(0)
@@ -52,6 +53,7 @@ export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
           chosen={category === chosen}
           value={category}
           onChoose={choose}
+          onTouchStart={onTouchStart}
         />
       ))}
     </ScrollView>

@@ -89,7 +89,7 @@ function looksTheSame(a: DrawnBubble | undefined, b: DrawnBubble | undefined): b
   )
 }
 
-/** Brings the bubbles in sight up to date, and `spare` more, nearest first. A bubble that looks the same keeps its identity. */
+/** Brings the bubbles in sight up to date, and `spare` more, nearest first. Those that fade in can wait too. A bubble that looks the same keeps its identity. */
 export function drawTowards(
   drawn: DrawnBubbles,
   target: DrawnBubbles,
@@ -101,7 +101,7 @@ export function drawTowards(
     Math.min(...[drawn.get(key), target.get(key)].map((one) => (one ? distanceFrom(sight, one.circle) : Infinity)))
   const outdated = keys.filter((key) => !looksTheSame(drawn.get(key), target.get(key)))
   const waiting = outdated
-    .filter((key) => distanceOf(key) > 0)
+    .filter((key) => distanceOf(key) > 0 || target.get(key)?.arrival === 'enter')
     .sort((a, b) => distanceOf(a) - distanceOf(b))
     .slice(spare)
   const next: DrawnBubbles = new Map()

@@ -8,7 +8,9 @@ import { changingBubbles, drawTowards, keysAfterRefresh, keysForView, settledBub
 
 export const REFRESH_MS = 600
 /** Drawing all forty at once would hold up several frames. */
-const BUBBLES_PER_FRAME = 4
+const BUBBLES_PER_STEP = 3
+/** Leaves a frame free after each step. */
+const STEP_MS = 24
 
 export interface DrawQueue {
   board: Board
@@ -38,7 +40,7 @@ function queueFor(board: Board, before: DrawQueue | null, height: number): DrawQ
   return { board, serial, keys, target, ...drawTowards(drawn, target, sight, 0), isRefresh, isSettled: !isRefresh }
 }
 
-/** The bubbles to draw. What is in sight changes at once and the rest a few each frame. Ages count on while the board is `active`. */
+/** The bubbles to draw. What is in sight changes at once and the rest a few at a time. Ages count on while the board is `active`. */
 export function useDrawnBubbles(board: Board, viewportHeight: number, active: boolean): DrawQueue {
   const [queue, setQueue] = useState(() => queueFor(board, null, viewportHeight))
   const current = queue.board === board ? queue : queueFor(board, queue, viewportHeight)
@@ -46,12 +48,12 @@ export function useDrawnBubbles(board: Board, viewportHeight: number, active: bo
 
   useEffect(() => {
     function drawNext(target: DrawnBubbles, isSettled: boolean): void {
-      const step = drawTowards(queue.drawn, target, sightOf(viewportHeight), BUBBLES_PER_FRAME)
+      const step = drawTowards(queue.drawn, target, sightOf(viewportHeight), BUBBLES_PER_STEP)
       setQueue((latest) => (latest === queue ? { ...queue, ...step, target, isSettled } : latest))
     }
     if (!queue.isDone) {
-      const frame = requestAnimationFrame(() => drawNext(queue.target, queue.isSettled))
-      return () => cancelAnimationFrame(frame)
+      const timer = setTimeout(drawNext, STEP_MS, queue.target, queue.isSettled)
+      return () => clearTimeout(timer)
     }
     if (queue.isSettled && !active) return
     const settle = (): void => drawNext(settledBubbles(queue.board, queue.keys, app.now()), true)

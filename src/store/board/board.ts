@@ -1,9 +1,11 @@
 import type { Viewport } from '@/src/layout/geometry'
 import type { Ranker } from '@/src/stories/ranking/ranking'
-import type { Circle, Time, ViewLayout } from '@/src/types'
+import type { BoardView, Circle, Time, ViewLayout } from '@/src/types'
+import { finish } from '@/src/work'
 
 import { isHeld, type AppState, type AppStore, type Services } from '../state'
 import { createBoardUpdater } from './boardUpdater'
+import { rankView } from './deriveBoard'
 import { createRankerCache } from './rankerCache'
 import { Visit } from './visit'
 
@@ -14,6 +16,8 @@ export interface BoardActions {
   setViewport(viewport: Viewport): void
   /** Whether the board is on screen: its tab is chosen and the app is in the foreground. */
   setVisible(visible: boolean): void
+  /** Works out a view that the reader is about to choose, while their finger is still down. */
+  prepare(change: Partial<BoardView>): void
   setTouching(touching: boolean): void
   setOpenStory(id: string | null): void
   scrolled(scrollY: number): void
@@ -61,6 +65,10 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
       if (visible && (board?.view.liveOnly || visit.catchUp)) updater.update()
       updater.planLiveExpiry()
       visit.updateMarkers()
+    },
+    prepare(change) {
+      const state = store.getState()
+      if (state.loaded) finish(rankView({ ...state, preferences: { ...state.preferences, ...change } }, ranker(), now()))
     },
     setTouching: (touching) => hold({ touching }),
     setOpenStory: (openStoryId) => hold({ openStoryId }),

@@ -61,7 +61,8 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
     if (outcome.result !== 'read') return []
     const { validators, lastFetchedAt } = store.getState().statuses[feed.id] ?? NEVER_FETCHED
     const firstFetch = validators === null || Math.abs(time - (lastFetchedAt ?? 0)) > millisecondsInHour
-    return [{ feed, firstFetch, items: await identify(newestItems(outcome.feed.items, time).filter((item) => !isAdvert(item))) }]
+    const isNews = (item: FeedItem): boolean => index.idOfLink(item.link) !== undefined || !isAdvert(item)
+    return [{ feed, firstFetch, items: await identify(newestItems(outcome.feed.items, time).filter(isNews)) }]
   }
 
   function statusesAfter(answers: Attempt[], failures: Results['failures'], clockOffset: number): LatestNews['statuses'] {

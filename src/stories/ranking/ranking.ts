@@ -62,6 +62,9 @@ export class Ranker {
 
     const stories: RankedStory[] = []
     for (const { cluster, score } of best) {
+      // The first category and the first headline each build their tables, so they get a step each.
+      this.categoryOf(cluster)
+      yield
       stories.push({ ...this.storyOf(cluster, view)!, score, radius: radiusOf(score, best[0].score) })
       yield
     }
