@@ -1,7 +1,7 @@
 const { readdirSync, readFileSync, writeFileSync } = require('node:fs')
-const { join } = require('node:path')
+const { dirname, join } = require('node:path')
 
-const ROOT = join(__dirname, '..')
+const ROOT = dirname(require.resolve('../package.json'))
 const GLYPH_MAP = 'vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json'
 const USED_GLYPHS_FILE = join(ROOT, 'node_modules/.used-glyphs.json')
 /** Where an icon can be named. */

@@ -5,23 +5,18 @@ import { useEffect, useState } from 'react'
 import { app } from '@/src/store/instance'
 import { BUBBLE_FONT } from '@/src/theme'
 
-const nextFrame = (): Promise<number> => new Promise(requestAnimationFrame)
+/** Enough for the screen to be measured, and then for the stored board to be drawn. */
+const FRAMES_TO_BOARD = 4
+
+async function untilDrawn(): Promise<void> {
+  for (let frame = 0; frame < FRAMES_TO_BOARD; frame++) await new Promise(requestAnimationFrame)
+}
 
 /** A phone does not lay text out again when its font arrives. If the font fails, the system's is used. */
 const loadFont = (): Promise<void> => loadAsync({ [BUBBLE_FONT]: RobotoCondensed_500Medium }).catch(() => {})
 
-/** Loads the store. Gives the root view's `onLayout`, since the stored board is drawn once it has been measured. */
-export function useAppStart(): () => void {
-  const [font] = useState(loadFont)
-  const [layout] = useState(() => {
-    let resolve = (): void => {}
-    return { done: new Promise<void>((onDone) => (resolve = onDone)), resolve }
-  })
-
+export function useAppStart(): void {
+  const [canDraw] = useState(loadFont)
   // Not in the first render, which React begins again if the store changes under it.
-  useEffect(() => {
-    void app.load({ canDraw: font, untilDrawn: async () => void (await layout.done.then(nextFrame).then(nextFrame)) })
-  }, [font, layout])
-
-  return layout.resolve
+  useEffect(() => void app.load({ canDraw, untilDrawn }), [canDraw])
 }

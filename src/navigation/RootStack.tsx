@@ -22,13 +22,13 @@ function HiddenUnderStory({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function RootStack(): ReactElement {
-  const onLayout = useAppStart()
+  useAppStart()
   useAppLifecycle()
   const { paper: theme, app: appTheme } = useSystemThemes()
   const base = theme.dark ? DarkTheme : DefaultTheme
 
   return (
-    <GestureHandlerRootView onLayout={onLayout}>
+    <GestureHandlerRootView>
       <AppThemeContext value={appTheme}>
         <PaperProvider theme={theme}>
           <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>

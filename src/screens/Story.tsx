@@ -7,7 +7,7 @@ import { SLIDE_MS, StorySheet } from '@/src/components/story/StorySheet'
 import { useStoryRoute } from '@/src/hooks/useStoryRoute'
 import { t } from '@/src/locales/translate'
 import { useApp } from '@/src/store/instance'
-import { detailsOf } from '@/src/stories/ranking/details'
+import { publisherCount } from '@/src/stories/ranking/score'
 
 /** Once the board is drawn and the articles are read, the thread is free to mount the sheet ahead of the first tap. */
 const READY_DELAY_MS = 400
@@ -29,15 +29,15 @@ export function StoryScreen(): ReactElement | null {
 
   const rankedFrom = board?.rankedFrom
   const cluster = id === null ? undefined : rankedFrom?.news.clusters.get(id)
-  const details = cluster && board && rankedFrom ? detailsOf(cluster, board.view, rankedFrom.ranker) : null
-  const sourceCount = (details?.story ?? board?.stories.find((story) => story.id === id))?.sourceCount ?? 0
-  const size = sourceCount > MOST_SOURCES_IN_SHORT_SHEET ? 'tall' : 'short'
+  const sourceCount = cluster && rankedFrom ? publisherCount(rankedFrom.ranker.articlesOf(cluster)) : 0
+  const expectedCount = sourceCount || (board?.stories.find((story) => story.id === id)?.sourceCount ?? 0)
+  const size = expectedCount > MOST_SOURCES_IN_SHORT_SHEET ? 'tall' : 'short'
   if (!ready && id === null) return null
 
   return (
     <StorySheet size={id === null || closing ? null : size} inUse={id !== null} onDismiss={close} overlay={id !== null && <NoticeBar />}>
-      {details ? (
-        <StoryContent details={details} onClose={close} />
+      {cluster && board && rankedFrom && sourceCount > 0 ? (
+        <StoryContent cluster={cluster} view={board.view} ranker={rankedFrom.ranker} onClose={close} />
       ) : (
         rankedFrom && (
           <EmptyState icon="timer-sand-complete" message={t('story.gone')} steps={[{ label: t('story.toBoard'), onPress: close }]} />

@@ -20,17 +20,17 @@ export function CategoryChips({ chosen, onChoose, onTouchStart }: Props): ReactE
   const { width } = useWindowDimensions()
   const [contentWidth, setContentWidth] = useState(0)
   const row = useRef<ScrollView>(null)
-  const tapped = useRef<CategoryFilter>(null)
+  const inSight = useRef<CategoryFilter | null>('All')
 
-  // A filter restored by a restart or by Clear filters must be in sight. One that was tapped already is.
+  // A filter restored by a restart or by Clear filters must be in sight. The first, and one that was tapped, already are.
   useEffect(() => {
-    if (chosen === tapped.current) return
-    tapped.current = null
+    if (chosen === inSight.current) return
+    inSight.current = null
     row.current?.scrollTo({ x: ((contentWidth - width) * FILTERS.indexOf(chosen)) / CATEGORIES.length, animated: false })
   }, [chosen, contentWidth, width])
 
   function choose(category: CategoryFilter): void {
-    tapped.current = category
+    inSight.current = category
     onChoose(category)
   }
 

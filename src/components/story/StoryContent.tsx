@@ -1,10 +1,12 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Divider, Text } from 'react-native-paper'
 
 import { t } from '@/src/locales/translate'
-import type { StoryDetails } from '@/src/stories/ranking/details'
-import type { SourcedArticle } from '@/src/types'
+import { detailsOf } from '@/src/stories/ranking/details'
+import type { Ranker } from '@/src/stories/ranking/ranking'
+import type { ScopeView } from '@/src/stories/ranking/scope'
+import type { Cluster, SourcedArticle } from '@/src/types'
 
 import { CoverageRow } from './CoverageRow'
 import { StoryHead } from './StoryHead'
@@ -13,10 +15,19 @@ import { StoryHead } from './StoryHead'
 const FRAMES_BEFORE_HEAD = 3
 const ROWS_PER_FRAME = 2
 
-/** Drawn piece by piece while the sheet slides. */
-export function StoryContent({ details, onClose }: { details: StoryDetails; onClose: () => void }): ReactElement | null {
-  const { own, others } = details.coverage
+interface Props {
+  cluster: Cluster
+  view: ScopeView
+  ranker: Ranker
+  onClose: () => void
+}
+
+/** Worked out and drawn piece by piece while the sheet slides. */
+export function StoryContent({ cluster, view, ranker, onClose }: Props): ReactElement | null {
   const [frames, setFrames] = useState(0)
+  const hasHead = frames >= FRAMES_BEFORE_HEAD
+  const details = useMemo(() => (hasHead ? detailsOf(cluster, view, ranker) : null), [hasHead, cluster, view, ranker])
+  const { own = [], others = [] } = details?.coverage ?? {}
   const rowCount = (frames - FRAMES_BEFORE_HEAD) * ROWS_PER_FRAME
   const isWhole = rowCount >= own.length + others.length
 
@@ -26,7 +37,7 @@ export function StoryContent({ details, onClose }: { details: StoryDetails; onCl
     return () => cancelAnimationFrame(frame)
   }, [frames, isWhole])
 
-  if (rowCount < 0) return null
+  if (!details) return null
   const drawRow = (row: SourcedArticle): ReactElement => <CoverageRow key={row.article.id} row={row} category={details.story.category} />
   return (
     <>

@@ -61,12 +61,15 @@ export function useBoardMotion(queue: DrawQueue, scrollY: SharedValue<number>, v
     const next = startMotion(layout, keys, viewportHeight, Date.now(), serial)
     scheduleOnUI(() => {
       'worklet'
-      shifts.set(isRefresh ? carryOver(next, motion.get(), shifts.get()) : {})
+      if (isRefresh) shifts.set(carryOver(next, motion.get(), shifts.get()))
       motion.set(next)
       carriedShare.set(isRefresh ? 1 : 0)
       if (isRefresh) carriedShare.set(withTiming(0, GLIDE))
+      // The drift's next report clears the shifts that are out of sight.
+      else if (drifting) draw(scrollY.get(), scrollY.get() + viewportHeight)
+      else shifts.set({})
     })
-  }, [layout, keys, serial, isRefresh, viewportHeight, motion, shifts, carriedShare])
+  }, [layout, keys, serial, isRefresh, viewportHeight, drifting, motion, shifts, carriedShare, scrollY, draw])
 
   useAnimatedReaction(
     () => carriedShare.get(),

@@ -9,8 +9,6 @@ import { changingBubbles, drawTowards, keysAfterRefresh, keysForView, settledBub
 export const REFRESH_MS = 600
 /** Drawing all forty at once would hold up several frames. */
 const BUBBLES_PER_STEP = 3
-/** Leaves a frame free after each step. */
-const STEP_MS = 24
 
 export interface DrawQueue {
   board: Board
@@ -52,8 +50,10 @@ export function useDrawnBubbles(board: Board, viewportHeight: number, active: bo
       setQueue((latest) => (latest === queue ? { ...queue, ...step, target, isSettled } : latest))
     }
     if (!queue.isDone) {
-      const timer = setTimeout(drawNext, STEP_MS, queue.target, queue.isSettled)
-      return () => clearTimeout(timer)
+      // Every other frame, so that each step is on screen before the next begins.
+      let nextFrame = 0
+      const frame = requestAnimationFrame(() => (nextFrame = requestAnimationFrame(() => drawNext(queue.target, queue.isSettled))))
+      return () => [frame, nextFrame].forEach(cancelAnimationFrame)
     }
     if (queue.isSettled && !active) return
     const settle = (): void => drawNext(settledBubbles(queue.board, queue.keys, app.now()), true)

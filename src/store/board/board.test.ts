@@ -1,7 +1,7 @@
 import { advanceDrift, driftedLayout, startDrift } from '@/src/layout/drift/drift'
 
 import { feed, headline, MINUTE } from '../testing/feedFixtures'
-import { createTestApp, stepTimeByHand, until, VIEWPORT, wait } from '../testing/testApp'
+import { appWithFeeds, createTestApp, stepTimeByHand, until, VIEWPORT, wait } from '../testing/testApp'
 
 stepTimeByHand()
 
@@ -39,6 +39,17 @@ test.each(Object.keys(HOLDS))('new results wait while the %s holds the board', a
   HOLDS[name](phone, false)
   await wait()
   expect(phone.headlines()).toContain(headline(1))
+})
+
+test('preparing a view changes nothing that is shown, and the view then comes as it would have', async () => {
+  const phone = await appWithFeeds(3)
+  const before = phone.state()
+  phone.app.board.prepare({ category: 'Sports' })
+  expect(phone.state()).toBe(before)
+  await until(phone.app.preferences.set({ category: 'World' }))
+  expect(phone.headlines()).toHaveLength(3)
+  await until(phone.app.preferences.set({ category: 'Sports' }))
+  expect(phone.headlines()).toEqual([])
 })
 
 test('a finger that lands at any moment while results are being worked out holds them back', async () => {

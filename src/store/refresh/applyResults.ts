@@ -7,6 +7,7 @@ import type { FeedItems, IdentifiedItem } from '@/src/stories/intake'
 import { newestItems } from '@/src/stories/retention'
 import { createStoryIndex, type StoryIndex } from '@/src/stories/storyIndex'
 import type { FeedItem, FeedStatus, News, Time } from '@/src/types'
+import { inOneStep } from '@/src/work'
 
 import { enabledSources, workingSources, type SourceList } from '../sources/sourceList'
 import type { AppStore, LatestNews, Services } from '../state'
@@ -31,7 +32,7 @@ export interface ResultPipeline {
 }
 
 /** Each hash is a native call, so a long feed must not ask for all of them at once. */
-const HASHES_AT_ONCE = 50
+const ITEMS_AT_ONCE = 50
 
 /** The latest time by which more than half of them had answered, or the earlier value if that is later. */
 function updatedAtOf(working: FeedStatus[], before: Time | null, now: Time): Time | null {
@@ -45,14 +46,19 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
   const inTurn = pLimit(1)
   let index: StoryIndex
 
-  async function identify(items: FeedItem[]): Promise<IdentifiedItem[]> {
-    const withId = async (item: FeedItem): Promise<IdentifiedItem> => ({
-      ...item,
-      id: index.idOfLink(item.link) ?? (await hash(item.link))
+  /** Leaves out adverts. An item that is already an article has passed that test, and has its id. */
+  function withIds(items: FeedItem[]): Promise<IdentifiedItem>[] {
+    return items.flatMap((item) => {
+      const id = index.idOfLink(item.link)
+      if (id !== undefined) return Promise.resolve({ ...item, id })
+      return isAdvert(item) ? [] : hash(item.link).then((hashed) => ({ ...item, id: hashed }))
     })
+  }
+
+  async function identify(items: FeedItem[]): Promise<IdentifiedItem[]> {
     const identified: IdentifiedItem[] = []
-    for (let start = 0; start < items.length; start += HASHES_AT_ONCE) {
-      identified.push(...(await Promise.all(items.slice(start, start + HASHES_AT_ONCE).map(withId))))
+    for (let start = 0; start < items.length; start += ITEMS_AT_ONCE) {
+      identified.push(...(await run(inOneStep(() => Promise.all(withIds(items.slice(start, start + ITEMS_AT_ONCE)))))))
     }
     return identified
   }
@@ -61,8 +67,7 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
     if (outcome.result !== 'read') return []
     const { validators, lastFetchedAt } = store.getState().statuses[feed.id] ?? NEVER_FETCHED
     const firstFetch = validators === null || Math.abs(time - (lastFetchedAt ?? 0)) > millisecondsInHour
-    const isNews = (item: FeedItem): boolean => index.idOfLink(item.link) !== undefined || !isAdvert(item)
-    return [{ feed, firstFetch, items: await identify(newestItems(outcome.feed.items, time).filter(isNews)) }]
+    return [{ feed, firstFetch, items: await identify(newestItems(outcome.feed.items, time)) }]
   }
 
   function statusesAfter(answers: Attempt[], failures: Results['failures'], clockOffset: number): LatestNews['statuses'] {
@@ -81,13 +86,9 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
 
   /** An answer is left out if its links cannot be hashed, and all are if the grouping fails. */
   async function group(answers: Attempt[], time: Time): Promise<{ news: News; taken: Attempt[] }> {
-    const feedItems: FeedItems[] = []
-    const taken: Attempt[] = []
-    for (const answer of answers) {
-      const items = await itemsOf(answer, time).catch(() => null)
-      if (items) taken.push(answer)
-      feedItems.push(...(items ?? []))
-    }
+    const listed = await Promise.all(answers.map((answer) => itemsOf(answer, time).catch(() => null)))
+    const feedItems = listed.flatMap((items) => items ?? [])
+    const taken = answers.filter((_, at) => listed[at])
     const news = await run(index.update({ feedItems, feeds: store.getState().sources, now: time })).catch(() => null)
     return news ? { news, taken } : { news: store.getState().news, taken: [] }
   }

@@ -33,6 +33,7 @@ export class Ranker {
   private readonly feedsOn: ReadonlyMap<string, Feed>
   private readonly descriptions = new WeakMap<Cluster, Description>()
   private readonly titles = new TitleReader()
+  private last: { news: News; key: string; stories: RankedStory[] } | undefined
 
   /** `language` is the phone's. */
   constructor(
@@ -44,6 +45,12 @@ export class Ranker {
 
   /** The stories of a view, best first. */
   *rank(news: News, view: BoardView, now: Time): Work<RankedStory[]> {
+    const key = [scopeKeyOf(view), view.category, view.liveOnly, now].join()
+    if (this.last?.news !== news || this.last.key !== key) this.last = { news, key, stories: yield* this.rankAfresh(news, view, now) }
+    return this.last.stories
+  }
+
+  private *rankAfresh(news: News, view: BoardView, now: Time): Work<RankedStory[]> {
     const best: Scored[] = []
     const clusters = [...news.clusters.values()]
     // Newest first, so that the board fills early and most clusters fail the cheap test.
