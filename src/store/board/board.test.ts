@@ -44,11 +44,12 @@ test.each(Object.keys(HOLDS))('new results wait while the %s holds the board', a
 test('preparing a view changes nothing that is shown, and the view then comes as it would have', async () => {
   const phone = await appWithFeeds(3)
   const before = phone.state()
-  phone.app.board.prepare({ category: 'Sports' })
+  phone.app.board.prepare({ scope: 'country' })
+  phone.app.board.prepare({ category: 'World' })
   expect(phone.state()).toBe(before)
   await until(phone.app.preferences.set({ category: 'World' }))
-  expect(phone.headlines()).toHaveLength(3)
-  await until(phone.app.preferences.set({ category: 'Sports' }))
+  expect(phone.headlines()).toEqual(before.board.stories.filter(({ category }) => category === 'World').map((story) => story.headline))
+  await until(phone.app.preferences.set({ category: 'Health' }))
   expect(phone.headlines()).toEqual([])
 })
 

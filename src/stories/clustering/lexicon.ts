@@ -1,6 +1,6 @@
 import type { Article } from '@/src/types'
 import { HIRAGANA } from '../text/characters'
-import { everydayWordsOf, fillerOf, withoutSuffix } from '../text/filler'
+import { everydayWordsOf, fillerOf, withoutAffixes } from '../text/filler'
 import { isCountry, Stemmer } from '../text/stem'
 import { AS_NAME, AS_OPENING, WordReader } from '../text/wordReader'
 import type { Language, Term, TermKind, TermVector } from './indexTypes'
@@ -72,7 +72,7 @@ export class Lexicon {
     for (let index = 0; index < reader.count; index++) if (reader.forms[index] >= AS_OPENING) capitals++
     const isTitleCase = capitals > TITLE_CASE_SHARE * reader.count
 
-    const bareTitle = withoutSuffix(title)
+    const bareTitle = withoutAffixes(title)
     if (bareTitle.length < title.length) reader.read(bareTitle)
     const titleTermCount = this.countTerms(0, change, isTitleCase)
     reader.read(summary)
