@@ -18,11 +18,11 @@ test('1. First run online', async ({ page, reader, network }) => {
 })
 
 test('2. Bubble size by coverage', async ({ page, reader, network }) => {
-  const press = outlets(6)
-  for (const { id } of press) network.publish(id)
-  await reader.install(press)
+  const feeds = outlets(6)
+  for (const { id } of feeds) network.publish(id)
+  await reader.install(feeds)
   await expect(page.getByText('Your sources have published nothing')).toBeVisible()
-  press.forEach(({ id }, index) => network.publish(id, index < 5 ? FERRY : COMET))
+  feeds.forEach(({ id }, index) => network.publish(id, index < 5 ? FERRY : COMET))
   await reader.pull()
   await expect(reader.bubbles).toHaveCount(2)
   const [five, one] = await reader.circles()
@@ -86,11 +86,11 @@ test('5. Category filter', async ({ page, reader, network }) => {
 })
 
 test('6. Live filter', async ({ page, reader, network }) => {
-  const press = outlets(5)
-  press.forEach(({ id }, index) =>
+  const feeds = outlets(5)
+  feeds.forEach(({ id }, index) =>
     network.publish(id, { title: FERRY, age: 3 * HOUR }, ...(index < 2 ? [{ title: COMET, age: 30 * MINUTE }] : []))
   )
-  await reader.install(press)
+  await reader.install(feeds)
   await expect(reader.bubbles).toHaveCount(2)
   await page.getByRole('switch', { name: 'Live' }).tap()
   await expect(reader.bubbles).toHaveCount(1)

@@ -77,9 +77,9 @@ test.describe('on a full board', () => {
 })
 
 test('the sheet has one row per publisher, each with its own headline, time, link and bookmark', async ({ page, reader, network }) => {
-  const press = [...outlets(30), feed('desk', { publisher: 'outlet0' })]
-  press.forEach(({ id }, index) => network.publish(id, { title: `${FERRY} ${id}`, age: (60 - index) * MINUTE }))
-  await reader.install(press)
+  const feeds = [...outlets(30), feed('desk', { publisher: 'outlet0' })]
+  feeds.forEach(({ id }, index) => network.publish(id, { title: `${FERRY} ${id}`, age: (60 - index) * MINUTE }))
+  await reader.install(feeds)
   await reader.openStory(reader.bubble('30 sources'))
   const rows = reader.sheet.getByRole('link')
   await expect(rows).toHaveCount(30)

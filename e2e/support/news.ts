@@ -10,14 +10,14 @@ export const outlets = (count) => Array.from({ length: count }, (_, index) => fe
 
 /** Over 40 stories of many sizes, led by FERRY. `extra` gives an outlet more items. */
 export function publishFullDay(network, extra = () => []) {
-  const press = outlets(8)
-  press.forEach(({ id }, index) => {
+  const feeds = outlets(8)
+  feeds.forEach(({ id }, index) => {
     const numbers = Array.from({ length: 45 }, (_, number) => number).filter((number) => index < Math.max(1, 5 - number / 2))
     const lesser = numbers.map((number) => ({ title: headline(number), age: (90 + 8 * number) * MINUTE }))
     network.publish(id, { title: FERRY, summary: 'No boats sail until Friday.', age: 20 * MINUTE }, ...lesser, ...extra(index))
   })
   network.publish('sport', { title: CUP, age: 70 * MINUTE })
-  return [...press, feed('sport', { defaultCategory: 'Sports' })]
+  return [...feeds, feed('sport', { defaultCategory: 'Sports' })]
 }
 
 /** Every built-in feed answers with a story of its own. Returns the feed that a bubble's label comes from. */

@@ -68,7 +68,7 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
     },
     prepare(change) {
       const state = store.getState()
-      if (state.loaded) finish(rankView({ ...state, preferences: { ...state.preferences, ...change } }, ranker(), now()))
+      if (state.loaded) finish(rankView(state, ranker(), now(), change))
     },
     setTouching: (touching) => hold({ touching }),
     setOpenStory: (openStoryId) => hold({ openStoryId }),

@@ -5,7 +5,7 @@ import type { BoardRecord, RankedStory, Time } from '@/src/types'
 import { finish, inOneStep, type Work } from '@/src/work'
 
 import { isHeld, type AppState, type AppStore, type Board, type Services } from '../state'
-import { placeStories, rankingTime, rankView, type Placement } from './deriveBoard'
+import { placeStories, rankingTime, rankNearViews, rankView, type Placement } from './deriveBoard'
 import { emptyReason } from './emptyReason'
 import { viewKeyOf } from './views'
 import type { Visit } from './visit'
@@ -21,6 +21,9 @@ export interface BoardUpdater {
   whenCurrent(): Promise<void>
 }
 
+/** By then the new bubbles have been drawn. */
+const IDLE_AFTER_MS = 1000
+
 interface Context {
   run: Services['run']
   now: () => Time
@@ -34,6 +37,7 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
   let outdated = false
   let derivation = Promise.resolve()
   let derivations = 0
+  let idleTimer: ReturnType<typeof setTimeout> | undefined
   let liveTimer: ReturnType<typeof setTimeout> | undefined
 
   function show(state: AppState, stories: RankedStory[], { layout, scrollY }: Placement, rankedFrom: Board['rankedFrom']): void {
@@ -55,6 +59,11 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
     liveTimer = setTimeout(update, Math.min(...board.stories.map(({ latestAt }) => latestAt)) + LIVE_WINDOW + 1 - now())
   }
 
+  function planNearViews(): void {
+    clearTimeout(idleTimer)
+    if (visit.visible) idleTimer = setTimeout(() => void run(rankNearViews(store.getState(), ranker(), now())), IDLE_AFTER_MS)
+  }
+
   function* derive(viewport: Viewport, isWanted: () => boolean): Work<void> {
     const state = store.getState()
     const viewKey = viewKeyOf(state.preferences)
@@ -73,6 +82,7 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
     if (!isWanted()) return
     outdated = false
     if (visit.catchUp?.noteShown(state, stories.length, now())) visit.endCatchUp(viewKey)
+    if (store.getState().board?.rankedFrom?.news !== state.news) planNearViews()
     show(state, stories, placement, rankedFrom)
     planLiveExpiry()
     void run(inOneStep(() => visit.storePlaces()))

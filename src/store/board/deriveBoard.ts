@@ -3,7 +3,8 @@ import type { Viewport } from '@/src/layout/geometry'
 import { arrange } from '@/src/layout/placement/arrange'
 import type { Ranker } from '@/src/stories/ranking/ranking'
 import { isExpired } from '@/src/stories/retention'
-import type { RankedStory, Time, ViewLayout, ViewState } from '@/src/types'
+import { CATEGORIES, SCOPES, type BoardView, type RankedStory, type Time, type ViewLayout, type ViewState } from '@/src/types'
+import type { Work } from '@/src/work'
 
 import type { AppState } from '../state'
 
@@ -17,8 +18,14 @@ export function rankingTime({ preferences, rankedAt }: AppState, now: Time): Tim
   return preferences.liveOnly || rankedAt === null || isExpired(rankedAt, now) ? now : rankedAt
 }
 
-export const rankView = (state: AppState, ranker: Ranker, now: Time): ReturnType<Ranker['rank']> =>
-  ranker.rank(state.news, state.preferences, rankingTime(state, now))
+export const rankView = (state: AppState, ranker: Ranker, now: Time, change?: Partial<BoardView>): Work<RankedStory[]> =>
+  ranker.rank(state.news, { ...state.preferences, ...change }, rankingTime(state, now))
+
+/** Ranks the views that are one tap away, for the headlines and categories that the ranker then remembers. */
+export function* rankNearViews(state: AppState, ranker: Ranker, now: Time): Work<void> {
+  const changes = [...SCOPES.map((scope) => ({ scope })), ...CATEGORIES.map((category) => ({ category }))]
+  for (const change of changes) yield* rankView(state, ranker, now, change)
+}
 
 export function placeStories(
   stories: RankedStory[],
