@@ -27,7 +27,8 @@ export interface BoardMotion {
 /** Drifts the bubbles on the UI thread, with no render per frame, and tells the store where they are twice a second. */
 export function useBoardMotion(queue: DrawQueue, scrollY: SharedValue<number>, viewportHeight: number, drifting: boolean): BoardMotion {
   const { keys, serial, isRefresh } = queue
-  const { layout } = queue.board
+  const { layout, scroll } = queue.board
+  const top = scroll.y
   const [firstMotion] = useState(() => startMotion(layout, keys, viewportHeight, Date.now(), serial))
   const motion = useSharedValue(firstMotion)
   const shifts = useSharedValue<Shifts>({})
@@ -40,9 +41,9 @@ export function useBoardMotion(queue: DrawQueue, scrollY: SharedValue<number>, v
   }, [])
 
   const draw = useCallback(
-    (top: number, bottom: number): void => {
+    (from: number, to: number): void => {
       'worklet'
-      const next = nextShifts(motion.get(), shifts.get(), carriedShare.get(), top, bottom)
+      const next = nextShifts(motion.get(), shifts.get(), carriedShare.get(), from, to)
       if (next) shifts.set(next)
     },
     [motion, shifts, carriedShare]
@@ -66,10 +67,10 @@ export function useBoardMotion(queue: DrawQueue, scrollY: SharedValue<number>, v
       carriedShare.set(isRefresh ? 1 : 0)
       if (isRefresh) carriedShare.set(withTiming(0, GLIDE))
       // The drift's next report clears the shifts that are out of sight.
-      else if (drifting) draw(scrollY.get(), scrollY.get() + viewportHeight)
+      else if (drifting) draw(top, top + viewportHeight)
       else shifts.set({})
     })
-  }, [layout, keys, serial, isRefresh, viewportHeight, drifting, motion, shifts, carriedShare, scrollY, draw])
+  }, [layout, keys, serial, isRefresh, viewportHeight, drifting, motion, shifts, carriedShare, top, draw])
 
   useAnimatedReaction(
     () => carriedShare.get(),
