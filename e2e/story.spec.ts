@@ -137,3 +137,18 @@ test('a borrowed summary says whose it is, and Save keeps it', async ({ page, re
   await reader.openTab('Saved')
   await expect(page.getByTestId('saved')).toContainText(/courier.*No boats sail until Friday/)
 })
+
+for (const way of ['Close', 'Back']) {
+  test(`after ${way} the sheet slides down, and the next story slides up again`, async ({ page, reader, network }) => {
+    await reader.install(publishFullDay(network))
+    await reader.openStory(reader.bubble(FERRY))
+    await page.waitForURL('**/story/*')
+    const surface = await reader.sheet.elementHandle()
+    const top = () => surface.evaluate((element) => element.getBoundingClientRect().top)
+    await (way === 'Back' ? page.goBack() : reader.closeStory())
+    await expect.poll(top).toBeGreaterThanOrEqual(page.viewportSize().height)
+    await expect(reader.sheet).toHaveCount(0)
+    await reader.openStory(reader.bubble(FERRY))
+    await expect.poll(top).toBeLessThan(200)
+  })
+}

@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Animated, { Easing, useAnimatedStyle, useSharedValue } from 'react-native-reanimated'
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -35,8 +35,14 @@ export function StorySheet({ size, inUse, onDismiss, overlay, children }: Props)
   const container = useSharedValue({ height, offset: { top: 0, bottom: 0, left: 0, right: 0 } })
   const animatedIndex = useSharedValue(-1)
   const scrim = useAnimatedStyle(() => ({ opacity: SCRIM_OPACITY * Math.min(1, animatedIndex.get() + 1) }))
+  const sheet = useRef<BottomSheet>(null)
   const [takesTaps, setTakesTaps] = useState(false)
   const index = size === null ? -1 : size === 'tall' || fontScale > 1.2 ? 1 : 0
+
+  // The library follows its `index` to every snap point, but not to -1.
+  useEffect(() => {
+    if (index === -1) sheet.current?.close()
+  }, [index])
 
   useEffect(() => {
     if (!inUse) return
@@ -56,6 +62,7 @@ export function StorySheet({ size, inUse, onDismiss, overlay, children }: Props)
       <Animated.View style={[StyleSheet.absoluteFill, styles.scrim, scrim]} />
       <Pressable aria-hidden tabIndex={-1} testID="scrim" style={StyleSheet.absoluteFill} onPress={onDismiss} />
       <BottomSheet
+        ref={sheet}
         index={index}
         accessible={false}
         accessibilityRole="none"
