@@ -1,4 +1,4 @@
-import { hasOwnTime } from '@/src/stories/ranking/coverage'
+import { hasOwnTime } from '@/src/stories/retention'
 import type { Article, SourcedArticle, Time } from '@/src/types'
 
 import { dayAndTime } from './times'

@@ -20,11 +20,9 @@ export const t = (key: string, values?: TranslateOptions): string => phrases.t(k
 export const placeName = (scope: Scope, home: Home): string =>
   scope === 'country' ? countryName(home.country, LANGUAGE) : t(`regions.${scope === 'region' ? home.region : 'global'}`)
 
-export const sourceCountText = (count: number): string => t('board.sourceCount', { count })
-
 /** "7 sources", or "3 of 21 sources" where only some are the scope's own. */
 export const sourcesText = ({ scopeSourceCount: own, sourceCount: count }: Story): string =>
-  own === count ? sourceCountText(count) : t('board.scopeSourceCount', { own, count })
+  own === count ? t('board.sourceCount', { count }) : t('board.scopeSourceCount', { own, count })
 
 /** What a screen reader says for a story. */
 export const describeStory = (story: Story): string => [story.headline, sourcesText(story), t(`categories.${story.category}`)].join(', ')

@@ -82,12 +82,12 @@ export function createApp(services: Services): App {
   }
 
   async function load(drawing?: Drawing): Promise<void> {
-    const [{ updatedAt, rankedAt }] = await Promise.all([services.storage.lastRefresh.read(), loadUnread([preferences])])
-    store.setState({ updatedAt, rankedAt })
+    const [record] = await Promise.all([services.storage.lastRefresh.read(), loadUnread([preferences])])
+    store.setState({ updatedAt: record.updatedAt, rankedAt: record.rankedAt })
     await board.load(drawing?.canDraw)
     // Reading the articles would hold back the stored board's first frame.
     await drawing?.untilDrawn()
-    const [stored] = await Promise.all([pipeline.load(), loadUnread([sources, saved])])
+    const [stored] = await Promise.all([pipeline.load(record), loadUnread([sources, saved])])
     sourceList.setState({ ...stored, loaded: true })
     await board.whenCurrent()
   }

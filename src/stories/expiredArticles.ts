@@ -1,6 +1,6 @@
 import { millisecondsInDay, millisecondsInHour, millisecondsInWeek } from 'date-fns/constants'
 import type { Article, ExpiredArticle, FeedItem, News, Time } from '@/src/types'
-import { isExpired } from './retention'
+import { hasOwnTime, isExpired } from './retention'
 
 /** Long enough for the article's feed to answer, and show whether it still lists it. */
 const UNTIL_FEED_ANSWERS = 12 * millisecondsInHour
@@ -31,7 +31,7 @@ export class ExpiredArticles {
     const expired = { publishedAt: article.publishedAt, forgetAt: this.now + UNTIL_FEED_ANSWERS }
     this.changes.set(fingerprintOf(article.sourceId, article), expired)
     // The app dated it, so its feed cannot show that it is old even if the text changes.
-    if (article.publishedAt === article.fetchedAt) this.changes.set(article.id, { ...expired, forgetAt: this.now + AFTER_LAST_LISTING })
+    if (!hasOwnTime(article)) this.changes.set(article.id, { ...expired, forgetAt: this.now + AFTER_LAST_LISTING })
   }
 
   /** Whether the item is an expired article. If so, it is remembered for longer. */

@@ -4,7 +4,7 @@ import type { Work } from '@/src/work'
 import { labelOf, specificity } from './categories/category'
 import { ExpiredArticles } from './expiredArticles'
 import { byTimeThenLink, compareText } from './order'
-import { isExpired, MAX_ARTICLES_PER_FEED } from './retention'
+import { hasOwnTime, isExpired, MAX_ARTICLES_PER_FEED } from './retention'
 
 export type IdentifiedItem = FeedItem & { id: string }
 
@@ -65,8 +65,8 @@ function byCredit({ feed: a }: FeedItems, { feed: b }: FeedItems): number {
 }
 
 /** An article stamped under a clock that ran days ahead would otherwise stay until that date came. */
-function isStampedAhead({ publishedAt, fetchedAt }: Article, now: Time, retention: number): boolean {
-  return publishedAt === fetchedAt && isExpired(now, publishedAt, retention)
+function isStampedAhead(article: Article, now: Time, retention: number): boolean {
+  return !hasOwnTime(article) && isExpired(now, article.publishedAt, retention)
 }
 
 export function* takeIn(news: News, feedItems: FeedItems[], now: Time, retention: number): Work<Intake> {

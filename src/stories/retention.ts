@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants'
-import type { Time } from '@/src/types'
+import type { Article, Time } from '@/src/types'
 
 export const RETENTION = 48 * millisecondsInHour
 
@@ -16,3 +16,6 @@ export function newestItems<Item extends { publishedAt: Time | null }>(items: It
   if (recent.length <= MAX_ARTICLES_PER_FEED) return recent
   return recent.sort((a, b) => (b.publishedAt ?? now) - (a.publishedAt ?? now)).slice(0, MAX_ARTICLES_PER_FEED)
 }
+
+/** False if its feed gave no usable date, and the app put the time when it first saw it. */
+export const hasOwnTime = ({ publishedAt, fetchedAt }: Article): boolean => publishedAt !== fetchedAt

@@ -1,5 +1,5 @@
 import type { Time } from '@/src/types'
-import { Expected } from '../xml/strings'
+import { ExpectedText } from '../xml/strings'
 import { readLooseDate } from './looseDates'
 import { minutesEastOf } from './zones'
 
@@ -9,7 +9,7 @@ const ENGLISH_MONTHS = 'Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec'
 const RFC_822 = /^\w\w\w, \d\d [A-Z][a-z][a-z] \d\d\d\d \d\d:\d\d:\d\d (?:[+-]\d\d\d\d|[A-Z][A-Z][A-Z]?T|UTC)$/
 const ISO_8601 = /^\d\d\d\d-\d\d-\d\dT\d\d:\d\d:\d\d(?:Z|[+-]\d\d:?\d\d)$/
 const CLOCK_LENGTH = 'hh:mm:ss'.length
-const NOTHING = new Expected('')
+const NOTHING = new ExpectedText('')
 const ZERO = 48
 const FURTHEST_ZONE_MINUTES = 14 * 60
 const DAYS_BEFORE_MONTH = [0, 31, 59, 90, 120, 151, 181, 212, 243, 273, 304, 334, 365]
@@ -73,8 +73,8 @@ export class DateReader {
 
   /** The two standard forms, nearly all that feeds write, have every field in a fixed place. All but `month` are places in the text. */
   private readFixed(text: string, year: number, month: number, day: number, clock: number, zone: number): Time | null {
-    this.beforeClock = new Expected(text.slice(0, clock))
-    this.afterClock = new Expected(text.slice(clock + CLOCK_LENGTH))
+    this.beforeClock = new ExpectedText(text.slice(0, clock))
+    this.afterClock = new ExpectedText(text.slice(clock + CLOCK_LENGTH))
     this.length = text.length
     this.midnight = midnightOf(pairAt(text, year) * 100 + pairAt(text, year + 2), month, pairAt(text, day), minutesEastAt(text, zone))
     return this.midnight + clockAt(text, clock) || null

@@ -8,7 +8,7 @@ const LONGEST_COPY = 12
 export const detach = (text: string): string => (SLICES_ARE_COPIES || text.length <= LONGEST_COPY ? text : text + ' ').trim()
 
 /** A short string that is expected again at many places. */
-export class Expected {
+export class ExpectedText {
   readonly length: number
   private readonly head: string
   private readonly tail: string

@@ -1,5 +1,5 @@
 import { mix } from './characters'
-import { Expected } from './strings'
+import { ExpectedText } from './strings'
 import type { Meaning, Vocabulary } from './vocabulary'
 
 const LONGEST_NAME = 64
@@ -18,7 +18,7 @@ export interface TagName {
   /** Whether ">" comes straight after the name. */
   isBare: boolean
   /** From after the "<" up to and with the character after the name, such as "title>", "/item>" or "guid ". */
-  written: Expected
+  written: ExpectedText
   /** Its first and last characters. */
   first: string
   last: string
@@ -34,7 +34,7 @@ export class TagNames {
     meaning: undefined,
     closes: false,
     isBare: false,
-    written: new Expected(''),
+    written: new ExpectedText(''),
     first: '',
     last: '',
     next: null
@@ -80,7 +80,7 @@ export class TagNames {
     const id = closes ? ~key : last === '>' ? key : key ^ WITH_ATTRIBUTES
     const known = seen.get(id)
     if (known && known.key === key && known.written.length === length && known.first === first && known.last === last) return known
-    const written = new Expected(text.slice(start, start + length))
+    const written = new ExpectedText(text.slice(start, start + length))
     const name: TagName = { key, meaning: this.vocabulary.get(key), closes, isBare: last === '>', written, first, last, next: null }
     if (++this.created <= MAX_REMEMBERED) seen.set(id, name)
     return name

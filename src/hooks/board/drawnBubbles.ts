@@ -89,7 +89,10 @@ function looksTheSame(a: DrawnBubble | undefined, b: DrawnBubble | undefined): b
   )
 }
 
-/** Brings the bubbles in sight up to date, and `spare` more, nearest first. Those that fade in can wait too. A bubble that looks the same keeps its identity. */
+/**
+ * Brings the bubbles in sight up to date, and `spare` more, nearest first. One that fades in waits its turn even if it is in sight.
+ * A bubble that looks the same keeps its identity.
+ */
 export function drawTowards(
   drawn: DrawnBubbles,
   target: DrawnBubbles,

@@ -6,7 +6,7 @@ import { NEVER_FETCHED, statusAfterAnswer, statusAfterFailure } from '@/src/feed
 import type { FeedItems, IdentifiedItem } from '@/src/stories/intake'
 import { newestItems } from '@/src/stories/retention'
 import { createStoryIndex, type StoryIndex } from '@/src/stories/storyIndex'
-import type { FeedItem, FeedStatus, News, Time } from '@/src/types'
+import type { FeedItem, FeedStatus, News, RefreshRecord, Time } from '@/src/types'
 import { inOneStep } from '@/src/work'
 
 import { enabledSources, workingSources, type SourceList } from '../sources/sourceList'
@@ -27,7 +27,7 @@ export interface Results {
 /** The steps of a refresh after its fetches: group, store, publish. One set of results at a time. */
 export interface ResultPipeline {
   /** Reads what earlier refreshes stored. */
-  load(): Promise<Pick<LatestNews, 'news' | 'statuses'>>
+  load(record: RefreshRecord): Promise<Pick<LatestNews, 'news' | 'statuses'>>
   apply(results: Results): Promise<void>
 }
 
@@ -116,12 +116,8 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
   }
 
   return {
-    async load() {
-      const [news, statuses, { articleCount }] = await Promise.all([
-        storage.news.read(),
-        storage.statuses.read(),
-        storage.lastRefresh.read()
-      ])
+    async load({ articleCount }) {
+      const [news, statuses] = await Promise.all([storage.news.read(), storage.statuses.read()])
       index = createStoryIndex(news)
       if (news.articles.size === articleCount) return { news, statuses }
       return { news, statuses: Object.fromEntries(Object.entries(statuses).map(([id, status]) => [id, { ...status, validators: null }])) }

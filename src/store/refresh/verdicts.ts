@@ -1,4 +1,5 @@
 import { PARALLEL_FETCHES, type FeedOutcome } from '@/src/feeds/http/reader'
+import { publisherCount } from '@/src/stories/ranking/score'
 import type { Feed } from '@/src/types'
 
 export interface Attempt {
@@ -19,7 +20,6 @@ export type NetworkState = 'up' | 'down' | 'unknown'
 const LOGIN_STATUSES = [401, 403, 407, 511]
 
 const hasFailed = ({ outcome }: Attempt): boolean => outcome.result === 'failed'
-const publisherCount = (attempts: Attempt[]): number => new Set(attempts.map(({ feed }) => feed.publisher)).size
 const isWave = (failures: Attempt[]): boolean => publisherCount(failures) >= PARALLEL_FETCHES
 
 /** Whether the feed's own host may never have been reached. */

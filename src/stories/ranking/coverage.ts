@@ -1,4 +1,4 @@
-import type { Article, Cluster, SourcedArticle } from '@/src/types'
+import type { Cluster, SourcedArticle } from '@/src/types'
 import type { Ranker } from './ranking'
 import type { ScopeView } from './scope'
 
@@ -20,6 +20,3 @@ export function coverageOf(cluster: Cluster, view: ScopeView, ranker: Ranker): C
       .filter(({ feed }) => !listed.has(feed.publisher) && listed.add(feed.publisher))
   return { own: rowsOf(ranker.articlesInScope(cluster, view)), others: rowsOf(ranker.articlesOf(cluster)) }
 }
-
-/** False if its feed gave no usable date, and the app put the time when it first saw it. */
-export const hasOwnTime = ({ publishedAt, fetchedAt }: Article): boolean => publishedAt !== fetchedAt

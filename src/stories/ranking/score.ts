@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants'
-import type { Cluster, SourcedArticle, Time } from '@/src/types'
+import type { Cluster, Feed, SourcedArticle, Time } from '@/src/types'
 import { isSameTitle, type TitleReader } from '../text/titleWords'
 
 const DECAY_HOURS = 6
@@ -16,8 +16,8 @@ const decay = (age: number): number => Math.exp(-age / millisecondsInHour / DECA
 
 const isFresh = ({ article }: SourcedArticle, now: Time): boolean => !article.timeUnknown && ageOf(article.publishedAt, now) <= LIVE_WINDOW
 
-export const publisherCount = (articles: SourcedArticle[]): number =>
-  articles.length === 1 ? 1 : new Set(articles.map(({ feed }) => feed.publisher)).size
+export const publisherCount = (items: { feed: Feed }[]): number =>
+  items.length === 1 ? 1 : new Set(items.map(({ feed }) => feed.publisher)).size
 
 /** An article of unknown time counts only if there is no other kind. Expects oldest first. */
 export const latestOf = (articles: SourcedArticle[]): SourcedArticle =>

@@ -1,7 +1,7 @@
 export const SEPARATOR = -1
 // The scripts that are written without spaces.
 export const HAN = -2
-export const KATAKANA = -3
+const KATAKANA = -3
 export const HIRAGANA = -4
 /** Thai, Lao, Burmese and Khmer. */
 export const THAI_LIKE = -5
