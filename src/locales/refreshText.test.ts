@@ -1,4 +1,4 @@
-import { noticeText, refreshText, updatedAgo, wrongClockText } from './refreshText'
+import { refreshText, updatedAgo, wrongClockText } from './refreshText'
 import { clockTime } from './times'
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }, { languageCode: 'en' }] }))
@@ -28,13 +28,6 @@ test.each([
   [45 * 60_000, 'Your phone’s clock is 45 minutes behind']
 ])('a clock offset of %d ms reads %j', (offset, text) => {
   expect(wrongClockText(offset)).toBe(text)
-})
-
-test.each([
-  [{ added: 0, updated: 0 }, 'Nothing new'],
-  [{ added: 1, updated: 3 }, '1 new story, 3 stories updated']
-])('a pull that brought %j reads %j', (counts, text) => {
-  expect(noticeText({ kind: 'pulled', ...counts })).toBe(text)
 })
 
 test('the offline time has its day unless that is today', () => {

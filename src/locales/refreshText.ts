@@ -1,7 +1,7 @@
 import { secondsInDay, secondsInHour, secondsInMinute } from 'date-fns/constants'
 import { differenceInSeconds } from 'date-fns/differenceInSeconds'
 
-import type { LatestNews, Notice } from '@/src/store/state'
+import type { LatestNews } from '@/src/store/state'
 import type { Time } from '@/src/types'
 
 import { t } from './translate'
@@ -29,12 +29,4 @@ export function wrongClockText(clockOffset: number): string {
   const [unit, length] = unitOf(seconds * 1.05)
   const amount = t(`durations.${unit}`, { count: Math.round(seconds / length) })
   return t(clockOffset > 0 ? 'board.clockBehind' : 'board.clockAhead', { amount })
-}
-
-export function noticeText(notice: Notice): string {
-  if (notice.kind !== 'pulled') return t(`notices.${notice.kind}`, notice.kind === 'removed' ? { count: notice.count } : undefined)
-  const parts = (['added', 'updated'] as const)
-    .filter((part) => notice[part] > 0)
-    .map((part) => t(`notices.${part}`, { count: notice[part] }))
-  return parts.join(', ') || t('notices.nothingNew')
 }

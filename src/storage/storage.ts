@@ -7,7 +7,9 @@ import { ARTICLES, EXPIRED } from './newsTables'
 import { openPages, type Pages } from './pages'
 import { cachePageStores, plainPageStores, type KeyValueStore } from './pageStore'
 import { asSavedList, SAVED } from './saved'
-import { BOARD, LAST_REFRESH, PREFERENCES, SOURCE_CHOICES, STATUSES, VIEWS } from './tables'
+import { BOARD, VIEWS } from './tables/board'
+import { PREFERENCES, SOURCE_CHOICES } from './tables/choices'
+import { LAST_REFRESH, STATUSES } from './tables/refresh'
 
 export type { Cached, Durable, KeyValueStore }
 

@@ -1,14 +1,15 @@
 import { createStore } from 'zustand/vanilla'
 
 import { createFeedReader } from '@/src/feeds/http/reader'
-import { NO_NEWS } from '@/src/stories/news'
 import type { Time } from '@/src/types'
 
 import { createBoard, type BoardActions } from './board/board'
-import { pullNotice } from './board/pullNotice'
+import { NO_BOARD } from './board/boardState'
+import { pull } from './board/pull'
 import { createPreferences, defaultPreferences, type PreferenceActions } from './preferences'
 import { createResultPipeline } from './refresh/applyResults'
 import { createRefresher, type Trigger } from './refresh/refresh'
+import { BEFORE_ANY_REFRESH } from './refresh/refreshState'
 import { createSchedule, type Schedule } from './refresh/schedule'
 import { createSaved, type SavedActions } from './saved'
 import { createSourceList, NO_CHOICES } from './sources/sourceList'
@@ -42,17 +43,8 @@ const initialState = (country: string): AppState => ({
   choices: NO_CHOICES,
   sources: [],
   saved: [],
-  news: NO_NEWS,
-  statuses: {},
-  updatedAt: null,
-  rankedAt: null,
-  clockOffset: 0,
-  // Every start refreshes.
-  progress: { done: 0, total: 0 },
-  problem: null,
-  board: null,
-  markers: [],
-  touching: false,
+  ...BEFORE_ANY_REFRESH,
+  ...NO_BOARD,
   openStoryId: null,
   notice: null
 })
@@ -93,11 +85,9 @@ export function createApp(services: Services): App {
   }
 
   async function refresh(trigger: Trigger): Promise<void> {
-    const { news, loaded } = store.getState()
-    const requests = await schedule.refresh(trigger)
+    if (trigger === 'pull') return pull({ store, services, board, now }, () => schedule.refresh('pull'))
+    await schedule.refresh(trigger)
     await board.whenCurrent()
-    if (trigger === 'pull' && loaded)
-      store.setState({ notice: await services.run(pullNotice(requests, news, store.getState(), board.ranker(), now())) })
   }
 
   return { store, board, preferences, saved, sources, schedule, now, load: (drawing) => (loading ??= load(drawing)), refresh }

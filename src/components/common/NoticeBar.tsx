@@ -2,7 +2,7 @@ import { useEffect, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 
-import { noticeText } from '@/src/locales/refreshText'
+import { noticeText } from '@/src/locales/noticeText'
 import { t } from '@/src/locales/translate'
 import { app, useApp } from '@/src/store/instance'
 import type { Notice } from '@/src/store/state'

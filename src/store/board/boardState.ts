@@ -1,0 +1,33 @@
+import type { Marker } from '@/src/layout/markers'
+import type { Ranker } from '@/src/stories/ranking/ranking'
+import type { BoardView, News, RankedStory, ViewLayout } from '@/src/types'
+
+import type { EmptyReason } from '../refresh/refreshState'
+
+/** What is on screen: `layout.circles[i]` is where `stories[i]` stands. */
+export interface Board {
+  viewKey: string
+  view: BoardView
+  stories: RankedStory[]
+  layout: ViewLayout
+  /** Where the screen must scroll to. A new object each time that it must. */
+  scroll: { y: number }
+  /** The column is at least this long, so that losing its last bubbles does not drag a scrolled reader along. */
+  minHeight: number
+  /** Null while there are stories. */
+  emptyReason: EmptyReason | null
+  /** What the stories were ranked from. Null while the stored board is shown and the articles are still being read. */
+  rankedFrom: { news: News; ranker: Ranker } | null
+}
+
+export interface BoardState {
+  board: Board | null
+  markers: Marker[]
+  /** A finger is on the board, which must keep still. */
+  touching: boolean
+}
+
+export const NO_BOARD: BoardState = { board: null, markers: [], touching: false }
+
+/** What a pull ends with. */
+export type PullNotice = { kind: 'nothingAsked' | 'pullFailed' } | { kind: 'pulled'; added: number; updated: number }

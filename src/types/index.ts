@@ -1,0 +1,6 @@
+export * from './basics'
+export * from './board'
+export * from './reader'
+export * from './refresh'
+export * from './sources'
+export * from './stories'

@@ -1,0 +1,37 @@
+import type { Time } from './basics'
+
+export type FeedFault = { reason: 'unreachable' | 'invalid' | 'too-large' | 'insecure-redirect' } | { reason: 'http'; status: number }
+
+/** The request headers that ask a host whether its feed has changed. */
+export type Validators = Record<string, string>
+
+export interface FeedStatus {
+  kind: 'rss' | 'atom'
+  /** The last success. */
+  lastFetchedAt: Time | null
+  lastStatus: 'ok' | 'error' | 'never'
+  /** A value, not words, so that it shows in the reader's language. */
+  lastError: FeedFault | null
+  consecutiveFailures: number
+  /** The first of the consecutive failures. */
+  failingSince: Time | null
+  lastTriedAt: Time | null
+  retryAt: Time | null
+  /** Null if the articles held may not be those of the feed's last answer. */
+  validators: Validators | null
+  /** How long the last success took. */
+  responseMs: number | null
+  /** When it last published, as far as is known. */
+  newestItemAt: Time | null
+  /** The host that most of its items link to. */
+  site: string | null
+}
+
+export interface RefreshRecord {
+  /** When most working sources had last answered. */
+  updatedAt: Time | null
+  /** The moment that scores are worked out for, so that a view comes back exactly as it was left. */
+  rankedAt: Time | null
+  /** How many articles the stored statuses describe. If fewer are read back, no validator can be trusted. */
+  articleCount: number | null
+}
