@@ -3,12 +3,12 @@ const expoConfig = require('eslint-config-expo/flat')
 
 /** A layer may import only from those before it. */
 const PORTABLE_LAYERS = ['feeds', 'stories', 'layout', 'storage']
-const LAYERS = [...PORTABLE_LAYERS, 'store', 'locales', 'hooks', 'components', 'screens']
+const LAYERS = [...PORTABLE_LAYERS, 'store', 'locales', 'navigation', 'hooks', 'components', 'screens']
 const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-native*/*', 'zustand']
 
 const zones = [
   { target: ['src', 'app'], from: ['tools', 'e2e'] },
-  { target: LAYERS.slice(0, LAYERS.indexOf('hooks')).map((layer) => `src/${layer}`), from: ['src/navigation', 'src/theme.ts'] },
+  { target: LAYERS.slice(0, LAYERS.indexOf('hooks')).map((layer) => `src/${layer}`), from: ['src/theme.ts'] },
   ...LAYERS.slice(0, -1).map((layer, index) => ({ target: `src/${layer}`, from: LAYERS.slice(index + 1).map((later) => `src/${later}`) }))
 ]
 

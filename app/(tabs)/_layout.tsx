@@ -1,1 +1,1 @@
-export { BottomTabs as default } from '@/src/navigation/BottomTabs'
+export { BottomTabs as default } from '@/src/screens/BottomTabs'

@@ -1,1 +1,1 @@
-export { EmptyRoute as default } from '@/src/navigation/EmptyRoute'
+export { EmptyRoute as default } from '@/src/screens/EmptyRoute'

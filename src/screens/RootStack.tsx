@@ -7,9 +7,10 @@ import { PaperProvider } from 'react-native-paper'
 
 import { useAppLifecycle } from '@/src/hooks/useAppLifecycle'
 import { useAppStart } from '@/src/hooks/useAppStart'
-import { StoryScreen } from '@/src/screens/Story'
 import { useApp } from '@/src/store/instance'
 import { AppThemeContext, useSystemThemes } from '@/src/theme'
+
+import { StoryScreen } from './Story'
 
 /** TalkBack has no modal views, so what lies under the sheet must be hidden from it. */
 function HiddenUnderStory({ children }: { children: ReactNode }): ReactElement {
