@@ -58,9 +58,11 @@ function driftFor(seconds: number, layout: ViewLayout, seed: number): ViewLayout
 
 const toIso = (time: Time): string => new Date(time).toISOString()
 
-function describeBubble({ stories, layout, rankedFrom }: Board, rank: number, drifted: ViewLayout, feeds: Feed[]): unknown {
+function describeBubble({ view, stories, layout, rankedFrom }: Board, rank: number, drifted: ViewLayout, feeds: Feed[]): unknown {
   const story = stories[rank]
-  const { articles } = rankedFrom!.news.clusters.get(story.id)!
+  const cluster = rankedFrom!.news.clusters.get(story.id)!
+  const { articles } = cluster
+  const earlier = new Set(rankedFrom!.ranker.articlesInScope(cluster, view)!.earlier.map(({ article }) => article.id))
   const carriers = feeds.filter(({ id }) => articles.some(({ sourceIds }) => sourceIds.includes(id)))
   const { lines, fontSize } = fitLabel(story.headline, Math.floor(story.radius), 1)
   return {
@@ -73,12 +75,13 @@ function describeBubble({ stories, layout, rankedFrom }: Board, rank: number, dr
     y: layout.circles[rank].y,
     drifted: { x: drifted.circles[rank].x, y: drifted.circles[rank].y },
     label: { lines, fontSize },
-    articles: articles.map(({ title, link, sourceId, sourceIds, publishedAt }) => ({
+    articles: articles.map(({ id, title, link, sourceId, sourceIds, publishedAt }) => ({
       title,
       link,
       sourceId,
       sourceIds,
-      publishedAt: toIso(publishedAt)
+      publishedAt: toIso(publishedAt),
+      earlier: earlier.has(id)
     }))
   }
 }

@@ -19,7 +19,10 @@ function rowsFor(view, language) {
     c: [report('middle', 2)],
     d: [report('french', 3)]
   })
-  const { own, others } = coverageOf(news.clusters.get('first'), { ...EVERYTHING, ...view }, new Ranker(FEEDS, language))
+  const { own, others } = coverageOf(
+    new Ranker(FEEDS, language).articlesInScope(news.clusters.get('first'), { ...EVERYTHING, ...view }),
+    language
+  )
   return [own, others].map((rows) => rows.map(({ article }) => article.id))
 }
 

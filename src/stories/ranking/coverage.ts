@@ -1,22 +1,27 @@
-import type { Cluster, SourcedArticle } from '@/src/types'
-import type { Ranker } from './ranking'
-import type { ScopeView } from './scope'
+import type { SourcedArticle } from '@/src/types'
+import type { ScopedArticles } from './scope'
 
 export interface Coverage {
   /** The newest article of each of the scope's own publishers. */
   own: SourcedArticle[]
   /** The same for the other publishers. */
   others: SourcedArticle[]
+  /** Each publisher's newest article among those that no longer count. */
+  earlier: SourcedArticle[]
 }
 
-/** One row for each publisher. Within each part, the reader's language comes first, and then the newest. */
-export function coverageOf(cluster: Cluster, view: ScopeView, ranker: Ranker): Coverage {
+/** One row for each publisher. The reader's language comes first, and then the newest. */
+function rowsOf(articles: SourcedArticle[], language: string): SourcedArticle[] {
   const listed = new Set<string>()
-  const isReadable = ({ feed }: SourcedArticle): number => Number(feed.language === ranker.language)
+  const isReadable = ({ feed }: SourcedArticle): number => Number(feed.language === language)
   const isDated = ({ article }: SourcedArticle): number => Number(!article.timeUnknown)
-  const rowsOf = (articles: SourcedArticle[]): SourcedArticle[] =>
-    [...articles]
-      .sort((a, b) => isReadable(b) - isReadable(a) || isDated(b) - isDated(a) || b.article.publishedAt - a.article.publishedAt)
-      .filter(({ feed }) => !listed.has(feed.publisher) && listed.add(feed.publisher))
-  return { own: rowsOf(ranker.articlesInScope(cluster, view)), others: rowsOf(ranker.articlesOf(cluster)) }
+  return [...articles]
+    .sort((a, b) => isReadable(b) - isReadable(a) || isDated(b) - isDated(a) || b.article.publishedAt - a.article.publishedAt)
+    .filter(({ feed }) => !listed.has(feed.publisher) && listed.add(feed.publisher))
+}
+
+export function coverageOf({ own, current, earlier }: ScopedArticles, language: string): Coverage {
+  const ownPublishers = new Set(own.map(({ feed }) => feed.publisher))
+  const others = current.filter(({ feed }) => !ownPublishers.has(feed.publisher))
+  return { own: rowsOf(own, language), others: rowsOf(others, language), earlier: rowsOf(earlier, language) }
 }

@@ -17,11 +17,11 @@ export interface StoryDetails {
 
 /** A story that the scope in use lacks, as one opened by a link may be, is shown as Global has it. Null if its sources are all off. */
 export function detailsOf(cluster: Cluster, chosen: ScopeView, ranker: Ranker): StoryDetails | null {
-  const view: ScopeView = ranker.storyOf(cluster, chosen) ? chosen : { ...chosen, scope: 'global' }
+  const view: ScopeView = ranker.storyOf(cluster, chosen) ? chosen : { scope: 'global' }
   const story = ranker.storyOf(cluster, view)
   if (!story) return null
   const articles = ranker.articlesOf(cluster)
   const lead = articles.find(({ article }) => article.id === story.leadArticleId)!
-  const coverage = coverageOf(cluster, view, ranker)
+  const coverage = coverageOf(ranker.articlesInScope(cluster, view)!, ranker.language)
   return { story, lead, summary: summaryOf(lead, [...coverage.own, ...coverage.others]), coverage, articles }
 }

@@ -140,3 +140,31 @@ test('one publisher’s near-identical titles count once among the articles of t
   const news = newsOf([...signs, ...coverage('bc', FERRY)])
   expect(rankStories(news, {}, NOON).map(({ score }) => score)).toEqual([3, 1.5])
 })
+
+describe('earlier coverage', () => {
+  const feeds = [...[...'abcd'].map((id) => feed(id)), feed('x', { region: 'europe', country: 'FR' })]
+
+  test('is not revived by one late article', () => {
+    const news = newsOf([...coverage('abc', FERRY, 13 * HOUR), ...coverage('d', `${FERRY} again`)], feeds)
+    expect(rankStories(news, {}, NOON)).toMatchObject([{ headline: `${FERRY} again`, sourceCount: 1, score: 1.5 }])
+    expect(headlines(news, { liveOnly: true })).toEqual([])
+  })
+
+  test('begins twelve hours before the latest article of the scope', () => {
+    const news = newsOf([...coverage('a', FERRY, 26 * HOUR), ...coverage('xb', FERRY, 13 * HOUR), ...coverage('c', FERRY)], feeds)
+    expect(rankStories(news, {}, NOON)).toMatchObject([{ sourceCount: 1 }])
+    expect(rankStories(news, { scope: 'country' }, NOON)).toMatchObject([{ scopeSourceCount: 1, sourceCount: 3 }])
+  })
+})
+
+test.each(['country', 'region'])('in the %s, a story that one publisher has scores a third', (scope) => {
+  const feeds = [feed('a'), feed('x', { region: 'europe', country: 'FR' })]
+  const news = newsOf([...coverage('x', COMET), ...coverage('xa', FERRY, 3 * HOUR)], feeds)
+  expect(rankStories(news, { scope }, NOON)).toMatchObject([{ headline: FERRY }, { headline: COMET, score: 0.5 }])
+  expect(rankStories(news, {}, NOON)[0]).toMatchObject({ headline: COMET, score: 1.5 })
+})
+
+test('an undated page in a feed’s first fetch ranks under a report of two hours ago', () => {
+  const articles = [...coverage('a', FERRY, 2 * HOUR), ...coverage('b', 'Our privacy policy', 0, { publishedAt: null })]
+  expect(headlines(newsOf(articles, undefined, true), {})).toEqual([FERRY, 'Our privacy policy'])
+})

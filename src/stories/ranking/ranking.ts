@@ -5,17 +5,19 @@ import { compareText } from '../order'
 import { RETENTION } from '../retention'
 import { TitleReader } from '../text/titleWords'
 import { chooseLead } from './headline'
-import { isInScope, scopeKeyOf, visibleArticles, type ScopeView } from './scope'
-import { highestScoreOf, isLive, latestOf, publisherCount, radiusOf, scoreOf } from './score'
+import { scopedArticles, scopeKeyOf, visibleArticles, type ScopedArticles, type ScopeView } from './scope'
+import { highestScoreOf, isLive, latestOf, publisherCount, radiusOf, scoreOf, scoreShareIn } from './score'
 
 const BOARD_SIZE = 40
 const CLUSTERS_PER_STEP = 200
+const GLOBAL = { scope: 'global' } as const
 
 /** What has been worked out for one cluster. */
 interface Description {
   articles: SourcedArticle[]
   category?: Category
-  storyByScope?: Record<string, Story>
+  articlesByScope: Record<string, ScopedArticles | null>
+  storyByScope: Record<string, Story>
 }
 
 interface Scored {
@@ -58,9 +60,10 @@ export class Ranker {
       if (index % CLUSTERS_PER_STEP === 0) yield
       const cluster = clusters[index]
       if (best.length === BOARD_SIZE && highestScoreOf(cluster, now) < best[BOARD_SIZE - 1].score) continue
-      const own = this.articlesInView(cluster, view, now)
-      if (own.length === 0) continue
-      const scored = { cluster, score: scoreOf(own, now, this.titles), sourceCount: publisherCount(this.articlesOf(cluster)) }
+      const articles = this.articlesInView(cluster, view, now)
+      if (!articles) continue
+      const sourceCount = publisherCount(articles.current)
+      const scored = { cluster, score: scoreOf(articles.own, now, this.titles) * scoreShareIn(view.scope, sourceCount), sourceCount }
       let place = best.length
       while (place > 0 && outranks(scored, best[place - 1])) place--
       best.splice(place, 0, scored)
@@ -79,58 +82,66 @@ export class Ranker {
   }
 
   hasStories(news: News, view: BoardView, now: Time): boolean {
-    for (const cluster of news.clusters.values()) if (this.articlesInView(cluster, view, now).length > 0) return true
+    for (const cluster of news.clusters.values()) if (this.articlesInView(cluster, view, now)) return true
     return false
   }
 
   /** Null if none of the scope's sources has it. */
   storyOf(cluster: Cluster, view: ScopeView): Story | null {
-    const stories = (this.describe(cluster).storyByScope ??= {})
-    const known = stories[scopeKeyOf(view)]
-    if (known) return known
-    const own = this.articlesInScope(cluster, view)
-    if (own.length === 0) return null
-    const all = this.articlesOf(cluster)
-    const lead = chooseLead(own, this.language, this.titles).article
-    const latest = latestOf(all).article
-    return (stories[scopeKeyOf(view)] = {
-      id: cluster.id,
-      headline: lead.title,
-      leadArticleId: lead.id,
-      sourceCount: publisherCount(all),
-      scopeSourceCount: publisherCount(own),
-      latestAt: latest.publishedAt,
-      timeUnknown: latest.timeUnknown,
-      category: this.categoryOf(cluster)
-    })
+    const stories = this.describe(cluster).storyByScope
+    const scoped = this.articlesInScope(cluster, view)
+    return scoped && (stories[scopeKeyOf(view)] ??= this.newStory(cluster, scoped))
   }
 
-  /** Oldest first. */
+  /** Oldest first, with the earlier ones. */
   articlesOf(cluster: Cluster): SourcedArticle[] {
     return this.describe(cluster).articles
   }
 
-  articlesInScope(cluster: Cluster, view: ScopeView): SourcedArticle[] {
-    const all = this.articlesOf(cluster)
-    return view.scope === 'global' ? all : all.filter((one) => isInScope(one, view, this.feedsOn))
+  /** Null if none of the scope's sources has it. */
+  articlesInScope(cluster: Cluster, view: ScopeView): ScopedArticles | null {
+    const { articles, articlesByScope } = this.describe(cluster)
+    return (articlesByScope[scopeKeyOf(view)] ??= scopedArticles(articles, view, this.feedsOn))
   }
 
-  /** The articles that size the cluster in this view: none if the view leaves it out. Live and the category judge the whole cluster. */
-  private articlesInView(cluster: Cluster, view: BoardView, now: Time): SourcedArticle[] {
-    const own = this.articlesInScope(cluster, view)
-    if (own.length === 0 || Math.abs(now - latestOf(own).article.publishedAt) > RETENTION) return []
-    if (view.liveOnly && !isLive(this.articlesOf(cluster), now)) return []
-    return view.category === 'All' || this.categoryOf(cluster) === view.category ? own : []
+  private newStory(cluster: Cluster, { current, own }: ScopedArticles): Story {
+    const lead = chooseLead(own, this.language, this.titles).article
+    const latest = latestOf(current).article
+    return {
+      id: cluster.id,
+      headline: lead.title,
+      leadArticleId: lead.id,
+      sourceCount: publisherCount(current),
+      scopeSourceCount: publisherCount(own),
+      latestAt: latest.publishedAt,
+      timeUnknown: latest.timeUnknown,
+      category: this.categoryOf(cluster)
+    }
+  }
+
+  /** Null if the view leaves the cluster out. */
+  private articlesInView(cluster: Cluster, view: BoardView, now: Time): ScopedArticles | null {
+    const scoped = this.articlesInScope(cluster, view)
+    if (!scoped || Math.abs(now - latestOf(scoped.own).article.publishedAt) > RETENTION) return null
+    if (view.liveOnly && !isLive(this.currentAnywhere(cluster), now)) return null
+    return view.category === 'All' || this.categoryOf(cluster) === view.category ? scoped : null
+  }
+
+  /** Live and the category judge the whole cluster, so they are the same in every scope. */
+  private currentAnywhere(cluster: Cluster): SourcedArticle[] {
+    return this.articlesInScope(cluster, GLOBAL)!.current
   }
 
   private categoryOf(cluster: Cluster): Category {
-    const description = this.describe(cluster)
-    return (description.category ??= voteCategory(description.articles))
+    return (this.describe(cluster).category ??= voteCategory(this.currentAnywhere(cluster)))
   }
 
   private describe(cluster: Cluster): Description {
     let description = this.descriptions.get(cluster)
-    if (!description) this.descriptions.set(cluster, (description = { articles: visibleArticles(cluster, this.feedsOn) }))
+    if (!description) {
+      description = { articles: visibleArticles(cluster, this.feedsOn), articlesByScope: {}, storyByScope: {} }
+      this.descriptions.set(cluster, description)
+    }
     return description
   }
 }

@@ -1,9 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants'
-import type { Cluster, Feed, SourcedArticle, Time } from '@/src/types'
+import type { Cluster, Feed, Scope, SourcedArticle, Time } from '@/src/types'
 import { isSameTitle, type TitleReader } from '../text/titleWords'
 
 const DECAY_HOURS = 6
 const FRESH_ARTICLE_POINTS = 0.5
+/** In a small press the formula would let any one fresh item outrank the day's news. */
+const LONE_STORY_SHARE = 1 / 3
+/** An undated item that a feed already had may be a standing page, so it is taken to be as old as the usual gap between two visits. */
+const UNKNOWN_AGE = 6 * millisecondsInHour
 const LIVE_SOURCES = 2
 const MIN_RADIUS = 28
 const MAX_RADIUS = 110
@@ -41,8 +45,13 @@ function countWithoutRepeats(articles: SourcedArticle[], titles: TitleReader): n
 export function scoreOf(articles: SourcedArticle[], now: Time, titles: TitleReader): number {
   const fresh = articles.filter((one) => isFresh(one, now))
   const freshCount = fresh.length > 1 ? countWithoutRepeats(fresh, titles) : fresh.length
-  return publisherCount(articles) * decay(ageOf(latestOf(articles).article.publishedAt, now)) + FRESH_ARTICLE_POINTS * freshCount
+  const { publishedAt, timeUnknown } = latestOf(articles).article
+  const age = ageOf(publishedAt, now) + (timeUnknown ? UNKNOWN_AGE : 0)
+  return publisherCount(articles) * decay(age) + FRESH_ARTICLE_POINTS * freshCount
 }
+
+/** What is left of a story's score in that scope, given how many publishers have it anywhere. */
+export const scoreShareIn = (scope: Scope, sourceCount: number): number => (scope !== 'global' && sourceCount === 1 ? LONE_STORY_SHARE : 1)
 
 /** No view can give the cluster a higher score. It is far cheaper than the score itself. */
 export function highestScoreOf({ articles }: Cluster, now: Time): number {
