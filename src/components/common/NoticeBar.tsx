@@ -2,6 +2,7 @@ import { useEffect, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { noticeText } from '@/src/locales/noticeText'
 import { t } from '@/src/locales/translate'
 import { app, useApp } from '@/src/store/instance'
@@ -27,6 +28,8 @@ export function NoticeBar({ aboveTabs = false, own = [] }: Props): ReactElement 
   const notice = useApp((state) => state.notice)
   const isElsewhere = notice !== null && [...BOARD_NOTICES, ...SOURCES_NOTICES].includes(notice.kind) && !own.includes(notice.kind)
 
+  useAnnouncement(notice && !isElsewhere ? noticeText(notice) : null)
+
   // Paper's own timer would not start again for a notice that replaces another.
   useEffect(() => {
     if (!notice) return
@@ -37,7 +40,15 @@ export function NoticeBar({ aboveTabs = false, own = [] }: Props): ReactElement 
   if (!notice || isElsewhere) return null
   const undo = notice.kind === 'removed' ? { label: t('notices.undo'), onPress: notice.undo } : undefined
   return (
-    <Snackbar testID="notice" visible duration={Infinity} action={undo} wrapperStyle={aboveTabs && styles.aboveTabs} onDismiss={dismiss}>
+    <Snackbar
+      testID="notice"
+      role="alert"
+      accessibilityLiveRegion="none"
+      visible
+      duration={Infinity}
+      action={undo}
+      wrapperStyle={aboveTabs && styles.aboveTabs}
+      onDismiss={dismiss}>
       {noticeText(notice)}
     </Snackbar>
   )

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
 import { Appbar } from 'react-native-paper'
 import { SafeAreaView } from 'react-native-safe-area-context'
 
@@ -24,19 +24,23 @@ export function Page({ title, pushed = false, ownNotices, children }: Props): Re
   const focused = useIsFocused()
   return (
     <SafeAreaView edges={pushed ? undefined : ['top', 'left', 'right']} style={styles.page}>
-      <View style={styles.column}>
-        <Appbar.Header mode="small" statusBarHeight={0}>
-          {pushed && <Appbar.BackAction accessibilityLabel={t('common.back')} onPress={goBack} />}
-          <Appbar.Content title={title} />
-        </Appbar.Header>
-        {children}
-      </View>
-      {focused && <NoticeBar aboveTabs={!pushed} own={ownNotices} />}
+      {/* Android draws edge to edge, so its window no longer shrinks for the keyboard. */}
+      <KeyboardAvoidingView testID="page" behavior="padding" enabled={pushed} style={styles.column}>
+        <View style={styles.fill}>
+          <Appbar.Header mode="small" statusBarHeight={0}>
+            {pushed && <Appbar.BackAction accessibilityLabel={t('common.back')} onPress={goBack} />}
+            <Appbar.Content title={title} />
+          </Appbar.Header>
+          {children}
+          {focused && <NoticeBar aboveTabs own={ownNotices} />}
+        </View>
+      </KeyboardAvoidingView>
     </SafeAreaView>
   )
 }
 
 const styles = StyleSheet.create({
   page: { flex: 1, alignItems: 'center' },
+  fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: READING_WIDTH }
 })
