@@ -25,6 +25,7 @@ interface Parts {
   sourceList: SourceList
   readFeed: ReadFeed
   fetchNewSources(): void
+  dropDeletedFeeds?(): Promise<void>
   /** Takes an answer that was fetched outside a refresh. */
   accept(feed: Feed, outcome: FeedOutcome): Promise<void>
 }
