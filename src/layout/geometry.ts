@@ -1,6 +1,9 @@
 import type { Circle } from '@/src/types'
 
-export type Bubble = Pick<Circle, 'id' | 'radius'>
+export interface Bubble extends Pick<Circle, 'id' | 'radius'> {
+  /** How many publishers have its story, where that is known. */
+  sourceCount?: number
+}
 
 export interface Point {
   x: number
@@ -22,6 +25,16 @@ export function canvasHeight(circles: Circle[]): number {
 /** The height of a canvas of which the bubbles would cover the share `fill`. */
 export function heightToFill(bubbles: Bubble[], width: number, fill: number): number {
   return bubbles.reduce((area, { radius }) => area + Math.PI * radius * radius, 0) / fill / width
+}
+
+export function fitsOneScreen(bubbles: Bubble[], { width, height }: Viewport): boolean {
+  return heightToFill(bubbles, width, USUAL_FILL) < height
+}
+
+/** The least y for a bubble's centre. A story of one publisher does not fill a gap on a first screen that better stories fill. */
+export function ceilingOf(bubble: Bubble, bestFirst: Bubble[], viewport: Viewport): number {
+  const isKeptBelow = bubble.sourceCount === 1 && !fitsOneScreen(bestFirst.slice(0, bestFirst.indexOf(bubble)), viewport)
+  return isKeptBelow ? viewport.height : 0
 }
 
 /** Where bubbles gather: mid-screen for a few, rising as they fill the screen, and far above it for a long column. */

@@ -1,5 +1,6 @@
 import type { Circle } from '@/src/types'
 import type { Viewport } from './geometry'
+import { edgeOf } from './sight'
 
 /** Points to an important story that is out of sight. */
 export interface Marker {
@@ -20,11 +21,6 @@ const WIDEST = 320
 const NARROWEST = 150
 /** The band of a bubble that its three lines take, as a share of its radius above and below the centre. */
 const HEADLINE_BAND = 0.4
-
-/** A bubble is in sight while its headline is. */
-export function edgeOf({ y }: Circle, scrollY: number, { height }: Viewport): Marker['edge'] | null {
-  return y < scrollY ? 'above' : y > scrollY + height ? 'below' : null
-}
 
 /** In the middle of its edge, or else in the widest stretch of it that hides no headline of the `bigger` stories. */
 function boxAt(edge: Marker['edge'], bigger: Circle[], scrollY: number, viewport: Viewport): Marker['box'] | null {

@@ -24,6 +24,28 @@ export interface ViewState {
   sightedIds: string[]
 }
 
+/** Whether the reader has met a story. One that they have seen and not opened has no mark. */
+export type Mark = 'new' | 'opened'
+
+export interface OpenedStory {
+  storyId: string
+  /** That of its headline, which the mark follows when stories split or merge. */
+  articleId: string
+  /** The time of the news that was on the board. A headline that arrives later takes the mark away. */
+  newsAt: Time
+}
+
+/** What the marks on bubbles follow from. */
+export interface Marks {
+  /** When the board was last on screen. */
+  lastVisibleAt: Time | null
+  /** When the visit before this one ended. Null during the first. */
+  previousVisitAt: Time | null
+  opened: OpenedStory[]
+}
+
+export const NO_MARKS: Marks = { lastVisibleAt: null, previousVisitAt: null, opened: [] }
+
 /** The stories of the view in use, so that a start can draw them before it has read the articles. */
 export interface BoardRecord {
   viewKey: string

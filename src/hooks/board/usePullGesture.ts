@@ -10,16 +10,16 @@ const PULL_SLOP_PT = 12
 /** The board stays still a moment after the finger lifts, which also covers the step from a tap to its sheet. */
 const LINGER_MS = 300
 
-function createTouchHold(): { hold(): void; letGo(): void } {
+function createTouchHold(): { hold(): void; letGo(wasPull?: boolean): void } {
   let linger: ReturnType<typeof setTimeout> | undefined
   return {
     hold() {
       clearTimeout(linger)
       app.board.setTouching(true)
     },
-    letGo() {
+    letGo(wasPull) {
       clearTimeout(linger)
-      linger = setTimeout(app.board.setTouching, LINGER_MS, false)
+      linger = setTimeout(app.board.setTouching, LINGER_MS, false, wasPull)
     }
   }
 }
@@ -43,7 +43,7 @@ export function usePullGesture(scrollY: SharedValue<number>): Pull {
   const [{ hold, letGo }] = useState(createTouchHold)
 
   function release(pulled: boolean): void {
-    letGo()
+    letGo(pulled)
     if (!pulled) return
     setWaiting(true)
     // The spinner gets its frame before the requests go out.

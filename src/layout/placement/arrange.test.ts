@@ -60,6 +60,30 @@ describe('a first layout', () => {
   })
 })
 
+describe('a small story', () => {
+  const big = usualStories(20)
+  const withSmall = (sourceCount) => [...big, { id: 'small', radius: 28, sourceCount }]
+
+  test.each([
+    ['a first layout', undefined],
+    ['a refresh', arrange(big, undefined, PHONE)]
+  ])('fills a gap on the first screen in %s only if two publishers have it', (_, previous) => {
+    expect(circleOf(arrange(withSmall(2), previous, PHONE), 'small').y).toBeLessThan(PHONE.height)
+    expect(circleOf(arrange(withSmall(1), previous, PHONE), 'small').y).toBeGreaterThanOrEqual(PHONE.height)
+  })
+
+  test('of one publisher is on the first screen when its rank puts it there', () => {
+    const lone = big.map((story) => ({ ...story, sourceCount: 1 }))
+    expect(
+      Math.max(
+        ...arrange(lone, undefined, PHONE)
+          .circles.slice(0, 5)
+          .map(({ y }) => y)
+      )
+    ).toBeLessThan(PHONE.height)
+  })
+})
+
 describe('a refresh', () => {
   const stories = usualStories()
   const before = afterDrift(arrange(stories, undefined, PHONE), 60)

@@ -1,6 +1,6 @@
 import type { Circle, ViewLayout } from '@/src/types'
 import { nearestFreeSpot } from './freeSpot'
-import { type Bubble, focusOf, type Viewport } from '../geometry'
+import { type Bubble, ceilingOf, focusOf, type Viewport } from '../geometry'
 import { pack } from './pack'
 import { separate } from './separate'
 
@@ -9,13 +9,16 @@ const NEWCOMER_GAP = 1
 /** As a share of the viewport's height. */
 const TALLEST_BLANK = 0.75
 
-function makeRoom(circles: Circle[], before: Map<string, Circle>, viewport: Viewport): void {
+/** `circles[i]` is where `stories[i]` stands, and is moved in place. */
+function makeRoom(stories: Bubble[], circles: Circle[], before: Map<string, Circle>, viewport: Viewport): void {
   const placed = circles.filter(({ id }) => before.has(id))
   separate(placed, viewport.width)
   const focus = focusOf(circles, viewport)
-  for (const newcomer of circles.filter(({ id }) => !before.has(id))) {
-    placed.push(Object.assign(newcomer, nearestFreeSpot(focus, newcomer.radius + NEWCOMER_GAP, placed, viewport.width)))
-  }
+  circles.forEach((circle, rank) => {
+    if (before.has(circle.id)) return
+    const ceiling = ceilingOf(stories[rank], stories, viewport)
+    placed.push(Object.assign(circle, nearestFreeSpot(focus, circle.radius + NEWCOMER_GAP, placed, viewport.width, ceiling)))
+  })
 }
 
 /** When most of a view's stories have gone, the rest must not be left behind a blank screen. */
@@ -38,7 +41,7 @@ export function arrange(stories: Bubble[], previous: ViewLayout | undefined, vie
 
   const circles = stories.map(({ id, radius }) => ({ id, x: before.get(id)?.x ?? 0, y: before.get(id)?.y ?? 0, radius }))
   if (circles.some(({ id, radius }) => !before.has(id) || radius > before.get(id)!.radius + STORED_ROUNDING))
-    makeRoom(circles, before, viewport)
+    makeRoom(stories, circles, before, viewport)
   closeBlanks(circles, viewport)
   return { width, circles }
 }

@@ -4,18 +4,19 @@ import { betweenWalls, type Point } from '../geometry'
 const ROUNDING = 1e-6
 
 /**
- * The centre nearest to `target` at which a circle touches none of `others` and is on the canvas.
+ * The centre nearest to `target` at which a circle touches none of `others` and is on the canvas, with its centre not above `ceiling`.
  * That is the target itself, the nearest point of one obstacle, or a point where two obstacles meet, so only those are tried.
  */
-export function nearestFreeSpot(target: Point, radius: number, others: Circle[], width: number): Point {
+export function nearestFreeSpot(target: Point, radius: number, others: Circle[], width: number, ceiling: number = 0): Point {
   const left = betweenWalls(0, radius, width)
   const right = width - left
-  const best = { x: left, y: radius }
+  const top = Math.max(radius, ceiling)
+  const best = { x: left, y: top }
   let bestDistance = Infinity
 
   const consider = (x: number, y: number): void => {
     const distance = (x - target.x) * (x - target.x) + (y - target.y) * (y - target.y)
-    if (!(distance < bestDistance - ROUNDING) || x < left || x > right || y < radius) return
+    if (!(distance < bestDistance - ROUNDING) || x < left || x > right || y < top) return
     for (let index = others.length - 1; index >= 0; index--) {
       const other = others[index]
       const reach = other.radius + radius - ROUNDING
@@ -27,11 +28,11 @@ export function nearestFreeSpot(target: Point, radius: number, others: Circle[],
     bestDistance = distance
   }
 
-  const home = { x: betweenWalls(target.x, radius, width), y: Math.max(radius, target.y) }
+  const home = { x: betweenWalls(target.x, radius, width), y: Math.max(top, target.y) }
   consider(home.x, home.y)
   if (bestDistance < Infinity) return best
-  consider(left, radius)
-  consider(right, radius)
+  consider(left, top)
+  consider(right, top)
 
   for (let index = 0; index < others.length; index++) {
     const { x, y, radius: ownRadius } = others[index]
@@ -43,11 +44,11 @@ export function nearestFreeSpot(target: Point, radius: number, others: Circle[],
     // A circle that does not reach a wall gives NaN here, which `consider` turns down.
     const alongLeft = Math.sqrt(reach * reach - (x - left) * (x - left))
     const alongRight = Math.sqrt(reach * reach - (x - right) * (x - right))
-    const alongTop = Math.sqrt(reach * reach - (y - radius) * (y - radius))
+    const alongTop = Math.sqrt(reach * reach - (y - top) * (y - top))
     for (let side = -1; side <= 1; side += 2) {
       consider(left, y + side * alongLeft)
       consider(right, y + side * alongRight)
-      consider(x + side * alongTop, radius)
+      consider(x + side * alongTop, top)
     }
 
     for (let earlier = 0; earlier < index; earlier++) {

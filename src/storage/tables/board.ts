@@ -1,5 +1,5 @@
 import { array, boolean, is, nullable, number, object, optional, picklist, strictTuple, string, type InferOutput } from 'valibot'
-import { CATEGORIES, type BoardRecord, type ViewState } from '@/src/types'
+import { CATEGORIES, type BoardRecord, type Marks, type ViewState } from '@/src/types'
 import type { Table } from '../pages'
 import { plainTable } from './plainTable'
 
@@ -33,6 +33,7 @@ const story = object({
   id: string(),
   headline: string(),
   leadArticleId: string(),
+  headlineFetchedAt: optional(number(), 0),
   sourceCount: number(),
   scopeSourceCount: number(),
   latestAt: number(),
@@ -43,3 +44,11 @@ const story = object({
 })
 
 export const BOARD = plainTable<BoardRecord>('board', 1, object({ viewKey: string(), stories: array(story) }))
+
+const openedStory = object({ storyId: string(), articleId: string(), newsAt: number() })
+
+export const MARKS = plainTable<Marks>(
+  'marks',
+  1,
+  object({ lastVisibleAt: nullable(number()), previousVisitAt: nullable(number()), opened: array(openedStory) })
+)

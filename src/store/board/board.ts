@@ -3,7 +3,7 @@ import type { Ranker } from '@/src/stories/ranking/ranking'
 import type { BoardView, Circle, Time, ViewLayout } from '@/src/types'
 import { finish } from '@/src/work'
 
-import { isHeld, type AppState, type AppStore, type Services } from '../state'
+import type { AppStore, Services } from '../state'
 import { createBoardUpdater } from './boardUpdater'
 import { rankView } from './deriveBoard'
 import { createRankerCache } from './rankerCache'
@@ -18,7 +18,8 @@ export interface BoardActions {
   setVisible(visible: boolean): void
   /** Works out a view that the reader is about to choose, while their finger is still down. */
   prepare(change: Partial<BoardView>): void
-  setTouching(touching: boolean): void
+  /** A pull holds the board like any touch, but asks for what is new, so it does not end a catch-up. */
+  setTouching(touching: boolean, wasPull?: boolean): void
   setOpenStory(id: string | null): void
   scrolled(scrollY: number): void
   /** Where the circles of `layout` have drifted to. */
@@ -38,13 +39,6 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
   const visit = new Visit(store, storage, now)
   const updater = createBoardUpdater(store, visit, { run, now, ranker })
 
-  function hold(change: Partial<AppState>): void {
-    const { board } = store.getState()
-    // A touch on the skeleton is not a touch on the view.
-    if (isHeld({ ...store.getState(), ...change }) && board?.stories.length) visit.endCatchUp(board.viewKey)
-    store.setState(change)
-  }
-
   return {
     ranker,
     async load(canDraw) {
@@ -58,20 +52,22 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
       else visit.updateMarkers()
     },
     setVisible(visible) {
-      if (!visible) visit.storePlaces()
-      visit.visible = visible
-      const { board } = store.getState()
-      if (visible && board && !visit.catchUp) visit.reopen(board.viewKey)
-      if (visible && (board?.view.liveOnly || visit.catchUp)) updater.update()
-      updater.planLiveExpiry()
-      visit.updateMarkers()
+      visit.setVisible(visible)
+      if (visible) updater.update()
+      else updater.planLiveExpiry()
     },
     prepare(change) {
       const state = store.getState()
       if (state.loaded) finish(rankView(state, ranker(), now(), change))
     },
-    setTouching: (touching) => hold({ touching }),
-    setOpenStory: (openStoryId) => hold({ openStoryId }),
+    setTouching(touching, wasPull = false) {
+      if (!touching && !wasPull) visit.catchUp?.noteTouch()
+      store.setState({ touching })
+    },
+    setOpenStory(openStoryId) {
+      if (openStoryId !== null) visit.catchUp?.noteTouch()
+      store.setState({ openStoryId })
+    },
     scrolled(scrollY) {
       if (store.getState().board) visit.notePlace({ scrollY: Math.max(0, scrollY) })
     },

@@ -70,18 +70,13 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
     const rankedFrom = { news: state.news, ranker: ranker() }
     const stories = yield* rankView(state, rankedFrom.ranker, now())
     if (!isWanted()) return
-    visit.open(viewKey)
-    const placement = placeStories(
-      stories,
-      places.of(viewKey),
-      viewport,
-      (kept) => visit.catchUp?.wantsRepack(state, kept, viewport, now()) ?? false
-    )
+    const catchUp = visit.catchUpOf(viewKey)
+    const placement = placeStories(stories, places.of(viewKey), viewport, !isHeld(state) && catchUp.wantsPacking(state, now()))
     // Drawing follows at once, so it gets a slice of its own.
     yield
     if (!isWanted()) return
-    outdated = false
-    if (visit.catchUp?.noteShown(state, stories.length, now())) visit.endCatchUp(viewKey)
+    outdated = isHeld(state)
+    if (!isHeld(state) && stories.length > 0) catchUp.noteShown(state, now())
     if (store.getState().board?.rankedFrom?.news !== state.news) planNearViews()
     show(state, stories, placement, rankedFrom)
     planLiveExpiry()
@@ -93,7 +88,7 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
     const viewKey = viewKeyOf(state.preferences)
     const view = places.of(viewKey)
     if (!view || storedBoard?.viewKey !== viewKey || rankingTime(state, now()) !== state.rankedAt) return store.setState({ board: null })
-    const placement = placeStories(storedBoard.stories, view, viewport, () => false)
+    const placement = placeStories(storedBoard.stories, view, viewport, false)
     show(state, storedBoard.stories, placement, null)
   }
 
@@ -118,7 +113,7 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
     if (state.news !== before.news || state.rankedAt !== before.rankedAt || (outdated && isHeld(before) && !isHeld(state))) return true
     if (state.sources !== before.sources && ranker() !== state.board?.rankedFrom?.ranker) return true
     const refreshChanged = state.problem !== before.problem || !state.progress !== !before.progress || state.sources !== before.sources
-    return refreshChanged && (state.board?.stories.length === 0 || visit.catchUp !== null)
+    return refreshChanged && (state.board?.stories.length === 0 || !visit.catchUp?.isOver)
   }
 
   store.subscribe((state, before) => isAffected(state, before) && update())

@@ -1,43 +1,47 @@
-import { millisecondsInHour } from 'date-fns/constants'
+import { millisecondsInMinute } from 'date-fns/constants'
 
-import type { Viewport } from '@/src/layout/geometry'
-import type { News, Time, ViewLayout, ViewState } from '@/src/types'
+import type { News, Time, ViewState } from '@/src/types'
 
 import type { AppState } from '../state'
+import { isLongAgo } from './absence'
 
-const LONG_ABSENCE = millisecondsInHour
-const RANKS_ON_FIRST_SCREEN = 3
+/** A little over the longest refresh interval. */
+const UP_TO_DATE_FOR = 20 * millisecondsInMinute
 
-/**
- * The only time that a view is packed afresh: from its opening after a long absence, or for the first time, until its refresh is done.
- * It has two chances, with the first results and with the last. The board drops it at the reader's first touch.
- */
+const hasResults = ({ rankedAt }: AppState, now: Time): boolean => !isLongAgo(rankedAt, now)
+const isUpToDate = ({ updatedAt }: AppState, now: Time): boolean => updatedAt !== null && Math.abs(now - updatedAt) < UP_TO_DATE_FOR
+const hasLastResults = (state: AppState, now: Time): boolean => isUpToDate(state, now) && state.progress === null
+
+/** A view that is new, or that the reader has long been away from, is packed with its first results and again with its last. */
 export class CatchUp {
-  /** The news of the first results, once they have come. */
+  isOver: boolean
+  /** The news of the first results, once they are on the board. */
   private firstResults: News | null = null
+  private boardIsUpToDate = false
 
-  private constructor(private readonly isNewView: boolean) {}
-
-  /** Null if the reader has seen the view lately. */
-  static ifDue(view: ViewState | undefined, now: Time): CatchUp | null {
-    return !view || Math.abs(now - (view.seenAt ?? 0)) >= LONG_ABSENCE ? new CatchUp(!view) : null
+  constructor(
+    readonly viewKey: string,
+    view: ViewState | undefined,
+    readonly startedAt: Time
+  ) {
+    this.isOver = !isLongAgo(view?.seenAt ?? null, startedAt)
   }
 
-  /** `kept` is the layout that keeps the bubbles' places. */
-  wantsRepack(state: AppState, kept: ViewLayout, { height }: Viewport, now: Time): boolean {
-    if (!hasResults(state, now) || (this.firstResults && !isComplete(state))) return false
-    // A new view's first results are few, and packed by sizes that no longer hold.
-    if (this.isNewView && this.firstResults && this.firstResults !== state.news) return true
-    return kept.circles.slice(0, RANKS_ON_FIRST_SCREEN).some(({ y }) => y >= height)
+  wantsPacking(state: AppState, now: Time): boolean {
+    if (this.isOver) return false
+    if (this.firstResults === null) return hasResults(state, now)
+    return hasLastResults(state, now) && state.news !== this.firstResults
   }
 
-  /** Call once a board is shown. Answers whether the catch-up is over. */
-  noteShown(state: AppState, storyCount: number, now: Time): boolean {
-    if (!hasResults(state, now)) return false
-    if (storyCount > 0) this.firstResults ??= state.news
-    return isComplete(state)
+  /** The board now shows stories from this state. */
+  noteShown(state: AppState, now: Time): void {
+    if (hasResults(state, now)) this.firstResults ??= state.news
+    this.boardIsUpToDate = isUpToDate(state, now)
+    if (hasLastResults(state, now)) this.isOver = true
+  }
+
+  /** A reader who touches a board that is up to date has a place in it. */
+  noteTouch(): void {
+    if (this.boardIsUpToDate) this.isOver = true
   }
 }
-
-const hasResults = ({ rankedAt }: AppState, now: Time): boolean => rankedAt !== null && Math.abs(now - rankedAt) < LONG_ABSENCE
-const isComplete = ({ progress, problem }: AppState): boolean => progress === null && problem === null

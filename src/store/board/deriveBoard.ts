@@ -1,6 +1,7 @@
 import { reachableOffset } from '@/src/layout/column'
 import type { Viewport } from '@/src/layout/geometry'
 import { arrange } from '@/src/layout/placement/arrange'
+import { repack } from '@/src/layout/placement/repack'
 import type { Ranker } from '@/src/stories/ranking/ranking'
 import { isExpired } from '@/src/stories/retention'
 import { CATEGORIES, SCOPES, type BoardView, type RankedStory, type Time, type ViewLayout, type ViewState } from '@/src/types'
@@ -27,14 +28,11 @@ export function* rankNearViews(state: AppState, ranker: Ranker, now: Time): Work
   for (const change of changes) yield* rankView(state, ranker, now, change)
 }
 
-export function placeStories(
-  stories: RankedStory[],
-  before: ViewState | undefined,
-  viewport: Viewport,
-  wantsRepack: (kept: ViewLayout) => boolean
-): Placement {
-  const isKept = before?.layout.width === viewport.width && before.layout.circles.some(({ id }) => stories.some((story) => story.id === id))
-  const kept = isKept && arrange(stories, before.layout, viewport)
-  if (kept && !wantsRepack(kept)) return { layout: kept, scrollY: reachableOffset(kept.circles, before.scrollY, viewport) }
-  return { layout: arrange(stories, undefined, viewport), scrollY: 0 }
+/** A view keeps its places and its scroll offset, unless it is `catchingUp` or there is nothing to keep. */
+export function placeStories(stories: RankedStory[], before: ViewState | undefined, viewport: Viewport, catchingUp: boolean): Placement {
+  const hasSurvivor = before?.layout.circles.some(({ id }) => stories.some((story) => story.id === id))
+  if (!hasSurvivor || before?.layout.width !== viewport.width) return { layout: arrange(stories, undefined, viewport), scrollY: 0 }
+  if (catchingUp) return { layout: repack(stories, before.layout, viewport), scrollY: 0 }
+  const layout = arrange(stories, before.layout, viewport)
+  return { layout, scrollY: reachableOffset(layout.circles, before.scrollY, viewport) }
 }

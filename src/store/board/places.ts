@@ -1,5 +1,6 @@
 import type { Viewport } from '@/src/layout/geometry'
-import { edgeOf, MARKED_RANKS, markersFor, type Marker } from '@/src/layout/markers'
+import { MARKED_RANKS, markersFor, type Marker } from '@/src/layout/markers'
+import { edgeOf } from '@/src/layout/sight'
 import type { Storage } from '@/src/storage/storage'
 import type { News, Time, ViewState } from '@/src/types'
 

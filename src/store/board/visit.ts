@@ -3,6 +3,7 @@ import type { Storage } from '@/src/storage/storage'
 import type { Time, ViewState } from '@/src/types'
 
 import type { AppStore } from '../state'
+import { isLongAgo } from './absence'
 import { CatchUp } from './catchUp'
 import { Places } from './places'
 
@@ -13,9 +14,8 @@ export class Visit {
   readonly places: Places
   viewport: Viewport | null = null
   visible = false
-  /** That of the view in use, while it lasts. */
+  /** That of the view in use. */
   catchUp: CatchUp | null = null
-  private openViewKey: string | null = null
   private storeTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(
@@ -26,19 +26,18 @@ export class Visit {
     this.places = new Places(storage)
   }
 
-  /** Does nothing if that view is already open. */
-  open(viewKey: string): void {
-    if (viewKey !== this.openViewKey) this.reopen(viewKey)
+  /** Each time that a view comes on screen it may have to catch up. */
+  catchUpOf(viewKey: string): CatchUp {
+    if (this.catchUp?.viewKey !== viewKey) this.catchUp = new CatchUp(viewKey, this.places.of(viewKey), this.now())
+    return this.catchUp
   }
 
-  reopen(viewKey: string): void {
-    this.openViewKey = viewKey
-    this.catchUp = CatchUp.ifDue(this.places.of(viewKey), this.now())
-  }
-
-  endCatchUp(viewKey: string): void {
-    this.openViewKey = viewKey
-    this.catchUp = null
+  setVisible(visible: boolean): void {
+    if (!visible) this.storePlaces()
+    this.visible = visible
+    const isCatchingUp = this.catchUp !== null && !this.catchUp.isOver && !isLongAgo(this.catchUp.startedAt, this.now())
+    if (visible && !isCatchingUp) this.catchUp = null
+    this.updateMarkers()
   }
 
   place(): ViewState | undefined {
@@ -53,8 +52,7 @@ export class Visit {
 
   /** A view counts as seen only once it is up to date, so a glance while offline does not cancel the catch-up. */
   noteSeen(): void {
-    const { board } = this.store.getState()
-    if (this.visible && board?.viewKey === this.openViewKey && !this.catchUp) this.places.update(board.viewKey, { seenAt: this.now() })
+    if (this.visible && this.catchUp?.isOver) this.places.update(this.catchUp.viewKey, { seenAt: this.now() })
   }
 
   updateMarkers(): void {
