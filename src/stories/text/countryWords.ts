@@ -1,29 +1,47 @@
 /**
- * The countries that are in the news most and whose names do not sound alike everywhere, with their peoples and adjectives.
- * They apply to every language, in the notation of glossary.ts.
+ * Countries whose names do not sound alike everywhere, with their peoples and adjectives, in the notation of glossary.ts.
+ * A beginning gets a star only if no name or other word starts with it: "russe*" would take in Russell.
  */
+export const ENGLISH_COUNTRY_WORDS = `
+AE=emirati*,uae AF=afghan* AR=argentin* AT=austria* AU=australia*,aussie,aussies BE=belgium,belgian* BR=brazil* BY=belarus* CA=canada,canadian*
+CH=switzerland,swiss CL=chile,chilean* CN=china,chinese CO=colombia* CU=cuba,cuban,cubans CY=cyprus,cypriot* CZ=czech,czechs,czechia DE=germany,german,germans
+DK=denmark,danish,danes DZ=algeria* EG=egypt* ES=spain,spanish,spaniard* ET=ethiopia* FI=finland,finnish,finns FR=france,french
+GB=britain,british,briton* GL=greenland* GR=greece,greek,greeks HR=croatia* HU=hungary,hungarian* ID=indonesia* IE=ireland,irish IL=israel*
+IN=india,indian,indians IQ=iraq* IR=iran,iranian* IS=iceland* IT=italy,italian* JP=japan* KH=cambodia* KR=korea* LB=lebanon,lebanese LT=lithuania*
+LV=latvia* LY=libya* MA=morocc* MX=mexico,mexican* NL=netherlands,dutch NO=norway,norwegian* PH=philippine*,filipino* PK=pakistan* PL=poland,polish
+PS=palestin* RO=romania* RS=serbia*,serb,serbs RU=russia* SA=saudi* SE=sweden,swedish,swedes SY=syria* TH=thailand,thai TR=turkey,turkish,turkiye
+TW=taiwan* UA=ukrain* US=america,american* VE=venezuela* YE=yemen*`
+
+/** These hold in every language but English, where "indie", "suede" and "chili" are other words. */
 export const COUNTRY_WORDS = `
-AE=emirat,uae,оаэ,эмират AF=afghan,afgan,афган AR=argentin,argentyn,аргентин AT=austria,autrich,osterreich,oostenrijk,austriac,австри
-AU=australi,aussie,австрали BE=belgi,belge,belga,бельги BR=brazil,brasil,bresil,brazyl,бразил BY=belarus,bielorus,bielorr,bialorus,белорус,беларус,білорус
-CA=canad,kanad,канад CH=switzerland,swiss,suisse,schweiz,svizzer,suiza,suizo,suica,szwajcar,zwitser,elveti,svajc,швейцар CL=chile,chili,cile,cilen,чили
-CN=china,chine,chinois,chino,cina,cines,chiny,chin,chinach,chinsk,chinczy,kina,kines,cinsk,кита,китаи,китае,китая,китаю,кнр CO=colombi,kolumbi,колумби
-CU=cuba,cuban,cubain,kuba,kuby,kubie,kuban,куба,кубы,кубе,кубин CZ=czech,tcheq,tschech,checa,checo,tsjech,cehia,cesko,чехи,чехия,чехии,чешск
-DE=germany,german,allemagn,allemand,deutsch,aleman,tedesc,niemc,niemiec,duits,tysk,nemeck,nemack,герман,немецк,німеч,фрг
-DK=denmark,danish,danes,danemark,danois,danisch,dinamar,danimarc,danes,dania,danii,dunsk,denemark,deens,danmark,дания,дании,датск
-EG=egypt,agypt,egipt,egipc,egitt,egizi,египе,египт,єгип ES=spain,spanish,espagn,espan,spanien,spanisch,spagn,hiszpan,spanje,spaans,spania,испан,іспан
-FI=finland,finnish,finnland,finnisch,finlan,suomi,финлянд,финск FR=france,french,francais,frankr,franzos,francia,franca,francj,francus,franta,frans,франц
-GB=britain,british,briton,britann,britisch,britanic,brytan,brytyj,britse,royaume,grossbritann,британ,великобритан
-GL=greenland,groenland,gronland,grenland,gronel,гренланд GR=greece,greek,grece,grec,grecque,griech,grecia,grieg,grecj,greck,griek,греци,греческ
-HU=hungar,hongr,ungar,hungr,ungher,wegry,wegier,wegrz,hongar,венгр,венгер,угорщ ID=indones,indonez,индонез IE=ireland,irish,irland,irisch,ierland,ирланд
-IL=israel,izrael,израил,ізраїл IN=india,indie,inde,indisch,indyj,indii,индия,индии,индию,индиис,індія,індії IQ=iraq,iraqi,irak,iraki,iraku,iraque,irache,ирак,ирака,ираке
-IR=iran,irani,irans,iranu,irao,иран,ирана,иране,иранс,іран,ірану IT=italy,itali,wloch,wlosk,wlosz,итали,италья,італі
-JP=japan,japon,giappon,japao,япони,японс KH=cambod,cambo,kambod,cambog,камбодж KR=korea,coree,corea,coreia,korei,nordkorea,sudkorea,norcorean,surcorean,корея,кореи,корее,кндр
-LB=leban,liban,ливан LY=libya,libye,libia,libii,ливия,ливии MA=morocc,maroc,marok,marruec,marroq,marroc,марокк MX=mexic,mexiq,mexik,messic,meksyk,мексик
-NL=netherland,dutch,neerland,niederland,holand,holland,oland,nederland,нидерланд,голланд NO=norway,norweg,norveg,norueg,noorweg,norge,норвег
-PK=pakistan,paquist,пакистан PH=philippin,filipin,filippin,филиппин PL=poland,polish,pologn,polonais,polen,polnisch,polonia,polac,polsk,polsc,польш,польс,польщ
-PS=palestin,palastin,palestyn,палестин RO=romania,roumani,roumain,ruman,rumun,roemen,румын RS=serbi,serbe,serbsk,srbij,srpsk,серби,сербс
-RU=russia,russie,russe,russl,russisch,russo,russi,russa,rusia,ruso,rusa,rusos,rusas,rosja,rosji,rosje,rosyj,rusland,rusij,rusk,rusko,rysk,ryssl,росси,росія,росії,росіи,рф
-SA=saudi,saoud,saudyj,saoed,саудов SE=sweden,swedish,suede,suedo,schwed,suecia,sueco,svezia,svedes,szwec,szwed,zweden,sverige,швеци,шведс
-SY=syria,syrie,syrisch,siria,sirio,syrii,syryj,sirij,сирия,сирии,сирию TH=thailand,thai,tailand,tajland,таиланд TW=taiwan,tajwan,tajvan,таиван
-TR=turkey,turkish,turkiye,turqu,turc,turco,turca,turkei,turkisch,turchi,turcj,tureck,turkij,turcia,tursk,турци,турецк,туреч UA=ukrai,ucrai,ucran,oekra,ukraj,украи,україн
-US=america,amerik,ameryk,estadounid,statunitens,eeuu,америк,сша VE=venezuel,wenezuel,венесуэл YE=yemen,jemen,iemen,иемен`
+AE=emirat*,оаэ,эмират* AF=afgan*,афган* AR=argentyn*,аргентин* AT=autrich*,osterreich*,oostenrijk*,австри* AU=australi*,австрали*
+BE=belgi*,belge,belges,belga,belgas,бельги* BR=brasil,brasile*,brasilia*,brasilie*,bresil*,brazyl*,бразил*
+BY=bielorus*,bielorr*,bialorus*,белорус*,беларус*,білорус* CA=canadi*,canades*,kanad*,канад*
+CH=suisse*,schweiz*,svizzer*,suiza*,suizo*,suica,szwajcar*,zwitser*,elveti*,svajc*,швеицар* CL=chilen*,chili,chilien*,cile,cileno,cilena,cileni,чили
+CN=chine,chines*,chinois*,chino,chinos,chinas,cina,cinese,cinesi,chiny,chin,chinach,chinami,chinsk*,chinczy*,kina,kinas,kinesisk*,cinsk*,китаи*,китае,китая,китаю,кнр
+CO=colombie,colombien*,kolumbi*,колумби* CU=cubain*,cubano*,cubana*,kuba,kuby,kubie,kubanisch*,kubansk*,куба,кубы,кубе,кубинск*
+CY=chypre,zypern,chipre,cipro,cypr,cypru,кипр,кипра,кипре CZ=czechy,czechach,tcheq*,tschech*,checa,checo,tsjech*,cehia,cesko,чехи,чехия,чехии,чешск*
+DE=germania,germanie*,allemagne,allemand*,deutsch*,aleman*,tedesc*,niemc*,niemiec*,duits*,tysk*,nemeck*,nemack*,германи*,немецк*,німеч*,фрг
+DK=danemark*,danois*,danisch*,dinamar*,danimarc*,danes,danesa,danese,danesi,dania,danii,dunsk*,denemark*,deens*,danmark*,дания,дании,датск*
+DZ=algerie*,argelia,argelin*,algieri*,алжир* EG=agypt*,egipt*,egipc*,egitto,egizi*,египе*,египт*,єгип*
+ES=espagn*,espana,espanol*,espanh*,spanien*,spanisch*,spagna,spagnol*,hiszpan*,spanje,spaans*,spania,spaniei,испан*,іспан* ET=ethiopi*,etiopi*,athiopi*,эфиопи*
+FI=finnland*,finnisch*,finland*,suomi,финлянд*,финск* FR=francais*,frances,francesa*,francese*,francesi,frankreich*,frankrijk,frankrike*,franzos*,francia,franca,francj*,francusk*,francuz*,franta,frantei,franse,франци*,француз*
+GB=britannique*,britannien*,britannic*,britisch*,britanic*,brytan*,brytyj*,britse,royaume,grossbritann*,британ*,великобритан*
+GL=groenland*,gronland*,grenland*,gronel*,гренланд* GR=grece,grec,grecs,grecque*,griech*,grecia,griego*,griega*,grecj*,greck*,grieken*,grieks,griekse,греци*,греческ*
+HR=croat*,croac*,croaz*,kroat*,chorwac*,hrvatsk*,хорват* HU=hongrie,hongrois*,ungarn*,ungarisch*,ungari*,hungri*,hungar*,ungher*,wegry,wegier*,wegrz*,hongar*,венгр*,венгер*,угорщ*
+ID=indones*,indonez*,индонез* IE=irland*,irisch*,ierland,ирланд* IL=izrael*,израил*,ізраіл*
+IN=indie,indien*,inde,indisch*,indyj*,indii,indiei,индия,индии,индию,индиис*,індія,індіі IQ=irak*,irache*,ирак,ирака,ираке,иракск*
+IR=irani*,irans*,iranu,irao,иран,ирана,иране,иранс*,іран,ірану IS=islande,islandi*,islanda*,исланди* IT=italia*,italie*,wloch*,wlosk*,wlosz*,итали*,италья*,італі*
+JP=japon*,giappon*,japao,япони*,японс* KH=cambodg*,camboy*,camboj*,cambog*,kambod*,камбодж*
+KR=coree,coreen*,corea*,coreia,korei,nordkorea*,sudkorea*,norcorean*,surcorean*,корея,кореи,корее,кндр LB=liban*,ливан*
+LT=lituani*,litau*,litwa,litwy,litwie,litewsk*,литва,литвы,литве,литовск* LV=lettoni*,letoni*,lettland*,lotw*,латви* LY=libye*,libia,libii,ливия,ливии
+MA=maroc*,marok*,marruec*,marroq*,marroc*,марокк* MX=mexic*,mexiq*,mexik*,messic*,meksyk*,мексик*
+NL=neerland*,niederland*,holand*,hollandais*,olanda,olandes*,nederland*,нидерланд*,голланд* NO=norweg*,norveg*,norueg*,noorweg*,norge,norges,норвег*
+PH=philippin*,filipin*,filippine,филиппин* PK=paquist*,пакистан* PL=pologne,polonais*,polen,polens,polnisch*,polonia,polaco*,polaca*,polacc*,polsk*,polsce,polscy,польш*,польс*,польщ*
+PS=palastin*,palestyn*,палестин* RO=roumani*,roumain*,ruman*,rumun*,roemen*,румын* RS=serbie*,serbisch*,serbii,serbe,serbes,serbsk*,srbij*,srpsk*,серби*,сербс*
+RU=russie,russe,russes,russen,russland*,russisch*,russo,russos,russi,russa,russas,rusia,rusiei,ruso,rusa,rusos,rusas,rosja*,rosji,rosje,rosyj*,rusland*,rusij*,rusk,rusko,ruska,rysk*,ryssl*,росси*,росія*,росіі,росіи*,рф
+SA=saoud*,saudyj*,saoed*,саудов* SE=suede,suedois*,schwed*,suecia,sueco*,sueca*,svezia,svedes*,szwec*,szwed*,zweden,sverige*,швеци*,шведс*
+SY=syrie*,syrisch*,siria*,sirio*,syrii,syryj*,sirij*,сирия,сирии,сирию,сириис* TH=tailand*,tajland*,таиланд*
+TR=turquie,turquia,turc,turcs,turque*,turco,turcos,turca,turkei,turkisch*,turchi*,turcj*,tureck*,turkij*,turcia,turciei,tursk*,турци*,турецк*,туреч*
+TW=tajwan*,tajvan*,таиван* UA=ucrai*,ucran*,oekra*,ukraj*,украи*,украін* US=americain*,amerik*,ameryk*,estadounid*,statunitens*,eeuu,америк*,сша
+VE=venezuel*,wenezuel*,венесуэл* YE=jemen*,iemen*,иемен*`

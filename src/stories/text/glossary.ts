@@ -1,42 +1,42 @@
-import { COUNTRY_WORDS } from './countryWords'
+import { COUNTRY_WORDS, ENGLISH_COUNTRY_WORDS } from './countryWords'
 import { NEWS_WORDS } from './newsWords'
 
-const SHORTEST_PREFIX = 5
+const SHORTEST_BEGINNING = 4
 
-interface Translation {
+interface Beginning {
   start: string
   meaning: string
 }
 
-/** Cheaper than a slice of the word, and telling enough to leave few translations to try. */
-const keyOf = (word: string): number => (word.charCodeAt(0) * 41 + word.charCodeAt(1)) * 1201 + (word.length > 2 ? word.charCodeAt(2) : 0)
-
 /**
  * Translates one language's country names and common news words. A list is made of `meaning=word,word`, where a meaning is an
- * English word or a code in capitals. Words are folded. One of five letters or more also stands for all that begin with it.
+ * English word or a code in capitals. Words are folded. One that ends in a star stands for all that begin with it.
  */
 export class Glossary {
-  private readonly byKey = new Map<number, Translation[]>()
+  private readonly wholeWords = new Map<string, string>()
+  /** By their first letters, longest first. */
+  private readonly beginnings = new Map<string, Beginning[]>()
 
   constructor(language: string) {
-    for (const definition of `${COUNTRY_WORDS} ${NEWS_WORDS[language] ?? ''}`.trim().split(/\s+/)) {
-      const [meaning, starts] = definition.split('=')
-      for (const start of starts.split(',')) {
-        if (!this.byKey.get(keyOf(start))?.push({ start, meaning })) this.byKey.set(keyOf(start), [{ start, meaning }])
+    const lists = [ENGLISH_COUNTRY_WORDS, language === 'en' ? '' : COUNTRY_WORDS, NEWS_WORDS[language] ?? '']
+    for (const definition of lists.join(' ').trim().split(/\s+/)) {
+      const [meaning, words] = definition.split('=')
+      for (const word of words.split(',')) {
+        if (word.endsWith('*')) this.addBeginning({ start: word.slice(0, -1), meaning })
+        else this.wholeWords.set(word, meaning)
       }
     }
   }
 
-  /** By the longest listed word that fits. */
   meaningOf(word: string): string | undefined {
-    const translations = word.length > 1 ? this.byKey.get(keyOf(word)) : undefined
-    if (!translations) return undefined
-    let best: Translation | undefined
-    for (let index = 0; index < translations.length; index++) {
-      const { start } = translations[index]
-      const fits = start.length < SHORTEST_PREFIX ? word === start : word.startsWith(start)
-      if (fits && (!best || start.length > best.start.length)) best = translations[index]
-    }
-    return best?.meaning
+    const beginnings = this.beginnings.get(word.slice(0, SHORTEST_BEGINNING))
+    return this.wholeWords.get(word) ?? beginnings?.find(({ start }) => word.startsWith(start))?.meaning
+  }
+
+  private addBeginning(beginning: Beginning): void {
+    const key = beginning.start.slice(0, SHORTEST_BEGINNING)
+    const alike = [...(this.beginnings.get(key) ?? []), beginning]
+    alike.sort((a, b) => b.start.length - a.start.length)
+    this.beginnings.set(key, alike)
   }
 }
