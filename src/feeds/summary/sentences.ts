@@ -1,4 +1,4 @@
-import { anythingBut, endOfMatch, isAsciiLetter } from '../xml/characters'
+import { anythingBut, isAsciiLetter } from '../xml/characters'
 
 // Written without \p{…}, which Babel expands into very large classes for Hermes.
 const PUNCTUATION = '\\s!-/:-@[-`{-~\\xa1-\\xbf،؛؟۔।॥၊။።\\u2000-\\u2bff\\u3000-\\u3003\\u3008-\\u301f！（），．：；？＞｜'
@@ -6,6 +6,11 @@ const NOT_LETTERS = new RegExp(`[${PUNCTUATION}]+`, 'g')
 const LETTER = new RegExp(`[^${PUNCTUATION}]`)
 
 const SENTENCE_END = /[.!?…؟।۔።။]["'”“’»)\]]? |[。！？…][」』）\]]? ?/g
+/** An initial, a rank or a month, whose full stop ends no sentence. */
+const ABBREVIATION =
+  /(?:^|[ .(])(?:[A-ZА-Я]|Mrs?|Ms|Mme|MM|Dra?|Prof|Sra?|St|Mt|Jr|Gov|Sen|Rep|Gen|Col|Lt|Sgt|Capt|Rev|No|Nr|vs?|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)$/
+const LONGEST_ABBREVIATION = 6
+const ELLIPSIS_AT_END = /(?:…|\.\.)[\])]?$/
 const FULL_STOPS = '.。．।۔።။'
 const STOPS = `${FULL_STOPS}!?…！？؟`
 const HAS_STOP = anythingBut(`[^${STOPS}]*`)
@@ -59,8 +64,21 @@ export const hasStopBeforeEnd = (text: string, from: number): boolean => HAS_STO
 
 /** Where the first sentence that starts after `from` does, or -1. */
 export function nextSentence(text: string, from: number): number {
-  const start = endOfMatch(SENTENCE_END, text, from)
-  return start < text.length ? start : -1
+  SENTENCE_END.lastIndex = from
+  for (let end = SENTENCE_END.exec(text); end && SENTENCE_END.lastIndex < text.length; end = SENTENCE_END.exec(text)) {
+    const start = SENTENCE_END.lastIndex
+    const isAbbreviation = end[0] === '. ' && ABBREVIATION.test(text.slice(Math.max(0, end.index - LONGEST_ABBREVIATION), end.index))
+    if (!isAbbreviation && !startsLowerCase(text.charAt(start))) return start
+  }
+  return -1
+}
+
+/** The text as far as its last whole sentence, which is nothing if it has none. */
+export function wholeSentences(text: string): string {
+  if (endsSentence(text) && !ELLIPSIS_AT_END.test(text)) return text
+  let end = 0
+  for (let start = nextSentence(text, 0); start >= 0; start = nextSentence(text, start)) end = start
+  return text.slice(0, end).trimEnd()
 }
 
 /** The text with a full stop, unless it already ends in punctuation. */
