@@ -69,7 +69,7 @@ function isStampedAhead(article: Article, now: Time, retention: number): boolean
   return !hasOwnTime(article) && isExpired(now, article.publishedAt, retention)
 }
 
-export function* takeIn(news: News, feedItems: FeedItems[], now: Time, retention: number): Work<Intake> {
+export function* takeIn(news: News, feedItems: FeedItems[], now: Time, retention: number, forgottenFeedId?: string): Work<Intake> {
   const gone = new Set<string>()
   const written = new Map<string, Article>()
   const expired = new ExpiredArticles(news.expired, now)
@@ -81,7 +81,7 @@ export function* takeIn(news: News, feedItems: FeedItems[], now: Time, retention
       gone.add(article.id)
       expired.add(article)
       done += ARTICLES_PER_STEP / ITEMS_PER_STEP
-    } else if (isStampedAhead(article, now, retention)) gone.add(article.id)
+    } else if (isStampedAhead(article, now, retention) || article.sourceIds.every((id) => id === forgottenFeedId)) gone.add(article.id)
     else heldByFeed.get(article.sourceId)?.push(article)
     if (++done < ARTICLES_PER_STEP) continue
     done = 0

@@ -1,3 +1,4 @@
+import { finish } from '@/src/work'
 import { NO_NEWS } from './news'
 import { feed, HOUR, item, NOON, rank, testIndex } from './testing/storyFixtures'
 
@@ -176,4 +177,15 @@ test('an update that is dropped at any step leaves no trace', () => {
   let steps = 1
   for (let news; (news = afterSteps(steps)); steps++) expect(news).toEqual(afterSteps(0))
   expect(steps).toBeGreaterThan(3)
+})
+
+test('a forgotten feed’s articles go, unless another feed carried them, and come back only if it lists them again', () => {
+  const grouped = testIndex()
+  grouped.refresh({
+    a: [item('shared', FERRY), item('old', 'Old mill sold'), item('listed', 'Comet visible tonight')],
+    b: [item('shared', FERRY)]
+  })
+  const feedItems = [{ feed: feed('a'), firstFetch: true, items: [item('listed', 'Comet visible tonight')] }]
+  const { articles } = finish(grouped.storyIndex.update({ feedItems, feeds: grouped.feeds, now: NOON, forgottenFeedId: 'a' }))
+  expect([...articles.keys()].sort()).toEqual(['listed', 'shared'])
 })

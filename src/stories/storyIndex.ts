@@ -10,6 +10,8 @@ export interface IndexUpdate {
   /** Every known feed, on or off. */
   feeds: Feed[]
   now: Time
+  /** A feed whose articles go, unless another feed carried them too. */
+  forgottenFeedId?: string
 }
 
 /** Turns one snapshot of the news into the next. It holds the articles of every feed, whether it is on or off. */
@@ -53,8 +55,8 @@ export function createStoryIndex(stored: News, retention: number = RETENTION): S
   return {
     idOfLink: (link) => (ids ??= idsByLink(news)).get(link),
 
-    *update({ feedItems, feeds, now }) {
-      const { gone, written, expired } = yield* takeIn(news, feedItems, now, retention)
+    *update({ feedItems, feeds, now, forgottenFeedId }) {
+      const { gone, written, expired } = yield* takeIn(news, feedItems, now, retention, forgottenFeedId)
       if (gone.size + written.size === 0) return (news = expired === news.expired ? news : { ...news, expired })
 
       if (grouping || written.size > 0) for (const article of yield* regroup(gone, written, feeds)) written.set(article.id, article)

@@ -66,6 +66,8 @@ export interface Story {
   headline: string
   /** The article that the headline comes from. */
   leadArticleId: string
+  /** When that article reached the phone. */
+  headlineFetchedAt: Time
   sourceCount: number
   /** How many of the sources are the scope's own. */
   scopeSourceCount: number

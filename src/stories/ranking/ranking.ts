@@ -111,6 +111,7 @@ export class Ranker {
       id: cluster.id,
       headline: lead.title,
       leadArticleId: lead.id,
+      headlineFetchedAt: lead.fetchedAt,
       sourceCount: publisherCount(current),
       scopeSourceCount: publisherCount(own),
       latestAt: latest.publishedAt,
