@@ -1,5 +1,6 @@
 import { NO_NEWS, withArticles } from '@/src/stories/news'
-import type { BoardRecord, FeedStatus, News, Preferences, RefreshRecord, SavedArticle, SourceChoices, ViewState } from '@/src/types'
+import { NO_MARKS } from '@/src/types'
+import type { BoardRecord, FeedStatus, Marks, News, Preferences, RefreshRecord, SavedArticle, SourceChoices, ViewState } from '@/src/types'
 import { inOneStep, runAtOnce, type WorkRunner } from '@/src/work'
 import { cached, durable, type Cached, type Durable, type Stored } from './access'
 import { backedUpPageStores } from './backupCopy'
@@ -7,7 +8,7 @@ import { ARTICLES, EXPIRED } from './newsTables'
 import { openPages, type Pages } from './pages'
 import { cachePageStores, plainPageStores, type KeyValueStore } from './pageStore'
 import { asSavedList, SAVED } from './saved'
-import { BOARD, VIEWS } from './tables/board'
+import { BOARD, MARKS, VIEWS } from './tables/board'
 import { PREFERENCES, SOURCE_CHOICES } from './tables/choices'
 import { LAST_REFRESH, STATUSES } from './tables/refresh'
 
@@ -24,6 +25,7 @@ export interface Storage {
   /** By view key. */
   views: Cached<Record<string, ViewState>>
   board: Cached<BoardRecord | null>
+  marks: Cached<Marks>
   lastRefresh: Cached<RefreshRecord>
 }
 
@@ -79,6 +81,7 @@ export function openStorage(store: KeyValueStore, run: WorkRunner): Storage {
     statuses: cached(asRecord(openPages(STATUSES, cache, runAtOnce)), {}),
     views: cached(asRecord(openPages(VIEWS, cache, runAtOnce)), {}),
     board: cached(asValue(openPages(BOARD, cache, runAtOnce), null), null),
+    marks: cached(asValue(openPages(MARKS, cache, runAtOnce), NO_MARKS), NO_MARKS),
     lastRefresh: cached(asValue(openPages(LAST_REFRESH, cache, runAtOnce), NEVER_REFRESHED), NEVER_REFRESHED)
   }
 }

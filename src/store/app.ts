@@ -12,8 +12,9 @@ import { createRefresher, type Trigger } from './refresh/refresh'
 import { BEFORE_ANY_REFRESH } from './refresh/refreshState'
 import { createSchedule, type Schedule } from './refresh/schedule'
 import { createSaved, type SavedActions } from './saved'
-import { createSourceList, NO_CHOICES } from './sources/sourceList'
+import { createSourceList } from './sources/sourceList'
 import { createSources, type SourceActions } from './sources/sources'
+import { NO_SOURCES } from './sources/sourcesState'
 import type { AppState, AppStore, Services } from './state'
 
 /** What a start waits for on screen. */
@@ -40,8 +41,7 @@ export interface App {
 const initialState = (country: string): AppState => ({
   loaded: false,
   preferences: defaultPreferences(country),
-  choices: NO_CHOICES,
-  sources: [],
+  ...NO_SOURCES,
   saved: [],
   ...BEFORE_ANY_REFRESH,
   ...NO_BOARD,
@@ -63,7 +63,8 @@ export function createApp(services: Services): App {
   const board = createBoard(store, services, now)
   const preferences = createPreferences(store, services, { sourceList, fetchNewSources, replanRefreshes: schedule.replan })
   const saved = createSaved(store, services.storage, now)
-  const sources = createSources(store, services, { sourceList, readFeed, fetchNewSources, accept: refresher.accept })
+  const sourceParts = { sourceList, readFeed, fetchNewSources, accept: refresher.accept, forgetFeed: pipeline.forgetFeed }
+  const sources = createSources(store, services, sourceParts)
   const unread = new Set<{ load(): Promise<void> }>([preferences, sources, saved])
   let loading: Promise<void> | undefined
 

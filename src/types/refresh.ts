@@ -6,6 +6,8 @@ export type FeedFault = { reason: 'unreachable' | 'invalid' | 'too-large' | 'ins
 export type Validators = Record<string, string>
 
 export interface FeedStatus {
+  /** The address that the status describes. Null if release 1.1 or earlier stored it. */
+  fetchedUrl: string | null
   kind: 'rss' | 'atom'
   /** The last success. */
   lastFetchedAt: Time | null

@@ -30,11 +30,7 @@ export function BoardHeader(): ReactElement {
         />
       </View>
       <ScopeSelector />
-      <CategoryChips
-        chosen={category}
-        onChoose={(chosen) => app.preferences.set({ category: chosen })}
-        onTouchStart={(pressed) => app.board.prepare({ category: pressed })}
-      />
+      <CategoryChips chosen={category} onChoose={(chosen) => app.preferences.set({ category: chosen })} />
     </View>
   )
 }

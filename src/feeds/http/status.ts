@@ -1,14 +1,13 @@
 import { millisecondsInHour } from 'date-fns/constants'
-import type { FeedFault, FeedItem, FeedStatus, Time } from '@/src/types'
-import { siteOf } from '../links/address'
+import type { FeedFault, FeedStatus, Time } from '@/src/types'
+import { usualSite } from '../links/site'
 import type { FeedOutcome } from './reader'
 
 const FAILURES_BEFORE_PULL_SKIPS = 3
 const LONGEST_WAIT_MS = millisecondsInHour
-/** Enough to tell a publisher's own feed from an aggregator's. */
-const LINKS_SAMPLED = 20
 
 export const NEVER_FETCHED: FeedStatus = {
+  fetchedUrl: null,
   kind: 'rss',
   lastFetchedAt: null,
   lastStatus: 'never',
@@ -23,11 +22,6 @@ export const NEVER_FETCHED: FeedStatus = {
   site: null
 }
 
-function usualSite(items: FeedItem[]): string | null {
-  const sites = items.slice(0, LINKS_SAMPLED).map(({ link }) => siteOf(link))
-  return sites.find((site) => 2 * sites.filter((other) => other === site).length > sites.length) ?? null
-}
-
 export function statusAfterAnswer(status: FeedStatus, outcome: Exclude<FeedOutcome, { result: 'failed' }>, now: Time): FeedStatus {
   const { responseMs } = outcome
   const cleared = { lastError: null, consecutiveFailures: 0, failingSince: null, retryAt: null }
@@ -37,7 +31,7 @@ export function statusAfterAnswer(status: FeedStatus, outcome: Exclude<FeedOutco
   const newest = items.reduce((latest, { publishedAt }) => Math.max(latest, Math.min(publishedAt ?? now, now)), 0)
   // An empty feed has been silent since it was first found empty.
   const newestItemAt = newest || (status.newestItemAt ?? now)
-  return { ...answered, kind, validators: outcome.validators, newestItemAt, site: usualSite(items) ?? status.site }
+  return { ...answered, kind, validators: outcome.validators, newestItemAt, site: usualSite(items.map(({ link }) => link)) ?? status.site }
 }
 
 /** A failure that is not `counted` shows on the feed's row, but brings it no nearer to being skipped or replaced. */

@@ -11,6 +11,7 @@ export const STATUSES = plainTable<FeedStatus>(
   'statuses',
   50,
   object({
+    fetchedUrl: orNull(string()),
     kind: picklist(['rss', 'atom']),
     lastFetchedAt: nullable(number()),
     lastStatus: picklist(['ok', 'error', 'never']),

@@ -6,7 +6,7 @@ import { NEVER_FETCHED, statusAfterAnswer, statusAfterFailure } from '@/src/feed
 import type { FeedItems, IdentifiedItem } from '@/src/stories/intake'
 import { newestItems } from '@/src/stories/retention'
 import { createStoryIndex, type StoryIndex } from '@/src/stories/storyIndex'
-import type { FeedItem, FeedStatus, News, RefreshRecord, Time } from '@/src/types'
+import type { Feed, FeedItem, FeedStatus, News, RefreshRecord, Time } from '@/src/types'
 import { inOneStep } from '@/src/work'
 
 import { enabledSources, workingSources, type SourceList } from '../sources/sourceList'
@@ -29,6 +29,8 @@ export interface ResultPipeline {
   /** Reads what earlier refreshes stored. */
   load(record: RefreshRecord): Promise<Pick<LatestNews, 'news' | 'statuses'>>
   apply(results: Results): Promise<void>
+  /** Drops the status of a feed that is not listed, and the articles that only it carried. Nothing expires. */
+  forgetFeed(feedId: string): Promise<void>
 }
 
 /** Each hash is a native call, so a long feed must not ask for all of them at once. */
@@ -73,13 +75,13 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
   function statusesAfter(answers: Attempt[], failures: Results['failures'], clockOffset: number): LatestNews['statuses'] {
     const { sources, statuses: before } = store.getState()
     const statuses = { ...before }
+    const statusOf = ({ id, url }: Feed): FeedStatus => ({ ...(statuses[id] ?? NEVER_FETCHED), fetchedUrl: url })
     for (const { feed, outcome } of answers) {
-      if (outcome.result !== 'failed')
-        statuses[feed.id] = statusAfterAnswer(before[feed.id] ?? NEVER_FETCHED, outcome, outcome.endedAt + clockOffset)
+      if (outcome.result !== 'failed') statuses[feed.id] = statusAfterAnswer(statusOf(feed), outcome, outcome.endedAt + clockOffset)
     }
     failures?.forEach((blame, { feed, outcome }) => {
       if (outcome.result !== 'failed' || blame === 'network') return
-      statuses[feed.id] = statusAfterFailure(statuses[feed.id] ?? NEVER_FETCHED, outcome, blame === 'feed', outcome.endedAt + clockOffset)
+      statuses[feed.id] = statusAfterFailure(statusOf(feed), outcome, blame === 'feed', outcome.endedAt + clockOffset)
     })
     return Object.fromEntries(sources.filter(({ id }) => id in statuses).map(({ id }) => [id, statuses[id]]))
   }
@@ -91,6 +93,22 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
     const taken = answers.filter((_, at) => listed[at])
     const news = await run(index.update({ feedItems, feeds: store.getState().sources, now: time })).catch(() => null)
     return news ? { news, taken } : { news: store.getState().news, taken: [] }
+  }
+
+  async function write({ news, statuses, ...record }: Pick<LatestNews, 'news' | 'statuses' | 'updatedAt' | 'rankedAt'>): Promise<void> {
+    // A validator that was stored without its articles would hide them behind "not modified".
+    if (!(await storage.news.write(news))) return
+    await storage.statuses.write(statuses)
+    await storage.lastRefresh.write({ ...record, articleCount: news.articles.size })
+  }
+
+  async function forgetFeed(forgottenFeedId: string): Promise<void> {
+    const { updatedAt, rankedAt, clockOffset } = store.getState()
+    const update = { feedItems: [], feeds: store.getState().sources, now: rankedAt ?? now() + clockOffset, forgottenFeedId }
+    const news = await run(index.update(update))
+    const statuses = statusesAfter([], undefined, clockOffset)
+    await write({ news, statuses, updatedAt, rankedAt })
+    sourceList.setState({ news, statuses })
   }
 
   async function apply({ answers, failures, clockOffset: measured, onDropped, report }: Results): Promise<void> {
@@ -105,11 +123,7 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
     const statuses = statusesAfter(taken, failures, clockOffset)
     const updatedAt = isOutage ? before.updatedAt : updatedAtOf(workingSources(sources, statuses), before.updatedAt, time)
     const rankedAt = isOutage ? before.rankedAt : time
-    // A validator that was stored without its articles would hide them behind "not modified".
-    if (await storage.news.write(news)) {
-      await storage.statuses.write(statuses)
-      await storage.lastRefresh.write({ updatedAt, rankedAt, articleCount: news.articles.size })
-    }
+    await write({ news, statuses, updatedAt, rankedAt })
 
     for (const answer of answers) if (!taken.includes(answer)) onDropped(answer.feed.id)
     sourceList.setState({ news, statuses, updatedAt, rankedAt, clockOffset, ...report?.(statuses) })
@@ -122,6 +136,7 @@ export function createResultPipeline(store: AppStore, { storage, now, hash, run 
       if (news.articles.size === articleCount) return { news, statuses }
       return { news, statuses: Object.fromEntries(Object.entries(statuses).map(([id, status]) => [id, { ...status, validators: null }])) }
     },
-    apply: (results) => inTurn(apply, results)
+    apply: (results) => inTurn(apply, results),
+    forgetFeed: (feedId) => inTurn(forgetFeed, feedId)
   }
 }

@@ -1,4 +1,5 @@
 import { covers } from '@/src/stories/ranking/scope'
+import type { Source, Time } from '@/src/types'
 
 import { enabledSources } from '../sources/sourceList'
 import type { AppState } from '../state'
@@ -11,6 +12,13 @@ export interface ScopeStatus {
   answered: number
   /** How many are on. */
   total: number
+  /** The latest time by which more than half of them had answered. */
+  updatedAt: Time | null
+}
+
+function updatedAtOf(sources: Source[]): Time | null {
+  const newestFirst = sources.map(({ lastFetchedAt }) => lastFetchedAt ?? 0).sort((a, b) => b - a)
+  return newestFirst[Math.floor(sources.length / 2)] || null
 }
 
 export function scopeStatus({ sources, preferences, problem }: AppState): ScopeStatus {
@@ -18,6 +26,6 @@ export function scopeStatus({ sources, preferences, problem }: AppState): ScopeS
   const answered = inScope.filter(({ lastStatus }) => lastStatus === 'ok').length
   const failing = inScope.filter(({ lastStatus }) => lastStatus === 'error').length
   const total = inScope.length
-  if (problem?.kind === 'offline') return { problem: 'offline', answered: 0, total }
-  return { problem: failing > 0 && 2 * failing >= total ? 'unanswered' : null, answered, total }
+  if (problem?.kind === 'offline') return { problem: 'offline', answered: 0, total, updatedAt: updatedAtOf(inScope) }
+  return { problem: failing > 0 && 2 * failing >= total ? 'unanswered' : null, answered, total, updatedAt: updatedAtOf(inScope) }
 }
