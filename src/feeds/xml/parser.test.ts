@@ -16,7 +16,7 @@ test.each([
   ['Atom', '<feed xml:lang="pt-BR"><title>Gazette</title></feed>', 'atom', 'pt'],
   ['vague', '<rss><channel><title>Gazette</title><language>Estonian</language></channel></rss>', 'rss', null]
 ])('an empty %s feed is a feed, with its title and language', (_, feed, kind, language) => {
-  expect(parse(feed)).toEqual({ kind, title: 'Gazette', language, items: [] })
+  expect(parse(feed)).toEqual({ kind, title: 'Gazette', language, items: [], isWhole: true })
 })
 
 test("an item's date is read in its feed's language", () => {
@@ -51,7 +51,7 @@ test('what the RSS writer wrote is read back', () => {
   })
   fc.assert(
     fc.property(line, fc.array(item), (title, items) => {
-      expect(parse(toRss(title, items))).toEqual({ kind: 'rss', title, language: null, items })
+      expect(parse(toRss(title, items))).toEqual({ kind: 'rss', title, language: null, items, isWhole: true })
     }),
     { seed: 1 }
   )
@@ -63,6 +63,7 @@ test('a feed cut anywhere gives its whole items and no others', () => {
   for (let length = 0; length <= feed.length; length++) {
     const start = feed.slice(0, length)
     expect(parse(start)?.items ?? []).toEqual(items.slice(0, start.split('</item>').length - 1))
+    expect(parse(start)?.isWhole ?? false).toBe(start.includes('</rss>'))
   }
 })
 

@@ -14,6 +14,8 @@ export interface ParsedFeed {
   /** ISO 639-1. */
   language: string | null
   items: FeedItem[]
+  /** False if the document stops before its root closes, so that items may be missing. */
+  isWhole: boolean
 }
 
 const TAGS_PER_STEP = 200
@@ -41,7 +43,7 @@ class FeedBuilder {
   /** The header, or the children of the item that is open. */
   private children: Children
   private itemTag: TagSpan | null = null
-  private closed = false
+  private isWhole = false
   private containers = 0
   private itemCount = 0
 
@@ -75,8 +77,9 @@ class FeedBuilder {
 
   /** An item that the document ends in the middle of is left out, since its link may be cut short. */
   result(kind: ParsedFeed['kind']): ParsedFeed | null {
-    const isWhole = this.closed && (this.containers >= ROOT_AND_CHANNEL || kind === 'atom')
-    return this.items.length > 0 || isWhole ? { kind, title: this.readTitle(), language: this.fields.language, items: this.items } : null
+    const { items, isWhole } = this
+    const isEmptyFeed = isWhole && (this.containers >= ROOT_AND_CHANNEL || kind === 'atom')
+    return items.length > 0 || isEmptyFeed ? { kind, title: this.readTitle(), language: this.fields.language, items, isWhole } : null
   }
 
   private readTitle(): string {
@@ -95,7 +98,7 @@ class FeedBuilder {
   private takeContainerTag(): void {
     const { tag } = this
     this.endItem()
-    this.closed = tag.kind !== 'open'
+    if (tag.name.key === this.rootKey) this.isWhole = tag.kind !== 'open'
     // A feed has one root and one channel. Heeding more would let a document pile up prefixes without end.
     if (tag.kind === 'close' || this.containers++ >= ROOT_AND_CHANNEL) return
     const attributes = attributesOf(this.text, tag)

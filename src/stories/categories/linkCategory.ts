@@ -19,7 +19,7 @@ export function categoryOfLink(link: string, language: string | null): Category 
   const { host, folders, page } = sectionsOf(link)
   const ofHost = listedCategory(host, language)
   // The site's own name says nothing of World: Politika and Die Welt cover everything.
-  let found = ofHost === 'World' ? undefined : ofHost
+  let found: Category | undefined = ofHost === 'World' ? undefined : ofHost
   for (const folder of folders) {
     // Before a bare id, the last folder may be the article's name: /football-in-crisis/123.
     const mayNameArticle = folder === folders[folders.length - 1] && !page.includes('-')
