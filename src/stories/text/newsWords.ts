@@ -21,7 +21,8 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     bankruptcy=quiebra*,bancarrota* billion=millardo* pope=papa king=rey queen=reina wife=esposa* son=hijo daughter=hija father=padre mother=madre
     child=nino,ninos*,nina woman=mujer* journalist=periodist* school=escuela*,colegio* student=estudiant*
     win=gana,gano,victoria,victorie,victorii,triunf* coach=entrenador* cup=copa award=premio,premios film=pelicul* singer=cantante*
-    vaccine=vacuna* missing=desaparec* north=norte south=sur`,
+    vaccine=vacuna* missing=desaparec* north=norte south=sur pension=jubila* wage=salari*,sueldo* jewish=judio*,judia,judias muslim=musulman*
+    church=iglesia* health=salud london=londres beijing=pekin moscow=moscu`,
   fr: `US=unis EU=ue UN=onu ai=ia nato=otan
     dead=mort,morts,morte,mortes,meurt*,deces*,deced*,tue,tues,tuee,tuees* murder=meurtr*,assassin* wounded=bless*
     shoot=fusillad*,tir,tirs,tireur* attack=attentat*,frappe* fire=incendi*,feu quake=seisme* flood=inond*,crue,crues* storm=tempete* snow=neige*
@@ -33,7 +34,8 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     release=libere*,liberation buy=rachat*,rachet*,achat*,achet* sell=vend,vente* price=prix stocks=bourse* jobs=emploi*,licenci* fine=amende*
     bankruptcy=faillite* billion=milliard* pope=pape king=roi queen=reine wife=epouse* son=fils daughter=fille,filles father=pere mother=mere
     child=enfant* woman=femme* school=ecole*,lycee* student=etudiant* win=victoir*,gagne,gagnent,remport* coach=entraineur* cup=coupe
-    singer=chanteu* missing=dispar* north=nord south=sud`,
+    singer=chanteu* missing=dispar* north=nord south=sud pension=retraite* wage=salaire* jewish=juif,juifs,juive* muslim=musulman* church=eglise*
+    health=sante london=londres beijing=pekin moscow=moscou`,
   de: `US=us,usa EU=eu UN=un,uno ai=ki
     dead=tot,tote,toten*,toter*,tod,todlich*,todes*,getotet*,stirbt*,sterben*,gestorben* murder=mord,mordes*,ermord* wounded=verletz*
     shoot=schuss*,schiess*,erschoss*,erschiess* attack=angriff*,anschlag* fire=brand,brande,branden,brandes,feuer* quake=erdbeben*
@@ -47,7 +49,8 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     buy=kauf,kauft*,ubernahm*,ubernimm* sell=verkauf* price=preis,preise,preisen stocks=aktie*,borse,borsen jobs=entlass*
     bankruptcy=insolven*,pleite* billion=milliard* pope=papst* king=konig,konigs queen=konigin* wife=ehefrau* son=sohn daughter=tochter*
     father=vater mother=mutter child=kind,kinder,kindern,kinderen woman=frau,frauen* school=schule* win=sieg,siegt*,gewinn* coach=trainer*
-    actor=schauspiel* singer=sanger,sangerin vaccine=impf* missing=vermisst* north=nord south=sud`,
+    actor=schauspiel* singer=sanger,sangerin vaccine=impf* missing=vermisst* north=nord south=sud pension=rente,renten wage=lohn,lohne
+    jewish=juden,judisch* church=kirche* health=gesundheit* beijing=peking moscow=moskau*`,
   it: `US=usa,uniti* EU=ue UN=onu ai=ia
     dead=morto,mortos,morta,mortas,morti,morte,mortes,muore*,uccis*,uccid* murder=omicid* wounded=ferit* shoot=sparat*,spari,spara
     attack=attentat* fire=incendi*,fuoco* quake=terremot*,sisma flood=alluvion*,inondaz* storm=tempesta*,tempeste,maltempo* snow=neve rain=piogg*
@@ -60,7 +63,8 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     jobs=lavoro*,licenzi* fine=multa,multas bankruptcy=fallim* billion=miliard* pope=papa king=re queen=regina wife=moglie* son=figlio*
     daughter=figlia* father=padre mother=madre child=bambin*,bimb,bimbo*,bimba* woman=donna,donne journalist=giornalist* school=scuol*
     win=vince,vittoria,vittorie coach=allenator* cup=coppa award=premio,premios actor=attore*,attrice* singer=cantante* missing=scompars*
-    north=nord south=sud`,
+    north=nord south=sud wage=salari*,stipendi* jewish=ebrei,ebraic* muslim=musulman* church=chiesa health=sanita london=londra paris=parigi
+    beijing=pechino moscow=mosca`,
   pt: `US=eua,unidos* GB=unido* EU=ue UN=onu ai=ia nato=otan
     dead=morto,mortos,morta,mortas,morte,mortes,morre*,mata,matam murder=assassin*,homicid* wounded=ferid* shoot=tiroteio*,tiro,tiros*,balead*
     attack=atentad*,ataca* fire=incendi*,fogo quake=terremot*,sismo* flood=inundac*,enchent*,cheias* storm=tempestad* snow=neve rain=chuva*
@@ -72,7 +76,9 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     reject=rejeit* threat=ameac* warn=alerta* release=libert* buy=compra* sell=vende,venden,vendem,venda* price=preco* stocks=bolsa,bolsas,acoes*
     jobs=empreg*,demiss* fine=multa,multas bankruptcy=falencia* billion=bilhao*,bilhoes* pope=papa king=rei queen=rainha* wife=esposa* son=filho*
     daughter=filha* father=pai mother=mae child=crianc* woman=mulher* school=escola* student=estudant* win=vence,venceu,vencem,vitoria,vitorias
-    coach=treinador* cup=copa award=premio,premios actor=ator,atriz* singer=cantor,cantora missing=desaparec* north=norte south=sul`,
+    coach=treinador* cup=copa award=premio,premios actor=ator,atriz* singer=cantor,cantora missing=desaparec* north=norte south=sul
+    pension=aposenta*,pensao,pensoes wage=salari* jewish=judeu*,judaic* muslim=muculman* church=igreja* health=saude london=londres beijing=pequim
+    moscow=moscou,moscovo`,
   pl: `US=usa,zjednoczon* EU=ue,unia,unii,unijn* UN=onz
     dead=zyje,zmarl*,zgina*,zgine*,smierc*,smiert*,zabil*,zabit* murder=zabojst*,morderst*,zamordow* wounded=ranny*,ranne*,ranna*,ranni*
     shoot=strzel*,strzal*,zastrzel*,postrzel* attack=zamach*,zaatak* fire=pozar* quake=trzesieni* flood=powodz* storm=burza*,burze*,wichur*
@@ -86,7 +92,8 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     sell=sprzeda* price=cena,ceny,cen stocks=gield* jobs=zwolnien* fine=kara,kare bankruptcy=upadlos*,bankruc* million=mln billion=mld,miliard*
     pope=papiez* king=krol,krola* queen=krolow* wife=zona,zony son=syn,syna daughter=corka*,corki* father=ojciec*,ojca mother=matka*,matki*
     child=dziec* woman=kobiet* journalist=dziennikar* school=szkol* win=wygra*,zwycie*,pokona* coach=trener* cup=puchar* award=nagrod*
-    singer=piosenkar* vaccine=szczepi* missing=zagin* north=polnocn* south=poludniow*`,
+    singer=piosenkar* vaccine=szczepi* missing=zagin* north=polnocn* south=poludniow* pension=emeryt* wage=pensj*,wynagrodz* jewish=zydow*,zydzi
+    muslim=muzulman* church=koscio*,koscie* health=zdrowi* london=londyn* paris=paryz* beijing=pekin* moscow=moskw*`,
   nl: `US=vs EU=eu UN=vn nato=navo
     dead=dood,dode,doden*,dodel*,gedood*,overled*,overlijd*,omgekom* murder=moord*,vermoord* wounded=gewond* shoot=schiet*,schutter*
     attack=aanval*,aanslag* fire=brand,brande,branden,brandes quake=aardbev* flood=overstrom* snow=sneeuw* rain=regen
@@ -98,7 +105,8 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     ban=verbod*,verbied* threat=dreig* warn=waarschuw* release=vrijgelat* buy=koopt*,kopen*,overnam* sell=verkoop* price=prijs*,prijz*
     stocks=beurs*,aandel* jobs=banen*,ontslag* fine=boete* bankruptcy=failliet* billion=miljard* pope=paus king=koning son=zoon daughter=dochter*
     father=vader mother=moeder* child=kind,kinder,kindern,kinderen woman=vrouw* win=wint,winst,zege coach=trainer* singer=zanger* missing=vermist*
-    north=noord* south=zuid`,
+    north=noord* south=zuid pension=pensioen* wage=loon,lonen jewish=joods*,joden muslim=moslim* church=kerk health=gezondheid* london=londen
+    paris=parijs beijing=peking moscow=moskou`,
   ro: `US=sua EU=ue UN=onu
     dead=mort,morti,moart*,murit*,deces*,ucis,ucisi* murder=crima*,omor,asasin* wounded=ranit* shoot=impusc* attack=atentat* fire=incendi*
     quake=cutremur* flood=inundat* storm=furtun* snow=zapad*,ninso* rain=ploi,ploaie* crash=accident* plane=avion* flight=zbor,zboruri*
@@ -108,7 +116,8 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     tax=impozit* budget=buget* strike=greva* resign=demisi* deal=acord* talks=negocier* meet=intaln* ban=interzi* reject=respin* threat=amenint*
     warn=avertiz* release=eliber* buy=cumpar* sell=vinde*,vanzar* price=pret,pretul*,preturi* stocks=bursa* fine=amenda,amenzi,amendat*
     bankruptcy=faliment* billion=miliard* pope=papa king=regele* wife=sotia* son=fiul daughter=fiica* child=copil*,copii* woman=femei*
-    school=scoal*,scoli* win=castig*,victoria,victorie,victorii coach=antrenor* missing=disparut* north=nord south=sud`,
+    school=scoal*,scoli* win=castig*,victoria,victorie,victorii coach=antrenor* missing=disparut* north=nord south=sud pension=pensii*,pensie
+    wage=salari* jewish=evrei* muslim=musulman* church=biseric* health=sanatat* london=londra moscow=moscov*`,
   ru: `EU=ес,евросоюз* UN=оон ai=ии
     dead=погиб*,умер,умерл*,смерт*,сконча*,убит,убиты*,убил,жертв* murder=убииств* wounded=ранен*,пострада* shoot=стрельб*,застрел*,стрелок*
     attack=удар,удары*,теракт*,нападен* fire=пожар* quake=землетряс* flood=наводнен*,паводок* storm=шторм*,ураган* snow=снег,снегопад*
@@ -121,7 +130,8 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     buy=купит*,купил*,покуп* sell=прода* price=цена,цены,цен stocks=акции*,бирж,биржи* jobs=уволи*,увольн*,сократ* fine=штраф*,оштраф*
     bankruptcy=банкрот*,обанкрот* million=млн billion=млрд,миллиард* pope=папа king=король wife=жена son=сын,сына daughter=дочь,дочер* father=отец
     mother=мать child=дети,детеи*,ребен* woman=женщин* journalist=журналист* school=школ,школа*,школе*,школы* win=побед*,выигр*,обыгр*
-    coach=тренер* cup=кубок*,кубка* award=преми* singer=певец*,певиц* missing=пропа* north=северн* south=южнои*,южная*`,
+    coach=тренер* cup=кубок*,кубка* award=преми* singer=певец*,певиц* missing=пропа* north=северн* south=южнои*,южная* pension=пенси*
+    wage=зарплат* jewish=евреи*,еврее* muslim=мусульман* church=церк* health=здоров* paris=париж* beijing=пекин* moscow=москв*`,
   uk: `EU=єс,євросоюз* UN=оон ai=ші
     dead=загин*,загиб*,помер*,смерт*,жертв* murder=вбивств* wounded=поранен*,постражда* shoot=стрілян*,застрел* attack=удар,удари*,теракт*,напад*
     fire=пожеж* quake=землетрус* flood=повін*,повен* snow=сніг explosion=вибух* crash=аварі*,дтп plane=літак* ship=судно*,корабл*
@@ -130,5 +140,6 @@ export const NEWS_WORDS: Record<string, string | undefined> = {
     law=закон* court=суд,суду prison=язниц* arrest=затрима*,арешт* probe=розслідув* tariff=мита,мито tax=подат* budget=бюджет* resign=відставк*
     deal=угода*,угоди*,угоду* talks=переговор*,перемовин* meet=зустріч*,саміт* ban=заборон* threat=погроз*,погрож*,загроз* warn=поперед*
     release=звільн* buy=купів*,купит* sell=прода* price=ціна,ціни million=млн billion=млрд,мільярд* pope=папа child=діти,дітеи*,дитин*
-    woman=жінк,жінка* journalist=журналіст* win=перемог* north=північн* south=південн*`
+    woman=жінк,жінка* journalist=журналіст* win=перемог* north=північн* south=південн* pension=пенсі* wage=зарплат* jewish=євреі*,євреи*
+    muslim=мусульман* church=церк* health=здоров* paris=париж* beijing=пекін* moscow=москв*`
 }
