@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { decodeFeed } from '@/src/feeds/http/decode'
-import { parseFeed } from '@/src/feeds/xml/parser'
+import { parseFeed } from '@/src/feeds/parser'
 import { finish } from '@/src/work'
 import type { InspectCommand } from './main'
 

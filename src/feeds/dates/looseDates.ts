@@ -1,7 +1,7 @@
 import { monthOf } from './months'
-import { minutesEastOf, withSeason, type Day } from './zones'
+import { minutesEastOf, withSeason, type Day, type Locale } from './zones'
 
-interface WrittenDate extends Day {
+export interface WrittenDate extends Day {
   hour: number
   minute: number
   second: number
@@ -73,7 +73,8 @@ function readDay(text: string, language: string | null): Day | null {
 }
 
 /** Finds the time of day wherever it stands, and reads the day from what is left. */
-export function readLooseDate(written: string, language: string | null): WrittenDate | null {
+export function readLooseDate(written: string, locale: Locale): WrittenDate | null {
+  const { language } = locale
   const text = respell(written)
   const [clock = '', hour = '0', minute = '0', second = '0', half, word = '', sign, zoneHours, zoneMinutes = '0'] = CLOCK.exec(text) ?? []
   // The word after a time that comes first is no zone, and may be the month.
@@ -87,6 +88,6 @@ export function readLooseDate(written: string, language: string | null): Written
     hour: twelveHour ? (Number(hour) % 12) + (afternoon ? 12 : 0) : Number(hour),
     minute: Number(minute),
     second: Number(second.replace(',', '.')),
-    minutesEast: sign ? offset : minutesEastOf(withSeason(word.toUpperCase(), day))
+    minutesEast: sign ? offset : minutesEastOf(withSeason(word.toUpperCase(), day), locale)
   }
 }

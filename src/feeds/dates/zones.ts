@@ -1,4 +1,10 @@
-// Where an abbreviation is shared, it goes to the zone that most news feeds mean by it: IST is India, BST Britain, CST and AST America.
+/** Where a feed is from, as far as is known. */
+export interface Locale {
+  language: string | null
+  country: string | null
+}
+
+/** What most news feeds mean by each abbreviation. */
 const NAMES_BY_HOURS: [number, string][] = [
   [-10, 'HST'],
   [-9, 'AKST'],
@@ -34,8 +40,29 @@ const NAMES_BY_HOURS: [number, string][] = [
 ]
 const MINUTES_BY_NAME = new Map(NAMES_BY_HOURS.flatMap(([hours, names]) => names.split(' ').map((name) => [name, hours * 60] as const)))
 
+/** What a shared abbreviation means instead in some countries, and in languages that are written only in those. */
+const LOCAL_HOURS: Record<string, Record<string, number | undefined> | undefined> = {
+  IST: { IL: 2, PS: 2, he: 2, IE: 1, ga: 1, IR: 3.5, fa: 3.5 },
+  CST: { CN: 8, TW: 8, HK: 8, MO: 8, zh: 8, CU: -5, AU: 9.5 },
+  CDT: { CU: -4, AU: 10.5 },
+  AST: { SA: 3, IQ: 3, KW: 3, QA: 3, BH: 3, YE: 3, JO: 3, ar: 3 },
+  BST: { BD: 6, bn: 6 },
+  PST: { PH: 8, tl: 8, PK: 5, ur: 5 },
+  EST: { AU: 10 },
+  EDT: { AU: 11 },
+  WST: { AU: 8, WS: 13 },
+  MST: { MY: 8, ms: 8, MM: 6.5, my: 6.5 },
+  NST: { NP: 5.75, ne: 5.75 },
+  SST: { SG: 8, LK: 5.5 },
+  AMT: { AM: 4, hy: 4, BR: -4 }
+}
+
 /** Minutes east of UTC for an upper-case abbreviation. An unknown one is UTC, as RFC 2822 advises. */
-export const minutesEastOf = (name: string): number => MINUTES_BY_NAME.get(name) ?? 0
+export function minutesEastOf(name: string, { country, language }: Locale): number {
+  const local = LOCAL_HOURS[name]
+  const hours = local && (local[language ?? ''] ?? local[country ?? ''])
+  return hours === undefined ? (MINUTES_BY_NAME.get(name) ?? 0) : hours * 60
+}
 
 export interface Day {
   year: number

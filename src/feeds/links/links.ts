@@ -1,12 +1,11 @@
-import { anythingBut, endOfMatch } from '../xml/characters'
+import { endOfMatch } from '../patterns'
 import { withoutTracking } from './tracking'
 
 // Written without URL, which on the phone is a slow polyfill.
 const MAX_LINK_LENGTH = 2048
 const WEB_LINK = /^(https?):\/\/([\w.\u00c0-\u1fff\u3040-\ud7a3-]+|\[[\da-f:]+\])(?::(\d{0,5}))?(\/[^?#]*)?(\?[^#]*)?(#.*)?$/i
-/** A link up to its query or fragment, if that much is already canonical, as it nearly always is. It has no ";", so no entity. */
+/** A link up to its query or fragment, if that much is already canonical, as it nearly always is. */
 const TIDY_PAGE = /https?:\/\/[a-z\d.-]+(?:\/(?!\.)[!$-.0-:=@-~]*)+/y
-const NOT_TIDY_PAGE = anythingBut(TIDY_PAGE.source)
 const SCHEME = /^[a-z][a-z\d+.-]*:/i
 const UNSAFE = /[^!#-;=?-~]+/g
 const DEFAULT_PORTS: Record<string, string> = { http: '80', https: '443' }
@@ -60,39 +59,22 @@ function percentEncode(text: string): string | null {
   }
 }
 
-/** Makes links canonical. It remembers the last query and fragment that it cleaned, since a feed puts the same on all its links. */
-export class LinkCleaner {
-  private ending = ''
-  private cleanEnding: string | null = ''
+function withEnding(page: string, ending: string): string | null {
+  const kept = ending && percentEncode(withoutTracking(ending))
+  return kept === null ? null : page + kept
+}
 
-  /** A quick test for a link that needs no decoding or cleaning. It is skipped in a feed whose links have queries or fragments. */
-  isCanonical(link: string): boolean {
-    return !this.ending && link.length <= MAX_LINK_LENGTH && !NOT_TIDY_PAGE.test(link)
-  }
-
-  clean(link: string): string | null {
-    const canonical = link.length <= MAX_LINK_LENGTH && this.respell(link)
-    return canonical && canonical.length <= MAX_LINK_LENGTH ? canonical : null
-  }
-
-  private respell(link: string): string | null {
-    const end = endOfMatch(TIDY_PAGE, link, 0)
-    if (end === link.length) return link
-    if (end > 0 && (link[end] === '?' || link[end] === '#')) return this.withEnding(link.slice(0, end), link.slice(end))
-    const parts = splitLink(link.replace(/[\t\n\r]/g, ''))
-    const path = parts && percentEncode(withoutDotSegments(parts.path))
-    return parts && path ? this.withEnding(`${parts.scheme}://${parts.host}${path}`, parts.query + parts.fragment) : null
-  }
-
-  private withEnding(page: string, ending: string): string | null {
-    if (!ending) return page
-    if (ending !== this.ending) {
-      this.ending = ending
-      this.cleanEnding = percentEncode(withoutTracking(ending))
-    }
-    return this.cleanEnding === null ? null : page + this.cleanEnding
-  }
+function respell(link: string): string | null {
+  const end = endOfMatch(TIDY_PAGE, link, 0)
+  if (end === link.length) return link
+  if (end > 0 && (link[end] === '?' || link[end] === '#')) return withEnding(link.slice(0, end), link.slice(end))
+  const parts = splitLink(link.replace(/[\t\n\r]/g, ''))
+  const path = parts && percentEncode(withoutDotSegments(parts.path))
+  return parts && path ? withEnding(`${parts.scheme}://${parts.host}${path}`, parts.query + parts.fragment) : null
 }
 
 /** One spelling per page, without tracking parameters. Null unless it is an http or https link. */
-export const canonicalLink = (link: string): string | null => new LinkCleaner().clean(link)
+export function canonicalLink(link: string): string | null {
+  const canonical = link.length <= MAX_LINK_LENGTH && respell(link)
+  return canonical && canonical.length <= MAX_LINK_LENGTH ? canonical : null
+}

@@ -1,5 +1,5 @@
 // Links that are no part of a sentence, such as "Continue reading" or other headlines. In plain text they lead nowhere.
-import type { Link, Paragraph } from '../xml/paragraphs'
+import type { Link, Paragraph } from '../html/paragraphs'
 import { isOwnLink, type Headline } from './headline'
 import { endsInFullStop, endsSentence, hasLetters, startsLowerCase, wordCount } from './sentences'
 import { isReadMore } from './stockEndings'

@@ -1,5 +1,5 @@
 // A blog's footer: "The post TITLE appeared first on SITE", in any language.
-import type { Paragraph } from '../xml/paragraphs'
+import type { Paragraph } from '../html/paragraphs'
 import { isOwnLink, isTitle, type Headline } from './headline'
 import { FOOTER_AFTER_TITLE, FOOTER_BEFORE_TITLE } from './phrases'
 import { lettersOf, nextSentence, wordCount } from './sentences'

@@ -1,5 +1,5 @@
-import type { Link } from '../xml/paragraphs'
-import { bareValue } from '../xml/text'
+import type { Link } from '../html/paragraphs'
+import { bareValue } from '../xml/values'
 import { haveSameLetters, startsLowerCase } from './sentences'
 
 /** What a summary is compared with. */

@@ -1,5 +1,5 @@
 // What publishers put before the story: the headline again, a byline, a date or a caption.
-import type { Paragraph } from '../xml/paragraphs'
+import type { Paragraph } from '../html/paragraphs'
 import { afterTitle, isTitle, mayBeTitle, type Headline } from './headline'
 import { isNames } from './names'
 import { BYLINE, mayBeByline } from './phrases'

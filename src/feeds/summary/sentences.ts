@@ -1,4 +1,5 @@
-import { anythingBut, isAsciiLetter } from '../xml/characters'
+import { anythingBut } from '../patterns'
+import { isAsciiLetter } from '../xml/nameKeys'
 
 // Written without \p{…}, which Babel expands into very large classes for Hermes.
 const PUNCTUATION = '\\s!-/:-@[-`{-~\\xa1-\\xbf،؛؟۔।॥၊။።\\u2000-\\u2bff\\u3000-\\u3003\\u3008-\\u301f！（），．：；？＞｜'

@@ -1,5 +1,5 @@
-import type { Paragraph, ParagraphReader } from '../xml/paragraphs'
-import { shorten } from '../xml/text'
+import type { Paragraph, ParagraphReader } from '../html/paragraphs'
+import { shorten } from '../html/plainText'
 import { endBeforeDeadLinks } from './deadLinks'
 import { lengthOfFooterIn, startOfLinkedFooter, startOfPlainFooter } from './footer'
 import type { Headline } from './headline'

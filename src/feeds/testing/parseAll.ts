@@ -1,5 +1,5 @@
 import { finish } from '@/src/work'
-import { parseFeed, type ParsedFeed } from '../xml/parser'
+import { parseFeed, type ParsedFeed } from '../parser'
 
 export const parse = (text: string): ParsedFeed | null => finish(parseFeed(text, 'https://feeds.example/news/feed.xml'))
 

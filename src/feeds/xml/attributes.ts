@@ -1,4 +1,4 @@
-import { bareValue } from './text'
+import { bareValue } from './values'
 
 /** By lower-case name. */
 export type Attributes = ReadonlyMap<string, string>

@@ -1,5 +1,5 @@
 import type { Attributes } from './attributes'
-import { keyOf } from './characters'
+import { keyOf } from './nameKeys'
 
 const PUBLISHED = ['pubdate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date', 'date', 'dcterms:created']
 const UPDATED = ['updated', 'atom:updated', 'modified', 'dcterms:modified']
@@ -34,12 +34,8 @@ const USUAL_PREFIXES: [RegExp, string][] = [
 
 export type Field = keyof typeof NAMES
 
-/** A number for each field, since an array is quicker to fill than an object. */
-export const SLOT = Object.fromEntries(Object.keys(NAMES).map((field, slot) => [field, slot])) as Record<Field, number>
-
 export interface Meaning {
   field: Field
-  slot: number
   /** 0 for the field's preferred element. */
   rank: number
 }
@@ -51,7 +47,7 @@ const KNOWN = Object.entries(NAMES).flatMap(([field, names]) =>
   names.map((name, index) => ({
     name,
     prefix: name.slice(0, name.indexOf(':') + 1),
-    meaning: { field: field as Field, slot: SLOT[field as Field], rank: field === 'category' ? 0 : index }
+    meaning: { field: field as Field, rank: field === 'category' ? 0 : index }
   }))
 )
 

@@ -1,16 +1,14 @@
-import { anythingBut, CDATA_END, CDATA_START, endOfMatch, startsCdata, startsEntity } from './characters'
-import { EntityReader, type Entity } from './entities'
+import { anythingBut, endOfMatch } from '../patterns'
+import { CDATA_END, CDATA_START, MAX_READ } from '../xml/values'
+import { entityAt, type Entity } from './entities'
 import { MarkupReader, type Role } from './markup'
-
-export const MAX_READ = 64_000
 
 const WORD = /[^\0- &<\]\x7f-\xa0\u2028\u2029]+/.source
 /** Words with single spaces between them, and about as many as a summary takes. */
 const WORDS = new RegExp(`${WORD}(?: ${WORD}){0,55}`, 'y')
 const NOT_PLAIN_LINE = anythingBut(`${WORD}(?: ${WORD})*`)
 const SPACES = /\s+/y
-const ESCAPED_LESS: Entity = { length: 4, text: '<', isLess: true }
-const BARE_LESS: Entity = { length: 1, text: '<', isLess: true }
+const BARE_LESS: Entity = { length: 1, text: '<' }
 const LINE_FEED = 10
 const AMPERSAND = 38
 const LESS = 60
@@ -68,7 +66,6 @@ export class ParagraphReader implements Paragraph {
   timeStart = -1
   timeEnd = -1
   private readonly markup = new MarkupReader()
-  private readonly entities = new EntityReader()
   private content = ''
   private size = 0
   private literal = false
@@ -117,11 +114,11 @@ export class ParagraphReader implements Paragraph {
       const code = content.charCodeAt(at)
       let piece = ''
       end = at + 1
-      if (code === LESS && startsCdata(content, at)) end = at + CDATA_START.length
+      if (code === LESS && content.startsWith(CDATA_START, at)) end = at + CDATA_START.length
       else if (code === LESS || code === AMPERSAND) {
-        const entity = code === LESS ? BARE_LESS : startsEntity(content, at, 'l') ? ESCAPED_LESS : this.entities.read(content, at)
+        const entity = code === LESS ? BARE_LESS : entityAt(content, at)
         end = at + entity.length
-        if (entity.isLess && !this.literal && markup.read(at, end)) {
+        if (entity.text === '<' && !this.literal && markup.read(at, end)) {
           const { role } = markup
           end = markup.end
           spaced ||= role === 'space' || role === 'picture'

@@ -1,10 +1,10 @@
 import * as fc from 'fast-check'
-import { toRss } from '../testing/rss'
-import { isWebLink } from '../links/links'
+import { toRss } from './testing/rss'
+import { isWebLink } from './links/links'
 import { parseFeed } from './parser'
-import { damagedFeed } from '../testing/damage'
-import { FEED_CASES, PAGE, rss } from '../testing/feedCases'
-import { parse } from '../testing/parseAll'
+import { damagedFeed } from './testing/damage'
+import { FEED_CASES, PAGE, rss } from './testing/feedCases'
+import { parse } from './testing/parseAll'
 
 test.each(FEED_CASES)('reads %s', (_, feed, items) => {
   expect(parse(feed).items).toMatchObject(items)

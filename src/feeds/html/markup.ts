@@ -1,11 +1,11 @@
-import { endOfMatch, isAsciiLetter, keyOf, mix, startsEntity } from './characters'
+import { endOfMatch } from '../patterns'
+import { isAsciiLetter, keyOf, withLetter } from '../xml/nameKeys'
 
 // Feeds hold HTML as it is, escaped, and by mistake escaped twice.
 const ANY_ESCAPED_LESS = '&(?:amp;)?(?:[lL][tT]|#0?60|#[xX]3[cC]);'
 const ANY_ESCAPED_GREATER = '&(?:amp;)?(?:[gG][tT]|#0?62|#[xX]3[eE]);'
 const ANY_GREATER = `(?:>|${ANY_ESCAPED_GREATER})`
 const QUOTED = `"[^"]*"|'[^']*'|&quot;[^&]*(?:&(?!quot;)[^&]*)*&quot;`
-const ESCAPED_LESS = new RegExp(`^${ANY_ESCAPED_LESS}$`)
 // No part of this can fail to match, so it never backtracks.
 const REST_OF_TAG = new RegExp(
   `[^<>&=]*(?:(?:=(?:${QUOTED})?|(?!${ANY_ESCAPED_LESS}|${ANY_ESCAPED_GREATER})&)[^<>&=]*)*${ANY_GREATER}?`,
@@ -47,8 +47,6 @@ const ELEMENTS = new Map([
   ...elements('audio button iframe noscript script style svg video', 'space', { hidden: true })
 ])
 const UNKNOWN: HtmlElement = { role: 'space', hidden: false, closingTag: 'required' }
-
-export const isEscapedLess = (entity: string): boolean => ESCAPED_LESS.test(entity)
 
 /** A digit, ":" or "-". */
 const mayFollowFirstLetter = (code: number): boolean => (code >= 48 && code <= 58) || code === 45
@@ -104,7 +102,7 @@ export class MarkupReader {
   private readTag(nameStart: number): boolean {
     if (!this.readName(nameStart)) return false
     const { html, nameEnd } = this
-    const bareEnd = html[nameEnd] === '>' ? nameEnd + 1 : startsEntity(html, nameEnd, 'g') ? nameEnd + 4 : 0
+    const bareEnd = html[nameEnd] === '>' ? nameEnd + 1 : html.startsWith('&gt;', nameEnd) ? nameEnd + 4 : 0
     this.hasAttributes = !bareEnd
     this.end = bareEnd || endOfMatch(REST_OF_TAG, html, nameEnd)
     return true
@@ -117,7 +115,7 @@ export class MarkupReader {
     for (const size = html.length; at < size; at++) {
       const code = html.charCodeAt(at)
       if (!isAsciiLetter(code) && (at === start || !mayFollowFirstLetter(code))) break
-      key = mix(key, code)
+      key = withLetter(key, code)
     }
     this.key = key
     this.nameEnd = at
