@@ -1,5 +1,5 @@
 import { regionOf } from '@/src/feeds/catalogue/countries'
-import { parseFeed } from '@/src/feeds/xml/parser'
+import { parseFeed } from '@/src/feeds/parser'
 import { NO_NEWS } from '@/src/stories/news'
 import { createStoryIndex } from '@/src/stories/storyIndex'
 import { rank } from '@/src/stories/testing/storyFixtures'
