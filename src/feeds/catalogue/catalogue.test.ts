@@ -41,10 +41,12 @@ test('a publisher sits in one country', () => {
   expect(idsWhere(({ publisher, publisherCountry }) => seats.get(publisher) !== publisherCountry)).toEqual([])
 })
 
-test('at least 80 countries, over all regions, have three publishers', () => {
-  const covered = COUNTRIES.filter((country) => publishersWhere((entry) => entry.country === country).size >= 3)
-  expect(covered.length).toBeGreaterThanOrEqual(80)
-  expect(new Set(covered.map(regionOf))).toEqual(new Set(REGIONS))
+test('at least 60 countries, over all regions, have five publishers in one language', () => {
+  const national = CATALOGUE.filter(({ country, defaultCategory }) => country !== null && defaultCategory === null)
+  const pressOf = ({ country, language }) => national.filter((entry) => entry.country === country && entry.language === language)
+  const wellCovered = national.filter((entry) => new Set(pressOf(entry).map(({ publisher }) => publisher)).size >= 5)
+  expect(new Set(wellCovered.map(({ country }) => country)).size).toBeGreaterThanOrEqual(60)
+  expect(new Set(wellCovered.map(({ region }) => region))).toEqual(new Set(REGIONS))
 })
 
 test('every inhabited continent has a world desk', () => {
@@ -69,5 +71,5 @@ test.each(['tass', 'cgtn', 'irna', 'anadolu-agency', 'trt-haber'])('the state-ru
 })
 
 test('there are no aggregators', () => {
-  expect(idsWhere(({ url }) => /\b(google|yahoo|bing|msn|reddit|allafrica|flipboard)\./.test(url))).toEqual([])
+  expect(idsWhere(({ url }) => /\b(google|yahoo|bing|msn|reddit|allafrica|flipboard)\./.test(new URL(url).host))).toEqual([])
 })

@@ -13,15 +13,15 @@ export const CATEGORY_NAMES: Record<string, Record<Category, string>> = {
     Business: `business, businesses, biz, economy, economics, economic, finance, financial, financial markets, markets, market, money,
       your money, yourmoney, personal finance, companies, company, stocks, stock market, earnings, banking, banks, investing, real estate,
       realestate, mortgages, retail, inflation, interest rates, fintech, commodities, cryptocurrency, crypto`,
-    Tech: `tech, technology, technologies, big tech, home tech, hi tech, infotech, gadgets, computing, computers, software, hardware, ai,
-      artificial intelligence, internet, cybersecurity, smartphones, phones, iphone, consumer electronics, robotics, startups`,
+    Tech: `tech, technology, technologies, big tech, hi tech, infotech, gadgets, computing, computers, software, hardware, ai,
+      artificial intelligence, internet, cybersecurity, smartphones, phones, consumer electronics, robotics, startups`,
     Sports: `sport, sports, football, soccer, american football, college football, college basketball, tennis, cricket, rugby,
       rugby union, rugby league, golf*, basketball, baseball, hockey, ice hockey, boxing, cycling, athletics, athletic, motorsport,
-      horse racing, formula 1, formula one, formulaone, f1, olympics, olympic games, winter olympics, paralympics, figure skating, skiing,
+      horse racing, formula 1, formula one, formulaone, f1, olympics, olympic games, paralympics, skiing,
       nfl, nba, mlb, nhl, ncaa, ufc, mma, afl, nrl, gaa, ipl, premier league, champions league, world cup`,
     Entertainment: `entertainment, culture, arts, art*, artanddesign, film, films, movies, movie, cinema, tv*, television, music, books,
       theatre, theater, stage*, celebrity, celebrities, showbiz, tvshowbiz, hollywood, bollywood, nollywood, k pop, gaming, games*,
-      video games, pop culture, oscars`,
+      video games, pop culture`,
     Science: `science, sciences, space, space exploration, astronomy, physics, biology, chemistry, genetics, neuroscience, archaeology,
       palaeontology, paleontology, nasa, climate science`,
     Health: `health, healthcare, health care, health policy, medicine, medical, wellness, wellbeing, well*, mental health, public health,
@@ -154,6 +154,15 @@ export const CATEGORY_NAMES: Record<string, Record<Category, string>> = {
     Science: 'sciences, espace*, astronomie, archéologie',
     Health: 'santé, médecine'
   },
+  he: {
+    World: 'בעולם, עולם, חדשות בעולם, פוליטי, פוליטיקה, מדיני',
+    Business: 'כלכלה, עסקים, כסף, שוק ההון, צרכנות',
+    Tech: 'טכנולוגיה, הייטק, דיגיטל',
+    Sports: 'ספורט, כדורגל, כדורסל',
+    Entertainment: 'תרבות, בידור, קולנוע, מוזיקה, טלוויזיה, סלבס',
+    Science: 'מדע, חלל',
+    Health: 'בריאות, רפואה'
+  },
   hi: {
     World: 'दुनिया, विदेश, विश्व, अंतरराष्ट्रीय, राजनीति, duniya, videsh',
     Business: 'बिजनेस, बिज़नेस, कारोबार, व्यापार, अर्थव्यवस्था, karobar, vyapar',
@@ -226,6 +235,15 @@ export const CATEGORY_NAMES: Record<string, Record<Category, string>> = {
     Science: 'მეცნიერება, mecniereba',
     Health: 'ჯანმრთელობა, ჯანდაცვა, janmrteloba, jandacva'
   },
+  kk: {
+    World: 'әлем, әлемде, саясат, alem*, sayasat',
+    Business: 'экономика, бизнес, қаржы, qarjy',
+    Tech: 'технология',
+    Sports: 'спорт, футбол',
+    Entertainment: 'мәдениет, шоу-бизнес, madeniet',
+    Science: 'ғылым, gylym',
+    Health: 'денсаулық, медицина, densaulyq'
+  },
   ko: {
     World: '국제, 세계, 정치',
     Business: '경제, 산업, 금융, 증권, 부동산',
@@ -289,6 +307,15 @@ export const CATEGORY_NAMES: Record<string, Record<Category, string>> = {
     Science: 'သိပ္ပံ',
     Health: 'ကျန်းမာရေး'
   },
+  ne: {
+    World: 'विश्व, अन्तर्राष्ट्रिय, विदेश, राजनीति',
+    Business: 'अर्थ*, अर्थतन्त्र, बिजनेस, बजार, kinmel',
+    Tech: 'प्रविधि, सूचना प्रविधि',
+    Sports: 'खेलकुद, खेलकूद, फुटबल, क्रिकेट, khelkud',
+    Entertainment: 'मनोरञ्जन, कला*, साहित्य, चलचित्र',
+    Science: 'विज्ञान',
+    Health: 'स्वास्थ्य'
+  },
   nl: {
     World: 'buitenland, wereld, politiek',
     Business: 'economie, geld, beurs, financieel',
@@ -308,10 +335,10 @@ export const CATEGORY_NAMES: Record<string, Record<Category, string>> = {
     Health: 'helse'
   },
   pl: {
-    World: 'świat, ze świata, zagranica, polityka, dyplomacja',
-    Business: 'gospodarka, biznes, ekonomia, finanse, pieniądze, giełda, rynki, nieruchomości, handel*, podatki',
+    World: 'świat, ze świata, zagranica, polityka',
+    Business: 'gospodarka, biznes, ekonomia, finanse, pieniądze, giełda, rynki, nieruchomości',
     Tech: 'technologie, technologia, nowe technologie',
-    Sports: 'sport, piłka nożna, siatkówka, koszykówka, tenis, skoki narciarskie',
+    Sports: 'sport, piłka nożna, siatkówka, koszykówka, tenis',
     Entertainment: 'kultura, rozrywka, muzyka, gwiazdy',
     Science: 'nauka, kosmos*',
     Health: 'zdrowie, medycyna'
@@ -342,6 +369,15 @@ export const CATEGORY_NAMES: Record<string, Record<Category, string>> = {
     Entertainment: 'культура, кино, музыка, развлечения, шоу-бизнес, kultura, kino',
     Science: 'наука, космос, nauka',
     Health: 'здоровье, медицина, здравоохранение, zdorove, zdorovie, zdorovye'
+  },
+  si: {
+    World: 'විදෙස්, විදේශීය, ලෝකය, දේශපාලන',
+    Business: 'ව්‍යාපාරික, ව්‍යාපාර, ආර්ථික',
+    Tech: 'තාක්ෂණය, තාක්ෂණ',
+    Sports: 'ක්‍රීඩා, ක්‍රිකට්',
+    Entertainment: 'කලා, සිනමා, විනෝදාස්වාදය',
+    Science: 'විද්‍යාව, විද්‍යා',
+    Health: 'සෞඛ්‍ය, සෞඛ්‍යය'
   },
   sk: {
     World: 'svet, zo sveta, zahraničie, zahraničné, politika',

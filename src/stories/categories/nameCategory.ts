@@ -5,10 +5,11 @@ import { CATEGORY_NAMES } from './categoryNames'
 const WORD_BREAKS = /[\s_+-]+/g
 const APOSTROPHES = /['’ʼ]/g
 const FILLER_BEFORE =
-  /^(?:(?:us|uk|india|china|global|international|local|other|more|latest|top|noticias(?: de)?|actualites?|berita|новости|новини|اخبار) |ข่าว)/
-const FILLER_AFTER = /(?: (?:news|desk|stories|headlines|nachrichten|haberleri|समाचार)|新闻|新聞|ニュース|뉴스)$/
-/** Arabic writes its "and" against the next word. */
-const CONJUNCTIONS = / ?[,&、・·] ?| (?:and|et|y|e|und|i|a|en|in|ir|un|ja|og|och|es|si|ve|dan|na|dhe|и|і|та|και|ও|और|اور) | و ?/
+  /^(?:(?:us|uk|india|china|global|international|local|other|more|latest|top|noticias(?: de)?|actualites?|berita|новости|новини|اخبار|חדשות) |ข่าว)/
+const FILLER_AFTER = /(?: (?:news|desk|stories|headlines|nachrichten|haberleri|समाचार|පුවත්)|新闻|新聞|ニュース|뉴스)$/
+/** Arabic and Hebrew write their "and" against the next word. */
+const CONJUNCTIONS =
+  / ?[,&、・·] ?| (?:and|et|y|e|und|i|a|en|in|ir|un|ja|og|och|es|si|ve|dan|na|dhe|и|і|та|και|ও|और|र|اور|සහ|және) | [وו] ?/
 /** A section such as "Culture & Life" is mostly travel, food and homes. */
 const LIFESTYLE = /^(?:life|lifestyle|living|style|styl|stil|leben|vida|estilo)$/
 
