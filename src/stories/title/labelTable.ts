@@ -44,7 +44,7 @@ export const LABEL_TABLE: LabelRow[] = [
       έκτακτο, αποκλειστικό, срочно, эксклюзив, терміново, ексклюзив, извънредно, ексклузивно, عاجل, فوری, ब्रेकिंग, terkini, eksklusif, ด่วน
       速報, 独自, 快讯, 快訊, 独家, 獨家, 속보, 단독, 종합`
   },
-  { kind: 'notice', places: ['brackets', 'withOutlet'], labels: 'plus, premium, abo, subscribers, members' },
+  { kind: 'notice', places: ['brackets', 'withOutlet'], labels: '+, plus, premium, abo, subscribers, members' },
   { kind: 'notice', places: ['withOutlet'], labels: 'info, information, enquête, document, investigation' },
   {
     kind: 'video',

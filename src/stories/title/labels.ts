@@ -1,25 +1,27 @@
-import { plainName } from '../text/plainName'
+import { fold } from '../text/folding'
 import { LABEL_TABLE, type LabelKind, type LabelPlace } from './labelTable'
 
-const SPACES = / /g
+const JOINERS = /[ _'’ʼ-]+/g
 
-let rowsByLabel: Map<string, typeof LABEL_TABLE> | undefined
+let rowsByKey: Map<string, typeof LABEL_TABLE> | undefined
 
-const keyOf = (name: string): string => name.replace(SPACES, '')
+/** A label or a name without its case, accents, spaces and hyphens, which publishers write in every way. */
+export const keyOf = (words: string): string => fold(words).replace(JOINERS, '')
 
 function listLabels(): Map<string, typeof LABEL_TABLE> {
   const known = new Map<string, typeof LABEL_TABLE>()
   for (const row of LABEL_TABLE) {
-    for (const key of keyOf(plainName(row.labels.replace(/\n/g, ','))).split(',')) known.set(key, [...(known.get(key) ?? []), row])
+    for (const key of keyOf(row.labels).split(/[,\n]/)) known.set(key, [...(known.get(key) ?? []), row])
   }
   return known
 }
 
-/** What a plain name says of an article when it stands in that place, if it is a label there. */
-export function kindOfLabel(name: string, place: LabelPlace): LabelKind | undefined {
-  rowsByLabel ??= listLabels()
-  return rowsByLabel.get(keyOf(name))?.find(({ places }) => places.includes(place))?.kind
+/** What the words with this key say of an article when they stand in that place, if they are a label there. */
+export function kindOfLabel(key: string, place: LabelPlace): LabelKind | undefined {
+  rowsByKey ??= listLabels()
+  return rowsByKey.get(key)?.find(({ places }) => places.includes(place))?.kind
 }
 
-/** The kinds of the sections, given as plain names, that are labels. */
-export const kindsOfSections = (sections: string[]): LabelKind[] => sections.flatMap((section) => kindOfLabel(section, 'section') ?? [])
+/** The kinds of those of a link's sections, or an item's tags, that are labels. */
+export const kindsOfSections = (sections: string[]): LabelKind[] =>
+  sections.flatMap((section) => kindOfLabel(keyOf(section), 'section') ?? [])

@@ -1,35 +1,33 @@
 import type { Feed } from '@/src/types'
-import { plainName } from '../text/plainName'
+import { keyOf } from './labels'
 
 export type Outlet = Pick<Feed, 'name' | 'publisher'>
 
-const ARTICLE = /^(?:the|le|la|el|il|der|die|das|de|o) /
-const DOMAIN_ENDS = /^www\.|(?:\.[a-z]{2,4}){1,2}$/g
-/** A feed that a reader adds is often called "The Gazette - Latest news". */
-const AFTER_NAME = /(?: [-–—|»]|:) .*/
-/** What an outlet adds to its name, as in "BBC News". */
-const DESK = /^(?:news|online|sport|sports|world|business|english|international|新聞|ニュース)?$/
-
-const bareName = (name: string): string => name.replace(DOMAIN_ENDS, '').replace(ARTICLE, '').replace(/ /g, '')
+/** A feed that a reader adds is often called "The Gazette - Latest news", and its publisher is a site. */
+const AFTER_NAME = /(?: [-–—|»]|:) .*|(?:\.[a-z]{2,4}){1,2}$/
+const ARTICLE = /^(?:the|le|la|el|il|der|die|das|de|o)[ -]|^www\./i
+/** What an outlet adds to its name, as in "The Gazette", "Gazette News" and "gazette.com". */
+const ADDED_TO_NAME =
+  /^(?:the|le|la|el|il|der|www\.)?(?:news|online|sports?|world|business|english|international|新聞|ニュース|(?:\.[a-z]{2,4})+)?$/
 
 const knownNames = new WeakMap<Outlet, string[]>()
 
+/** The keys of its name and its publisher's, with and without an article. */
 function namesOf(outlet: Outlet): string[] {
-  let names = knownNames.get(outlet)
-  if (!names) {
-    names = [outlet.name.replace(AFTER_NAME, ''), outlet.publisher].map((name) => bareName(plainName(name))).filter(Boolean)
-    knownNames.set(outlet, names)
+  let keys = knownNames.get(outlet)
+  if (!keys) {
+    const names = [outlet.name, outlet.publisher].map((name) => name.replace(AFTER_NAME, ''))
+    keys = [...new Set([...names, ...names.map((name) => name.replace(ARTICLE, ''))].map(keyOf))].filter(Boolean)
+    knownNames.set(outlet, keys)
   }
-  return names
+  return keys
 }
 
-/** What a plain name holds before or after each of the outlet's names that it has: "plus" for "gazette plus". */
-export function besideOutlet(name: string, outlet: Outlet): string[] {
-  const bare = bareName(name)
-  return namesOf(outlet).flatMap((own) =>
-    bare.startsWith(own) ? bare.slice(own.length) : bare.endsWith(own) ? bare.slice(0, -own.length) : []
-  )
-}
+/** What is left of a key without each of the outlet's names that it holds: "plus" for "gazetteplus". */
+export const besideOutlet = (key: string, outlet: Outlet): string[] =>
+  namesOf(outlet)
+    .filter((name) => key.includes(name))
+    .map((name) => key.replace(name, ''))
 
-/** The whole name is needed, since "Israel" is not the Times of Israel. */
-export const isOutlet = (name: string, outlet: Outlet): boolean => besideOutlet(name, outlet).some((rest) => DESK.test(rest))
+/** Whether a name with only this beside it is still the outlet's name. */
+export const isPartOfName = (beside: string): boolean => ADDED_TO_NAME.test(beside)

@@ -9,6 +9,7 @@ test.each([
   [`Exclusive: ${NEWS} - Tribune`, '/news/1', 1, false],
   [NEWS, '/news/videos/1', 0.85, false],
   [`"We are stuck": ${NEWS}`, '/news/1', 0.65, false],
+  ['Ferry crews set to strike on Monday', '/news/1', 0.65, false],
   [`Why the ${NEWS}`, '/news/1', 0.4, false],
   [`${NEWS} – in pictures`, '/news/1', 0.4, false],
   [NEWS, '/op-ed/2030/ferry-strike', 0.4, false],
