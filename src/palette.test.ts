@@ -13,7 +13,10 @@ describe.each(['light', 'dark'])('%s', (mode) => {
     const scheme = createThemeFromSourceColor(source)[mode]
     for (const hue of [worldHueOf(scheme, mode), ...Object.values(CATEGORY_HUES[mode])]) {
       const tones = tonesOf(hue, scheme.background, scheme.onPrimary)
-      for (const { fill, ink } of Object.values(tones)) expect(ratio(fill, ink)).toBeGreaterThanOrEqual(4.5)
+      for (const { fill, ink, tag, onTag } of Object.values(tones)) {
+        expect(Math.min(ratio(fill, ink), ratio(tag, onTag))).toBeGreaterThanOrEqual(4.5)
+        expect(ratio(fill, tag)).toBeGreaterThanOrEqual(3)
+      }
       expect(Math.min(ratio(tones.fresh.fill, tones.recent.fill), ratio(tones.recent.fill, tones.older.fill))).toBeGreaterThan(1.15)
     }
   })

@@ -1,4 +1,4 @@
-import type { Category } from './types'
+import type { Category, Mark } from './types'
 
 /** The source of the Material 3 scheme where the phone offers no dynamic colours. */
 export const FALLBACK_SOURCE_COLOUR = '#00696E'
@@ -16,9 +16,13 @@ export interface BubbleTone {
   fill: string
   ring: string
   ink: string
+  /** The fill of the "New" tag, and its text. */
+  tag: string
+  onTag: string
 }
 
 export type Freshness = 'fresh' | 'recent' | 'older'
+export type ToneName = Freshness | 'lead' | 'opened'
 
 /** World is missing: it is most of the board, so it takes the scheme's own primary colours. */
 export const CATEGORY_HUES: Record<'light' | 'dark', Record<Exclude<Category, 'World'>, Hue>> = {
@@ -40,6 +44,7 @@ export const CATEGORY_HUES: Record<'light' | 'dark', Record<Exclude<Category, 'W
   }
 }
 
+const MID_GREY = '#808080'
 const FRESH_MINUTES = 30
 const RECENT_MINUTES = 180
 
@@ -48,6 +53,9 @@ export function freshnessOf(ageMinutes: number | null): Freshness {
   return ageMinutes === null || ageMinutes >= RECENT_MINUTES ? 'older' : ageMinutes >= FRESH_MINUTES ? 'recent' : 'fresh'
 }
 
+export const toneNameOf = (mark: Mark | null, isLead: boolean, ageMinutes: number | null): ToneName =>
+  mark === 'opened' ? 'opened' : isLead ? 'lead' : freshnessOf(ageMinutes)
+
 /** `share` of the way from one `#RRGGBB` colour to another. */
 export function mix(from: string, to: string, share: number): string {
   const channel = (colour: string, at: number): number => parseInt(colour.slice(at, at + 2), 16)
@@ -55,14 +63,23 @@ export function mix(from: string, to: string, share: number): string {
   return `#${[1, 3, 5].map((at) => blend(at).toString(16).padStart(2, '0')).join('')}`
 }
 
-/** A bubble fades into the background as its story ages: full, pale, then little more than an outline. */
-export function tonesOf({ container, ink, bold }: Hue, background: string, onBold: string): Record<Freshness | 'lead', BubbleTone> {
+/** A bubble fades into the background as its story ages: full, pale, then little more than an outline. An opened one is grey. */
+export function tonesOf({ container, ink, bold }: Hue, background: string, onBold: string): Record<ToneName, BubbleTone> {
   const toned = (share: number, ringShare: number = share): BubbleTone => ({
     fill: mix(background, container, share),
     ring: mix(background, container, ringShare),
-    ink
+    ink,
+    tag: bold,
+    onTag: onBold
   })
-  return { lead: { fill: bold, ring: bold, ink: onBold }, fresh: toned(1), recent: toned(0.5), older: toned(0.14, 0.6) }
+  const older = toned(0.14, 0.6)
+  return {
+    lead: { fill: bold, ring: bold, ink: onBold, tag: onBold, onTag: bold },
+    fresh: toned(1),
+    recent: toned(0.5),
+    older,
+    opened: { ...older, fill: mix(background, MID_GREY, 0.15), ink: mix(ink, MID_GREY, 0.5) }
+  }
 }
 
 /** Takes the glare out of a vivid primary colour, which a whole board of World would have. */

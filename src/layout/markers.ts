@@ -1,54 +1,91 @@
 import type { Circle } from '@/src/types'
 import type { Viewport } from './geometry'
-import { edgeOf } from './sight'
+import { edgeOf, headlineReach, type Edge } from './sight'
 
-/** Points to an important story that is out of sight. */
+/** Why a story is worth a marker: a pull `added` it, it has `risen` into the top ten, or a pull `updated` it. The first that applies at an edge wins. */
+const REASONS = ['added', 'risen', 'updated'] as const
+export type Reason = (typeof REASONS)[number]
+
+/** Leads to stories that are out of sight. */
 export interface Marker {
-  id: string
-  /** 0 for the lead. */
-  rank: number
-  edge: 'above' | 'below'
-  /** From the viewport's top left. */
-  box: { left: number; top: number; width: number; height: number }
+  kind: 'lead' | Reason
+  edge: Edge
+  count: number
+  /** The nearest of those stories. */
+  targetId: string
+  /** The corner of its box, from the viewport's top left. */
+  left: number
+  top: number
 }
 
-/** How many of the best stories can have a marker. */
-export const MARKED_RANKS = 5
+type Unplaced = Omit<Marker, 'left' | 'top'>
 
-const HEIGHT = 48
-const MARGIN = 8
-const WIDEST = 320
-const NARROWEST = 150
-/** The band of a bubble that its three lines take, as a share of its radius above and below the centre. */
-const HEADLINE_BAND = 0.4
+/** The box that takes a tap. What is drawn is smaller, and lies against the edge. */
+export const MARKER_SIZE = { width: 120, height: 44 }
+/** How far from the edge the drawn part reaches. */
+export const MARKER_DEPTH = 34
+/** Places along an edge, as shares of the room there, the preferred first. */
+const SLOTS = [0.5, 1, 0, 0.75, 0.25]
+/** A marker moves only to a place that hides less than this share of what it hides now, so it does not hop about with the drift. */
+const WORTH_MOVING = 0.5
+/** Half the width of a headline, as a share of its bubble's radius. */
+const HEADLINE_HALF_WIDTH = 0.9
 
-/** In the middle of its edge, or else in the widest stretch of it that hides no headline of the `bigger` stories. */
-function boxAt(edge: Marker['edge'], bigger: Circle[], scrollY: number, viewport: Viewport): Marker['box'] | null {
-  const top = edge === 'above' ? MARGIN : viewport.height - MARGIN - HEIGHT
-  const middle = scrollY + top + HEIGHT / 2
-  const inTheWay = bigger.filter(({ y, radius }) => Math.abs(y - middle) < radius * HEADLINE_BAND + HEIGHT / 2).sort((a, b) => a.x - b.x)
-  let widest = { left: 0, width: 0 }
-  let left = MARGIN
-  for (const { x, radius } of [...inTheWay, { x: viewport.width - MARGIN, radius: 0 }]) {
-    if (x - radius - left > widest.width) widest = { left, width: x - radius - left }
-    left = Math.max(left, x + radius)
+const overlap = (from: number, to: number, otherFrom: number, otherTo: number): number =>
+  Math.max(0, Math.min(to, otherTo) - Math.max(from, otherFrom))
+
+/** How much of the headlines a marker would hide. `top` is on the canvas. */
+function hiddenArea(left: number, top: number, circles: Circle[]): number {
+  return circles.reduce((area, { x, y, radius }) => {
+    const across = overlap(left, left + MARKER_SIZE.width, x - radius * HEADLINE_HALF_WIDTH, x + radius * HEADLINE_HALF_WIDTH)
+    return area + across * overlap(top, top + MARKER_DEPTH, y - headlineReach(radius), y + headlineReach(radius))
+  }, 0)
+}
+
+function markersAt(edge: Edge, circles: Circle[], reasons: ReadonlyMap<string, Reason>, scrollY: number, viewport: Viewport): Unplaced[] {
+  const [lead] = circles
+  const beyond = circles.filter((circle) => edgeOf(circle, scrollY, viewport) === edge)
+  const markers: Unplaced[] = beyond.includes(lead) ? [{ kind: 'lead', edge, count: 1, targetId: lead.id }] : []
+  const nearestFirst = beyond.filter((circle) => circle !== lead).sort((a, b) => Math.abs(a.y - scrollY) - Math.abs(b.y - scrollY))
+  for (const kind of REASONS) {
+    const targets = nearestFirst.filter(({ id }) => reasons.get(id) === kind)
+    if (targets.length > 0) return [...markers, { kind, edge, count: targets.length, targetId: targets[0].id }]
   }
-  if (widest.width < NARROWEST) return null
-  // A narrow marker keeps one size and stands against a side, so that it does not creep along with the drift.
-  const width = inTheWay.length === 0 ? Math.min(WIDEST, widest.width) : NARROWEST
-  const free = widest.width - width
-  const shift = inTheWay.length === 0 ? free / 2 : widest.left === MARGIN ? 0 : free
-  return { left: Math.round(widest.left + shift), top, width, height: HEIGHT }
+  return markers
 }
 
-/** At most one at each edge: for the lead, else for the best of the top five that is not among `sightedIds`. Circles are best first. */
-export function markersFor(circles: Circle[], sightedIds: string[], scrollY: number, viewport: Viewport): Marker[] {
-  const markers: Marker[] = []
-  circles.slice(0, MARKED_RANKS).forEach((circle, rank) => {
-    const edge = edgeOf(circle, scrollY, viewport)
-    if (!edge || (rank > 0 && sightedIds.includes(circle.id)) || markers.some((marker) => marker.edge === edge)) return
-    const box = boxAt(edge, circles.slice(0, rank), scrollY, viewport)
-    if (box) markers.push({ id: circle.id, rank, edge, box })
-  })
-  return markers
+/** At each edge, one marker for the lead and one for the stories that have `reasons`. Circles are best first. `shown` are the markers until now. */
+export function markersFor(
+  circles: Circle[],
+  reasons: ReadonlyMap<string, Reason>,
+  scrollY: number,
+  viewport: Viewport,
+  shown: Marker[]
+): Marker[] {
+  const slots = SLOTS.map((share) => Math.round(share * (viewport.width - MARKER_SIZE.width)))
+  const placed: Marker[] = []
+
+  function place(marker: Unplaced): void {
+    const { kind, edge } = marker
+    const shownLeft = shown.find((one) => one.kind === kind && one.edge === edge)?.left
+    const canvasTop = scrollY + (edge === 'above' ? 0 : viewport.height - MARKER_DEPTH)
+    const costOf = (left: number): number => (1 + hiddenArea(left, canvasTop, circles)) * (left === shownLeft ? WORTH_MOVING : 1)
+    const isFree = (left: number): boolean => placed.every((one) => one.edge !== edge || Math.abs(one.left - left) >= MARKER_SIZE.width)
+    const [left] = slots.filter(isFree).sort((a, b) => costOf(a) - costOf(b))
+    if (left !== undefined) placed.push({ ...marker, left, top: edge === 'above' ? 0 : viewport.height - MARKER_SIZE.height })
+  }
+
+  for (const edge of ['above', 'below'] as const) markersAt(edge, circles, reasons, scrollY, viewport).forEach(place)
+  return placed
+}
+
+export function markerKey({ kind, edge }: Marker): string {
+  'worklet'
+  return `${kind} ${edge}`
+}
+
+/** The marker under a point of the viewport. */
+export function markerAt(markers: Marker[], x: number, y: number): Marker | undefined {
+  'worklet'
+  return markers.find(({ left, top }) => x >= left && x <= left + MARKER_SIZE.width && y >= top && y <= top + MARKER_SIZE.height)
 }

@@ -1,7 +1,7 @@
 import { getLocales } from 'expo-localization'
 import { I18n, type TranslateOptions } from 'i18n-js'
 
-import type { Home, Scope, Story } from '@/src/types'
+import type { Home, MarkedStory, Scope, Story } from '@/src/types'
 
 import { countryName } from './countryNames'
 import enBoard from './en/board.json'
@@ -35,4 +35,7 @@ export const sourcesText = ({ scopeSourceCount: own, sourceCount: count }: Story
   own === count ? t('board.sourceCount', { count }) : t('board.scopeSourceCount', { own, count })
 
 /** What a screen reader says for a story. */
-export const describeStory = (story: Story): string => [story.headline, sourcesText(story), t(`categories.${story.category}`)].join(', ')
+export function describeStory(story: MarkedStory): string {
+  const mark = story.mark ? [t(`board.marks.${story.mark}`)] : []
+  return [story.headline, sourcesText(story), t(`categories.${story.category}`), ...mark].join(', ')
+}

@@ -5,13 +5,13 @@ import { SafeAreaView } from 'react-native-safe-area-context'
 
 import { BoardHeader } from '@/src/components/board/BoardHeader'
 import { BubbleBoard } from '@/src/components/board/BubbleBoard'
-import { BOARD_NOTICES, NoticeBar } from '@/src/components/common/NoticeBar'
+import { NoticeBar } from '@/src/components/common/NoticeBar'
 import { useOnScreen } from '@/src/hooks/useOnScreen'
 import type { Viewport } from '@/src/layout/geometry'
 import { app, useApp } from '@/src/store/instance'
 
 function BoardNotices(): ReactElement | null {
-  return useApp((state) => state.openStoryId === null) ? <NoticeBar aboveTabs own={BOARD_NOTICES} /> : null
+  return useApp((state) => state.openStoryId === null) ? <NoticeBar aboveTabs /> : null
 }
 
 /** The layout of its two routes, the board alone and the board under a story. Neither draws anything itself. */

@@ -20,12 +20,14 @@ export interface ViewState {
   scrollY: number
   /** When the reader last had it on screen and up to date. */
   seenAt: Time | null
-  /** Those of its top five that have been in sight since they got there. */
-  sightedIds: string[]
 }
 
 /** Whether the reader has met a story. One that they have seen and not opened has no mark. */
 export type Mark = 'new' | 'opened'
+
+export interface MarkedStory extends RankedStory {
+  mark: Mark | null
+}
 
 export interface OpenedStory {
   storyId: string

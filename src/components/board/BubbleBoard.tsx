@@ -1,20 +1,23 @@
-import { useLayoutEffect, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions } from 'react-native'
 import { Text } from 'react-native-paper'
-import Animated, { useAnimatedRef, useSharedValue } from 'react-native-reanimated'
+import { useSharedValue } from 'react-native-reanimated'
 
+import { useBoardScroll } from '@/src/hooks/board/useBoardScroll'
 import { useReduceMotion } from '@/src/hooks/useReduceMotion'
 import { useScreenReader } from '@/src/hooks/useScreenReader'
 import { endLineTop } from '@/src/layout/column'
 import type { Viewport } from '@/src/layout/geometry'
+import { markerKey } from '@/src/layout/markers'
 import { t } from '@/src/locales/translate'
-import { app } from '@/src/store/instance'
+import { app, useApp } from '@/src/store/instance'
 import type { Board } from '@/src/store/state'
 import { useAppTheme } from '@/src/theme'
 
 import { BubbleCanvas } from './BubbleCanvas'
-import { EdgeMarkers } from './EdgeMarkers'
+import { EdgeMarker } from './EdgeMarker'
 import { EmptyBoard } from './EmptyBoard'
+import { PullResult } from './PullResult'
 import { PullScroller } from './PullScroller'
 import { RankedList } from './RankedList'
 
@@ -34,18 +37,9 @@ export function BubbleBoard({ board, viewport, onScreen }: Props): ReactElement 
   const { fontScale } = useWindowDimensions()
   const reduceMotion = useReduceMotion()
   const screenReader = useScreenReader()
-  const scrollY = useSharedValue(scroll.y)
-  const scroller = useAnimatedRef<Animated.ScrollView>()
-
-  useLayoutEffect(() => {
-    // A phone scrolls before it has the new column's length, and so may stop short. The next frame makes up for that.
-    const jump = (): void => scroller.current?.scrollTo({ y: scroll.y, animated: false })
-    if (scroll.y === 0 && scrollY.get() === 0) return
-    scrollY.set(scroll.y)
-    jump()
-    const frame = requestAnimationFrame(jump)
-    return () => cancelAnimationFrame(frame)
-  }, [scroll, scroller, scrollY])
+  const markers = useApp((state) => state.markers)
+  const { scroller, scrollY, onScroll } = useBoardScroll(scroll)
+  const pressedKey = useSharedValue<string | null>(null)
 
   function scrollToStory(id: string): void {
     const y = (app.board.circleOf(id)?.y ?? 0) - viewport.height / 2
@@ -55,11 +49,19 @@ export function BubbleBoard({ board, viewport, onScreen }: Props): ReactElement 
   const canvasHeight = stories.length > 0 ? endLineTop(layout.circles, END_LINE_HEIGHT * fontScale + END_MARGIN, viewport) : 0
   return (
     <>
-      <PullScroller scroller={scroller} scrollY={scrollY} minHeight={board.minHeight}>
+      <PullScroller scroller={scroller} scrollY={scrollY} onScroll={onScroll} minHeight={board.minHeight}>
         {screenReader ? (
           <RankedList stories={stories} />
         ) : (
-          <BubbleCanvas board={board} height={canvasHeight} viewportHeight={viewport.height} scrollY={scrollY} onScreen={onScreen} />
+          <BubbleCanvas
+            board={board}
+            height={canvasHeight}
+            viewportHeight={viewport.height}
+            scrollY={scrollY}
+            onScreen={onScreen}
+            pressedKey={pressedKey}
+            scrollToStory={scrollToStory}
+          />
         )}
         {emptyReason ? (
           <EmptyBoard reason={emptyReason} view={board.view} viewport={viewport} />
@@ -69,7 +71,9 @@ export function BubbleBoard({ board, viewport, onScreen }: Props): ReactElement 
           </Text>
         )}
       </PullScroller>
-      {!screenReader && <EdgeMarkers stories={stories} onPress={scrollToStory} />}
+      {!screenReader &&
+        markers.map((marker) => <EdgeMarker key={markerKey(marker)} marker={marker} pressedKey={pressedKey} onPress={scrollToStory} />)}
+      <PullResult />
     </>
   )
 }

@@ -2,17 +2,15 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { Platform, StyleSheet, View, type ViewStyle } from 'react-native'
 import { GestureDetector } from 'react-native-gesture-handler'
 import { Divider } from 'react-native-paper'
-import Animated, { useAnimatedReaction, useAnimatedScrollHandler, type AnimatedRef, type SharedValue } from 'react-native-reanimated'
+import Animated, { useAnimatedReaction } from 'react-native-reanimated'
 import { scheduleOnRN } from 'react-native-worklets'
 
+import type { BoardScroll } from '@/src/hooks/board/useBoardScroll'
 import { usePullGesture } from '@/src/hooks/board/usePullGesture'
-import { app } from '@/src/store/instance'
 
 import { PullIndicator } from './PullIndicator'
 
-interface Props {
-  scroller: AnimatedRef<Animated.ScrollView>
-  scrollY: SharedValue<number>
+interface Props extends BoardScroll {
   minHeight: number
   children: ReactNode
 }
@@ -20,15 +18,9 @@ interface Props {
 /** A browser keeps for itself a drag in any direction that `touchAction` names, so at the top it is left only one. */
 const LEAVES_PULLS = Platform.select({ web: { touchAction: 'pan-down' } as ViewStyle })
 
-const reportScroll = (y: number): void => app.board.scrolled(y)
-
-export function PullScroller({ scroller, scrollY, minHeight, children }: Props): ReactElement {
+export function PullScroller({ scroller, scrollY, onScroll, minHeight, children }: Props): ReactElement {
   const { gesture, scrolling, distance, waiting } = usePullGesture(scrollY)
   const [atTop, setAtTop] = useState(true)
-  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => {
-    scrollY.set(contentOffset.y)
-    scheduleOnRN(reportScroll, contentOffset.y)
-  })
 
   useAnimatedReaction(
     () => scrollY.get() < 1,

@@ -32,7 +32,6 @@ export function ScopeSelector(): ReactElement {
             role="radio"
             aria-checked={chosen}
             aria-label={scope === 'global' ? place : t(`board.scope.${scope}`, { place })}
-            onTouchStart={() => app.board.prepare({ scope })}
             onPress={() => press(scope)}
             style={[styles.segment, /[ -]/.test(place) && styles.shrinking, chosen && { backgroundColor: colors.primary }]}>
             <View style={styles.name}>

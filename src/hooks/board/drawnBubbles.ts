@@ -1,18 +1,20 @@
 import { millisecondsInMinute } from 'date-fns/constants'
 
 import type { Board } from '@/src/store/state'
-import type { Circle, RankedStory, Time } from '@/src/types'
+import type { Circle, MarkedStory, Time } from '@/src/types'
 
 export interface DrawnBubble {
-  story: RankedStory
+  story: MarkedStory
   circle: Circle
   isLead: boolean
   /** Whole hours from the first hour on, so that an old story is seldom redrawn. Null if its time is unknown. */
   ageMinutes: number | null
   /** The radius that the label must fit: while a bubble grows, the one that it grows from. */
   labelRadius: number
-  /** How it gets to its place: at once, by gliding, by fading in, or not at all since it fades out. */
-  arrival: 'jump' | 'glide' | 'enter' | 'leave'
+  /** Changes of its place, size and visibility take time, as they do in a refresh. */
+  glides: boolean
+  /** It is fading out, or is about to fade in. */
+  isHidden: boolean
 }
 
 /** By React key. A key outlasts its story, since changing a bubble's content costs far less than mounting one. */
@@ -27,7 +29,7 @@ export interface Sight {
 /** Zero or less for a bubble that is in sight. */
 const distanceFrom = ({ top, height }: Sight, { y, radius }: Circle): number => Math.abs(y - top - height / 2) - height / 2 - radius
 
-function ageOf({ latestAt, timeUnknown }: RankedStory, now: Time): number | null {
+function ageOf({ latestAt, timeUnknown }: MarkedStory, now: Time): number | null {
   const minutes = Math.max(0, Math.floor((now - latestAt) / millisecondsInMinute))
   return timeUnknown ? null : minutes < 60 ? minutes : minutes - (minutes % 60)
 }
@@ -54,7 +56,8 @@ export function settledBubbles({ stories, layout }: Board, keys: string[], now: 
         isLead: rank === 0,
         ageMinutes: ageOf(story, now),
         labelRadius: Math.floor(story.radius),
-        arrival: 'jump'
+        glides: false,
+        isHidden: false
       }
     ])
   )
@@ -65,34 +68,28 @@ export function changingBubbles(before: DrawnBubbles, settled: DrawnBubbles): Dr
   const bubbles: DrawnBubbles = new Map()
   for (const [key, was] of before) {
     const next = settled.get(key)
-    if (!next) bubbles.set(key, { ...was, arrival: 'leave' })
+    if (!next) bubbles.set(key, { ...was, glides: true, isHidden: true })
     else if (next.story.id !== was.story.id) bubbles.set(key, next)
-    else bubbles.set(key, { ...next, labelRadius: Math.min(was.labelRadius, next.labelRadius), arrival: 'glide' })
+    else bubbles.set(key, { ...next, labelRadius: Math.min(was.labelRadius, next.labelRadius), glides: true })
   }
-  for (const [key, next] of settled) if (!bubbles.has(key)) bubbles.set(key, { ...next, arrival: 'enter' })
+  for (const [key, next] of settled) if (!bubbles.has(key)) bubbles.set(key, { ...next, glides: true })
   return bubbles
 }
 
-const STORY_FIELDS = ['id', 'headline', 'sourceCount', 'scopeSourceCount', 'category'] as const
+const STORY_FIELDS = ['id', 'headline', 'sourceCount', 'scopeSourceCount', 'category', 'mark'] as const
 const CIRCLE_FIELDS = ['x', 'y', 'radius'] as const
+const OWN_FIELDS = ['isLead', 'ageMinutes', 'labelRadius', 'isHidden'] as const
 
 function looksTheSame(a: DrawnBubble | undefined, b: DrawnBubble | undefined): boolean {
   if (!a || !b) return a === b
   return (
     STORY_FIELDS.every((field) => a.story[field] === b.story[field]) &&
     CIRCLE_FIELDS.every((field) => a.circle[field] === b.circle[field]) &&
-    a.isLead === b.isLead &&
-    a.ageMinutes === b.ageMinutes &&
-    a.labelRadius === b.labelRadius &&
-    // A bubble that has faded in must lose its animation, which a browser would play again when the order changes.
-    (a.arrival === b.arrival || ![a.arrival, b.arrival].some((arrival) => arrival === 'enter' || arrival === 'leave'))
+    OWN_FIELDS.every((field) => a[field] === b[field])
   )
 }
 
-/**
- * Brings the bubbles in sight up to date, and `spare` more, nearest first. One that fades in waits its turn even if it is in sight.
- * A bubble that looks the same keeps its identity.
- */
+/** Brings the bubbles in sight up to date, and `spare` more, nearest first. A bubble that looks the same keeps its identity. */
 export function drawTowards(
   drawn: DrawnBubbles,
   target: DrawnBubbles,
@@ -102,15 +99,25 @@ export function drawTowards(
   const keys = [...new Set([...target.keys(), ...drawn.keys()])]
   const distanceOf = (key: string): number =>
     Math.min(...[drawn.get(key), target.get(key)].map((one) => (one ? distanceFrom(sight, one.circle) : Infinity)))
+  const isInSight = (key: string): boolean => distanceOf(key) <= 0
+  const isNewcomer = (key: string): boolean => !drawn.has(key) && target.get(key)!.glides
+
+  // Mounting is slow, so a refresh's newcomers wait their turn even in sight.
+  const isUrgent = (key: string): boolean => isInSight(key) && !isNewcomer(key)
   const outdated = keys.filter((key) => !looksTheSame(drawn.get(key), target.get(key)))
-  const waiting = outdated
-    .filter((key) => distanceOf(key) > 0 || target.get(key)?.arrival === 'enter')
-    .sort((a, b) => distanceOf(a) - distanceOf(b))
-    .slice(spare)
+  const queued = outdated.filter((key) => !isUrgent(key)).sort((a, b) => distanceOf(a) - distanceOf(b))
+  const due = new Set([...outdated.filter(isUrgent), ...queued.slice(0, spare)])
+
+  function nextLook(key: string): DrawnBubble | undefined {
+    if (!due.has(key)) return drawn.get(key)
+    // A phone starts an animation only after the view has been shown once, so a newcomer is mounted hidden and fades in a step later.
+    return isNewcomer(key) && isInSight(key) ? { ...target.get(key)!, isHidden: true } : target.get(key)
+  }
+
   const next: DrawnBubbles = new Map()
   for (const key of keys) {
-    const bubble = outdated.includes(key) && !waiting.includes(key) ? target.get(key) : drawn.get(key)
+    const bubble = nextLook(key)
     if (bubble) next.set(key, bubble)
   }
-  return { drawn: next, isDone: waiting.length === 0 }
+  return { drawn: next, isDone: outdated.every((key) => looksTheSame(next.get(key), target.get(key))) }
 }

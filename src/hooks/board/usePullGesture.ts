@@ -4,11 +4,15 @@ import { useSharedValue, withTiming, type SharedValue } from 'react-native-reani
 import { scheduleOnRN } from 'react-native-worklets'
 
 import { app, useApp } from '@/src/store/instance'
+import { scopeStatus } from '@/src/store/refresh/scopeStatus'
+import type { AppState } from '@/src/store/state'
 
 export const PULL_TO_REFRESH_PT = 80
 const PULL_SLOP_PT = 12
 /** The board stays still a moment after the finger lifts, which also covers the step from a tap to its sheet. */
 const LINGER_MS = 300
+
+const hasFoundNoNetwork = (state: AppState): boolean => (state.progress?.done ?? 0) > 0 && scopeStatus(state).problem === 'offline'
 
 function createTouchHold(): { hold(): void; letGo(wasPull?: boolean): void } {
   let linger: ReturnType<typeof setTimeout> | undefined
@@ -29,7 +33,7 @@ export interface Pull {
   /** The scroll view's own gesture, which runs alongside. */
   scrolling: NativeGesture
   distance: SharedValue<number>
-  /** A refresh that the reader pulled for is under way, and has not turned out to be offline. */
+  /** A refresh that the reader pulled for has yet to bring its first results, and has not turned out to be offline. */
   waiting: boolean
 }
 
@@ -37,17 +41,17 @@ export interface Pull {
 export function usePullGesture(scrollY: SharedValue<number>): Pull {
   const distance = useSharedValue(0)
   const fromTop = useSharedValue(false)
-  const [waiting, setWaiting] = useState(false)
-  const offline = useApp((state) => state.problem?.kind === 'offline' && (state.progress?.done ?? 0) > 0)
+  const [pulledAt, setPulledAt] = useState<Pick<AppState, 'rankedAt'> | null>(null)
+  const waiting = useApp((state) => pulledAt?.rankedAt === state.rankedAt && !hasFoundNoNetwork(state))
 
   const [{ hold, letGo }] = useState(createTouchHold)
 
   function release(pulled: boolean): void {
     letGo(pulled)
     if (!pulled) return
-    setWaiting(true)
+    setPulledAt({ rankedAt: app.store.getState().rankedAt })
     // The spinner gets its frame before the requests go out.
-    setTimeout(() => app.refresh('pull').finally(() => setWaiting(false)))
+    setTimeout(() => app.refresh('pull').finally(() => setPulledAt(null)))
   }
 
   useEffect(() => letGo, [letGo])
@@ -69,5 +73,5 @@ export function usePullGesture(scrollY: SharedValue<number>): Pull {
     })
     .withTestId('pull')
 
-  return { gesture, scrolling, distance, waiting: waiting && !offline }
+  return { gesture, scrolling, distance, waiting }
 }

@@ -1,4 +1,3 @@
-import { withoutLabels } from '@/src/stories/ranking/titleLabels'
 import { lineWidthsOf } from './labelFrame'
 import { splitWords, type Word } from './words'
 import { balance, linesOf, wrap, type Wrapping } from './wrap'
@@ -79,7 +78,7 @@ function bestFit(setting: Setting, fontScale: number): Fit | null {
 
 /** Chooses the type size and the lines that show the most of a headline inside its circle. */
 export function fitLabel(headline: string, radius: number, fontScale: number): Label {
-  const words = splitWords(withoutLabels(headline).slice(0, MAX_CHARACTERS))
+  const words = splitWords(headline.slice(0, MAX_CHARACTERS))
   const isRightToLeft = RIGHT_TO_LEFT.test(headline) && 2 * words.filter(({ text }) => RIGHT_TO_LEFT.test(text)).length >= words.length
   const direction = isRightToLeft ? 'rtl' : 'ltr'
   const fit = bestFit({ words, radius, leading: TALL_SCRIPT.test(headline) ? 1.4 : 1.17 }, fontScale)

@@ -9,7 +9,7 @@ const viewRow = strictTuple([
   string(),
   number(),
   array(strictTuple([string(), number(), number(), number()])),
-  optional(object({ scrollY: number(), seenAt: nullable(number()), sightedIds: array(string()) }))
+  optional(object({ scrollY: number(), seenAt: nullable(number()) }))
 ])
 
 export const VIEWS: Table<ViewState, InferOutput<typeof viewRow>> = {
@@ -23,9 +23,10 @@ export const VIEWS: Table<ViewState, InferOutput<typeof viewRow>> = {
     circles.map(({ id, x, y, radius }) => [id, toHundredths(x), toHundredths(y), toHundredths(radius)]),
     place
   ],
-  fromRow: ([, width, circles, place = { scrollY: 0, seenAt: null, sightedIds: [] }]) => ({
+  fromRow: ([, width, circles, place]) => ({
     layout: { width, circles: circles.map(([id, x, y, radius]) => ({ id, x, y, radius })) },
-    ...place
+    scrollY: place?.scrollY ?? 0,
+    seenAt: place?.seenAt ?? null
   })
 }
 

@@ -38,7 +38,7 @@ export const newsOf = (articles, expiredKeys = []) => ({
   expired: new Map(expiredKeys.map((key) => [key, { publishedAt: 1, forgetAt: 2 }]))
 })
 
-export const viewOf = (circles, width = 390) => ({ layout: { width, circles }, scrollY: 120, seenAt: START, sightedIds: ['a'] })
+export const viewOf = (circles, width = 390) => ({ layout: { width, circles }, scrollY: 120, seenAt: START })
 
 export const range = (from, to) => Array.from({ length: to - from }, (_, index) => from + index)
 

@@ -1,29 +1,29 @@
 import type { Viewport } from '@/src/layout/geometry'
+import type { Reason } from '@/src/layout/markers'
 import type { Ranker } from '@/src/stories/ranking/ranking'
-import type { BoardView, Circle, Time, ViewLayout } from '@/src/types'
-import { finish } from '@/src/work'
+import type { Circle, Time, ViewLayout } from '@/src/types'
 
 import type { AppStore, Services } from '../state'
 import { createBoardUpdater } from './boardUpdater'
-import { rankView } from './deriveBoard'
+import { isPullNoticeStale } from './pull'
 import { createRankerCache } from './rankerCache'
 import { Visit } from './visit'
 
 /** What the screen tells the board. */
 export interface BoardActions {
-  /** Reads the places, and shows the stored board once `canDraw` resolves and the viewport is known. */
+  /** Reads the places and the marks, and shows the stored board once `canDraw` resolves and the viewport is known. */
   load(canDraw?: Promise<void>): Promise<void>
   setViewport(viewport: Viewport): void
   /** Whether the board is on screen: its tab is chosen and the app is in the foreground. */
   setVisible(visible: boolean): void
-  /** Works out a view that the reader is about to choose, while their finger is still down. */
-  prepare(change: Partial<BoardView>): void
   /** A pull holds the board like any touch, but asks for what is new, so it does not end a catch-up. */
   setTouching(touching: boolean, wasPull?: boolean): void
   setOpenStory(id: string | null): void
   scrolled(scrollY: number): void
   /** Where the circles of `layout` have drifted to. */
   drifted(layout: ViewLayout, circles: Circle[]): void
+  /** Has a marker lead to these stories until they have been in sight. */
+  pointTo(ids: string[], reason: Reason): void
   scrollY(): number
   /** Where a bubble of the view in use stands now. */
   circleOf(id: string): Circle | undefined
@@ -33,16 +33,22 @@ export interface BoardActions {
   ranker(): Ranker
 }
 
+/** The markers wait for a scroll to rest, since a story that flies past has not been seen. */
+const SCROLL_REST_MS = 120
+
 export function createBoard(store: AppStore, { storage, run, language }: Services, now: () => Time): BoardActions {
   const rankerOf = createRankerCache(language)
   const ranker = (): Ranker => rankerOf(store.getState().sources)
   const visit = new Visit(store, storage, now)
   const updater = createBoardUpdater(store, visit, { run, now, ranker })
+  let restTimer: ReturnType<typeof setTimeout> | undefined
+
+  store.subscribe((state, before) => isPullNoticeStale(state, before) && store.setState({ pullNotice: null }))
 
   return {
     ranker,
     async load(canDraw) {
-      const [record] = await Promise.all([storage.board.read(), visit.places.load(store.getState().rankedAt), canDraw])
+      const [record] = await Promise.all([storage.board.read(), visit.load(), canDraw])
       updater.setStoredBoard(record)
     },
     setViewport(viewport) {
@@ -52,27 +58,35 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
       else visit.updateMarkers()
     },
     setVisible(visible) {
-      visit.setVisible(visible)
-      if (visible) updater.update()
-      else updater.planLiveExpiry()
-    },
-    prepare(change) {
-      const state = store.getState()
-      if (state.loaded) finish(rankView(state, ranker(), now(), change))
+      if (!visible) return visit.hide()
+      visit.show()
+      updater.update()
     },
     setTouching(touching, wasPull = false) {
-      if (!touching && !wasPull) visit.catchUp?.noteTouch()
+      if (!touching && !wasPull) visit.noteTouch()
       store.setState({ touching })
     },
     setOpenStory(openStoryId) {
-      if (openStoryId !== null) visit.catchUp?.noteTouch()
       store.setState({ openStoryId })
+      if (openStoryId === null) return
+      visit.noteTouch()
+      visit.noteOpened(openStoryId)
+      updater.update()
     },
     scrolled(scrollY) {
-      if (store.getState().board) visit.notePlace({ scrollY: Math.max(0, scrollY) })
+      if (!store.getState().board) return
+      visit.notePlace({ scrollY: Math.max(0, scrollY) })
+      clearTimeout(restTimer)
+      restTimer = setTimeout(() => visit.updateMarkers(), SCROLL_REST_MS)
     },
     drifted(layout, circles) {
-      if (store.getState().board?.layout === layout) visit.notePlace({ layout: { ...layout, circles } })
+      if (store.getState().board?.layout !== layout) return
+      visit.notePlace({ layout: { ...layout, circles } })
+      visit.updateMarkers()
+    },
+    pointTo(ids, reason) {
+      visit.markerTargets.add(ids, reason)
+      visit.updateMarkers()
     },
     scrollY: () => visit.place()?.scrollY ?? 0,
     circleOf: (id) => visit.place()?.layout.circles.find((circle) => circle.id === id),

@@ -1,6 +1,6 @@
 import type { Marker } from '@/src/layout/markers'
 import type { Ranker } from '@/src/stories/ranking/ranking'
-import type { BoardView, News, RankedStory, ViewLayout } from '@/src/types'
+import type { BoardView, MarkedStory, News, Time, ViewLayout } from '@/src/types'
 
 import type { EmptyReason } from '../refresh/refreshState'
 
@@ -8,7 +8,7 @@ import type { EmptyReason } from '../refresh/refreshState'
 export interface Board {
   viewKey: string
   view: BoardView
-  stories: RankedStory[]
+  stories: MarkedStory[]
   layout: ViewLayout
   /** Where the screen must scroll to. A new object each time that it must. */
   scroll: { y: number }
@@ -16,6 +16,8 @@ export interface Board {
   minHeight: number
   /** Null while there are stories. */
   emptyReason: EmptyReason | null
+  /** The time of the refresh that brought its news. */
+  newsAt: Time
   /** What the stories were ranked from. Null while the stored board is shown and the articles are still being read. */
   rankedFrom: { news: News; ranker: Ranker } | null
 }
@@ -23,11 +25,15 @@ export interface Board {
 export interface BoardState {
   board: Board | null
   markers: Marker[]
+  pullNotice: PullNotice | null
   /** A finger is on the board, which must keep still. */
   touching: boolean
 }
 
-export const NO_BOARD: BoardState = { board: null, markers: [], touching: false }
+export const NO_BOARD: BoardState = { board: null, markers: [], pullNotice: null, touching: false }
 
 /** What a pull ends with. */
-export type PullNotice = { kind: 'nothingAsked' | 'pullFailed' } | { kind: 'pulled'; added: number; updated: number }
+export type PullNotice =
+  | { kind: 'nothingAsked' | 'offline' | 'pullFailed' }
+  | { kind: 'unanswered'; answered: number; total: number }
+  | { kind: 'pulled'; added: number; updated: number }

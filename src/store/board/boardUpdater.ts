@@ -4,9 +4,10 @@ import { LIVE_WINDOW } from '@/src/stories/ranking/score'
 import type { BoardRecord, RankedStory, Time } from '@/src/types'
 import { finish, inOneStep, type Work } from '@/src/work'
 
-import { isHeld, type AppState, type AppStore, type Board, type Services } from '../state'
+import { isHeld, type AppState, type AppStore, type Board, type EmptyReason, type Services } from '../state'
 import { placeStories, rankingTime, rankNearViews, rankView, type Placement } from './deriveBoard'
 import { emptyReason } from './emptyReason'
+import { followNews, markOf } from './marks'
 import { viewKeyOf } from './views'
 import type { Visit } from './visit'
 
@@ -16,8 +17,6 @@ export interface BoardUpdater {
   setStoredBoard(record: BoardRecord | null): void
   /** Another view or width is shown at once. New results are worked out in slices, and wait out a hold. */
   update(): void
-  /** Live drops a story as it passes the hour. */
-  planLiveExpiry(): void
   whenCurrent(): Promise<void>
 }
 
@@ -30,33 +29,63 @@ interface Context {
   ranker: () => Ranker
 }
 
+const isStoredBoard = (board: Board | null): boolean => board?.rankedFrom === null
+
+/** The stored board gives way even under a hold, since it looks the same and the sheet needs the articles. */
+const mayChangeBoard = (state: AppState): boolean => !isHeld(state) || isStoredBoard(state.board)
+
 export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ranker }: Context): BoardUpdater {
   const { places } = visit
   let storedBoard: BoardRecord | null = null
-  /** The board is behind the state, because it was held or is still being worked out. */
-  let outdated = false
+  /** The board is behind the state, because it is held or is still being worked out. */
+  let isOutdated = false
+  let latestUpdate = 0
   let derivation = Promise.resolve()
-  let derivations = 0
   let idleTimer: ReturnType<typeof setTimeout> | undefined
   let liveTimer: ReturnType<typeof setTimeout> | undefined
 
-  function show(state: AppState, stories: RankedStory[], { layout, scrollY }: Placement, rankedFrom: Board['rankedFrom']): void {
+  const whyEmpty = (state: AppState): EmptyReason => emptyReason(state, ranker(), rankingTime(state, now()))
+
+  function show(state: AppState, stories: RankedStory[], placement: Placement, viewport: Viewport): void {
+    const { layout, scrollY, keepsPlaces } = placement
     const { board: before, preferences: view } = store.getState()
     const viewKey = viewKeyOf(view)
-    const staysScrolled = before?.viewKey === viewKey && scrollY === (places.of(viewKey)?.scrollY ?? 0)
-    const reason = stories.length === 0 && rankedFrom ? emptyReason(state, rankedFrom.ranker, rankingTime(state, now())) : null
+    const isSameView = before?.viewKey === viewKey
+    const keepsOffset = isSameView && scrollY === (places.of(viewKey)?.scrollY ?? 0)
+    if (isSameView && keepsPlaces) visit.markerTargets.noteRefresh(before.stories, stories)
+    else visit.markerTargets.clear()
     places.update(viewKey, { layout, scrollY })
-    const scroll = staysScrolled ? before.scroll : { y: scrollY }
-    const minHeight = scrollY + visit.viewport!.height
-    store.setState({ board: { viewKey, view, stories, layout, scroll, minHeight, emptyReason: reason, rankedFrom } })
+    store.setState({
+      board: {
+        viewKey,
+        view,
+        stories: stories.map((story) => ({ ...story, mark: markOf(story, visit.marks) })),
+        layout,
+        scroll: keepsOffset ? before.scroll : { y: scrollY },
+        minHeight: scrollY + viewport.height,
+        emptyReason: state.loaded && stories.length === 0 ? whyEmpty(state) : null,
+        newsAt: state.rankedAt ?? 0,
+        rankedFrom: state.loaded ? { news: state.news, ranker: ranker() } : null
+      }
+    })
     visit.updateMarkers()
   }
 
-  function planLiveExpiry(): void {
+  function showStoredBoard(state: AppState, viewport: Viewport): void {
+    const viewKey = viewKeyOf(state.preferences)
+    const place = places.of(viewKey)
+    const stories = storedBoard?.viewKey === viewKey ? storedBoard.stories : null
+    const isRankedAsStored = rankingTime(state, now()) === state.rankedAt
+    if (place && stories && isRankedAsStored) show(state, stories, placeStories(stories, place, viewport, false), viewport)
+    else store.setState({ board: null })
+  }
+
+  /** Live drops a story as it passes the hour. */
+  function planLiveExpiry({ preferences }: AppState, stories: RankedStory[]): void {
     clearTimeout(liveTimer)
-    const { board } = store.getState()
-    if (!visit.visible || !board?.view.liveOnly || board.stories.length === 0) return
-    liveTimer = setTimeout(update, Math.min(...board.stories.map(({ latestAt }) => latestAt)) + LIVE_WINDOW + 1 - now())
+    if (!preferences.liveOnly || stories.length === 0) return
+    const oldest = Math.min(...stories.map(({ latestAt }) => latestAt))
+    liveTimer = setTimeout(() => visit.visible && update(), oldest + LIVE_WINDOW + 1 - now())
   }
 
   function planNearViews(): void {
@@ -67,56 +96,56 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
   function* derive(viewport: Viewport, isWanted: () => boolean): Work<void> {
     const state = store.getState()
     const viewKey = viewKeyOf(state.preferences)
-    const rankedFrom = { news: state.news, ranker: ranker() }
-    const stories = yield* rankView(state, rankedFrom.ranker, now())
+    const stories = yield* rankView(state, ranker(), now())
     if (!isWanted()) return
+
     const catchUp = visit.catchUpOf(viewKey)
-    const placement = placeStories(stories, places.of(viewKey), viewport, !isHeld(state) && catchUp.wantsPacking(state, now()))
+    const mayCatchUp = stories.length > 0 && !isStoredBoard(state.board)
+    const placement = placeStories(stories, places.of(viewKey), viewport, mayCatchUp && catchUp.wantsPacking(state, now()))
     // Drawing follows at once, so it gets a slice of its own.
     yield
     if (!isWanted()) return
-    outdated = isHeld(state)
-    if (!isHeld(state) && stories.length > 0) catchUp.noteShown(state, now())
-    if (store.getState().board?.rankedFrom?.news !== state.news) planNearViews()
-    show(state, stories, placement, rankedFrom)
-    planLiveExpiry()
-    void run(inOneStep(() => visit.storePlaces()))
-  }
 
-  function showStoredBoard(viewport: Viewport): void {
-    const state = store.getState()
-    const viewKey = viewKeyOf(state.preferences)
-    const view = places.of(viewKey)
-    if (!view || storedBoard?.viewKey !== viewKey || rankingTime(state, now()) !== state.rankedAt) return store.setState({ board: null })
-    const placement = placeStories(storedBoard.stories, view, viewport, false)
-    show(state, storedBoard.stories, placement, null)
+    isOutdated = false
+    if (mayCatchUp) catchUp.noteShown(state, now())
+    if (state.news !== state.board?.rankedFrom?.news) planNearViews()
+    visit.marks = followNews(visit.marks, state.news)
+    show(state, stories, placement, viewport)
+    planLiveExpiry(state, stories)
+    void run(inOneStep(() => visit.save()))
   }
 
   function update(): void {
     const { viewport } = visit
-    const { board, loaded, preferences } = store.getState()
+    const state = store.getState()
     if (!viewport) return
-    if (!loaded) return showStoredBoard(viewport)
-    const number = ++derivations
-    outdated = true
-    if (board?.viewKey !== viewKeyOf(preferences) || board.layout.width !== viewport.width) {
-      visit.noteSeen()
-      return finish(derive(viewport, () => true))
-    }
-    const isWanted = (): boolean => number === derivations && (!isHeld(store.getState()) || !board.rankedFrom)
-    if (isWanted()) derivation = run(derive(viewport, isWanted))
+    if (!state.loaded) return showStoredBoard(state, viewport)
+
+    const thisUpdate = ++latestUpdate
+    const isWanted = (): boolean => thisUpdate === latestUpdate && mayChangeBoard(store.getState())
+    const isAnotherView = state.board?.viewKey !== viewKeyOf(state.preferences) || state.board.layout.width !== viewport.width
+    isOutdated = true
+    if (isAnotherView) finish(derive(viewport, () => true))
+    else if (isWanted()) derivation = run(derive(viewport, isWanted))
   }
 
-  function isAffected(state: AppState, before: AppState): boolean {
-    if (state.loaded !== before.loaded || viewKeyOf(state.preferences) !== viewKeyOf(before.preferences)) return true
+  function needsUpdate(state: AppState, before: AppState): boolean {
+    const viewChanged = viewKeyOf(state.preferences) !== viewKeyOf(before.preferences)
+    if (viewChanged || state.loaded !== before.loaded) return true
     if (!state.loaded) return false
-    if (state.news !== before.news || state.rankedAt !== before.rankedAt || (outdated && isHeld(before) && !isHeld(state))) return true
-    if (state.sources !== before.sources && ranker() !== state.board?.rankedFrom?.ranker) return true
-    const refreshChanged = state.problem !== before.problem || !state.progress !== !before.progress || state.sources !== before.sources
-    return refreshChanged && (state.board?.stories.length === 0 || !visit.catchUp?.isOver)
+
+    const { board } = state
+    const newsChanged = state.news !== before.news || state.rankedAt !== before.rankedAt
+    const refreshEnded = before.progress !== null && state.progress === null
+    const sourcesSwitched = state.sources !== before.sources && ranker() !== board?.rankedFrom?.ranker
+    if (newsChanged || refreshEnded || sourcesSwitched) return true
+
+    const holdEnded = isHeld(before) && !isHeld(state)
+    if (isOutdated) return holdEnded
+    return board?.stories.length === 0 && board.emptyReason !== whyEmpty(state)
   }
 
-  store.subscribe((state, before) => isAffected(state, before) && update())
+  store.subscribe((state, before) => needsUpdate(state, before) && update())
 
   return {
     setStoredBoard(record) {
@@ -124,7 +153,6 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
       update()
     },
     update,
-    planLiveExpiry,
     whenCurrent: () => derivation
   }
 }

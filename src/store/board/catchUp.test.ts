@@ -63,7 +63,7 @@ test('after less than an hour nothing is repacked, and a marker points to the le
   const phone = await comeBackAfter(55 * MINUTE)
   await wait(2000)
   expect(leadY(phone)).toBeGreaterThan(1000)
-  expect(phone.state().markers).toContainEqual(expect.objectContaining({ id: phone.risingId, edge: 'below' }))
+  expect(phone.state().markers).toContainEqual(expect.objectContaining({ kind: 'lead', targetId: phone.risingId, edge: 'below' }))
 })
 
 test('a view returns to its top though its top stories are as they were', async () => {

@@ -2,14 +2,19 @@ import { millisecondsInMinute } from 'date-fns/constants'
 
 import type { News, Time, ViewState } from '@/src/types'
 
+import { scopeStatus } from '../refresh/scopeStatus'
 import type { AppState } from '../state'
 import { isLongAgo } from './absence'
 
 /** A little over the longest refresh interval. */
 const UP_TO_DATE_FOR = 20 * millisecondsInMinute
 
+function isUpToDate(state: AppState, now: Time): boolean {
+  const { updatedAt } = scopeStatus(state)
+  return updatedAt !== null && Math.abs(now - updatedAt) < UP_TO_DATE_FOR
+}
+
 const hasResults = ({ rankedAt }: AppState, now: Time): boolean => !isLongAgo(rankedAt, now)
-const isUpToDate = ({ updatedAt }: AppState, now: Time): boolean => updatedAt !== null && Math.abs(now - updatedAt) < UP_TO_DATE_FOR
 const hasLastResults = (state: AppState, now: Time): boolean => isUpToDate(state, now) && state.progress === null
 
 /** A view that is new, or that the reader has long been away from, is packed with its first results and again with its last. */
@@ -25,6 +30,11 @@ export class CatchUp {
     readonly startedAt: Time
   ) {
     this.isOver = !isLongAgo(view?.seenAt ?? null, startedAt)
+  }
+
+  /** Until then the reader is looking at the old board. */
+  get hasShownResults(): boolean {
+    return this.isOver || this.firstResults !== null
   }
 
   wantsPacking(state: AppState, now: Time): boolean {

@@ -12,6 +12,8 @@ import type { AppState } from '../state'
 export interface Placement {
   layout: ViewLayout
   scrollY: number
+  /** False if the view was packed. */
+  keepsPlaces: boolean
 }
 
 /** Live judges by the present. The other views are ranked as at the last refresh, unless all that it brought has expired. */
@@ -31,8 +33,9 @@ export function* rankNearViews(state: AppState, ranker: Ranker, now: Time): Work
 /** A view keeps its places and its scroll offset, unless it is `catchingUp` or there is nothing to keep. */
 export function placeStories(stories: RankedStory[], before: ViewState | undefined, viewport: Viewport, catchingUp: boolean): Placement {
   const hasSurvivor = before?.layout.circles.some(({ id }) => stories.some((story) => story.id === id))
-  if (!hasSurvivor || before?.layout.width !== viewport.width) return { layout: arrange(stories, undefined, viewport), scrollY: 0 }
-  if (catchingUp) return { layout: repack(stories, before.layout, viewport), scrollY: 0 }
+  if (!hasSurvivor || before?.layout.width !== viewport.width)
+    return { layout: arrange(stories, undefined, viewport), scrollY: 0, keepsPlaces: false }
+  if (catchingUp) return { layout: repack(stories, before.layout, viewport), scrollY: 0, keepsPlaces: false }
   const layout = arrange(stories, before.layout, viewport)
-  return { layout, scrollY: reachableOffset(layout.circles, before.scrollY, viewport) }
+  return { layout, scrollY: reachableOffset(layout.circles, before.scrollY, viewport), keepsPlaces: true }
 }

@@ -1,12 +1,9 @@
-import type { Viewport } from '@/src/layout/geometry'
-import { MARKED_RANKS, markersFor, type Marker } from '@/src/layout/markers'
-import { edgeOf } from '@/src/layout/sight'
 import type { Storage } from '@/src/storage/storage'
 import type { News, Time, ViewState } from '@/src/types'
 
 import { withoutExpired, type Views } from './views'
 
-/** Keeps the reader's place in every view: where its bubbles stand, how far it is scrolled, and what has been in sight. */
+/** Keeps the reader's place in every view: where its bubbles stand, how far it is scrolled, and when it was last seen. */
 export class Places {
   private views: Views = {}
 
@@ -24,21 +21,8 @@ export class Places {
   }
 
   update(viewKey: string, change: Partial<ViewState>): void {
-    const view = this.views[viewKey] ?? { layout: { width: 0, circles: [] }, scrollY: 0, seenAt: 0, sightedIds: [] }
+    const view = this.views[viewKey] ?? { layout: { width: 0, circles: [] }, scrollY: 0, seenAt: 0 }
     this.views = { ...this.views, [viewKey]: { ...view, ...change } }
-  }
-
-  /** Notes which of the top five are in sight, and gives the markers for the others. */
-  look(viewKey: string, viewport: Viewport): Marker[] {
-    const view = this.of(viewKey)
-    if (!view) return []
-    const { layout, scrollY } = view
-    const sighted = layout.circles
-      .slice(0, MARKED_RANKS)
-      .filter((one) => view.sightedIds.includes(one.id) || !edgeOf(one, scrollY, viewport))
-    const sightedIds = sighted.map(({ id }) => id)
-    if (String(sightedIds) !== String(view.sightedIds)) this.update(viewKey, { sightedIds })
-    return markersFor(layout.circles, sightedIds, scrollY, viewport)
   }
 
   store(news: News): Promise<boolean> {

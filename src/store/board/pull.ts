@@ -1,8 +1,11 @@
-import type { Time } from '@/src/types'
+import type { Ranker } from '@/src/stories/ranking/ranking'
+import type { RankedStory, Time } from '@/src/types'
 
-import type { AppStore, Services } from '../state'
+import { scopeStatus } from '../refresh/scopeStatus'
+import type { AppState, AppStore, PullNotice, Services } from '../state'
 import type { BoardActions } from './board'
-import { pullNotice } from './pullNotice'
+import { rankView } from './deriveBoard'
+import { viewKeyOf } from './views'
 
 interface Parts {
   store: AppStore
@@ -11,10 +14,46 @@ interface Parts {
   now(): Time
 }
 
+/** The ids of the stories that have a new article in this scope: those that are new to the board, and those that were on it. */
+function broughtBy(stories: RankedStory[], before: AppState, after: AppState, ranker: Ranker): { added: string[]; updated: string[] } {
+  const hasNewArticle = (id: string): boolean =>
+    ranker
+      .articlesInScope(after.news.clusters.get(id)!, after.preferences)!
+      .own.some(({ article }) => !before.news.articles.has(article.id))
+  const wasShown = (id: string): boolean => before.board?.stories.some((story) => story.id === id) ?? false
+  const changed = stories.map(({ id }) => id).filter(hasNewArticle)
+  return { added: changed.filter((id) => !wasShown(id)), updated: changed.filter(wasShown) }
+}
+
+function whyNothingCame(state: AppState, requests: number): PullNotice {
+  const { problem, answered, total } = scopeStatus(state)
+  if (problem === 'offline') return { kind: 'offline' }
+  if (requests === 0) return { kind: 'nothingAsked' }
+  return problem === 'unanswered' ? { kind: 'unanswered', answered, total } : { kind: 'pulled', added: 0, updated: 0 }
+}
+
+/** A notice is about one view, and one that names an outage ends with it. */
+export function isPullNoticeStale(state: AppState, before: AppState): boolean {
+  const kind = state.pullNotice?.kind
+  if (kind === undefined) return false
+  const namesOutage = kind === 'offline' || kind === 'unanswered'
+  return viewKeyOf(state.preferences) !== viewKeyOf(before.preferences) || (namesOutage && scopeStatus(state).problem !== kind)
+}
+
 /** A refresh that the reader asked for, which ends with a notice of what it brought. `refresh` answers how many requests it made. */
 export async function pull({ store, services, board, now }: Parts, refresh: () => Promise<number>): Promise<void> {
-  const { news, loaded } = store.getState()
+  const before = store.getState()
   const requests = await refresh()
   await board.whenCurrent()
-  if (loaded) store.setState({ notice: await services.run(pullNotice(requests, news, store.getState(), board.ranker(), now())) })
+  const after = store.getState()
+  const ranker = board.ranker()
+  const stories = await services.run(rankView(after, ranker, now()))
+  const hasLeftView = viewKeyOf(store.getState().preferences) !== viewKeyOf(before.preferences)
+  if (!before.loaded || hasLeftView) return
+
+  const { added, updated } = broughtBy(stories, before, after, ranker)
+  if (added.length + updated.length === 0) return store.setState({ pullNotice: whyNothingCame(after, requests) })
+  store.setState({ pullNotice: { kind: 'pulled', added: added.length, updated: updated.length } })
+  if (added.length > 0) board.pointTo(added, 'added')
+  else board.pointTo(updated, 'updated')
 }

@@ -1,21 +1,25 @@
 import type { Viewport } from '@/src/layout/geometry'
 import type { Storage } from '@/src/storage/storage'
-import type { Time, ViewState } from '@/src/types'
+import { NO_MARKS, type Marks, type Time, type ViewState } from '@/src/types'
 
 import type { AppStore } from '../state'
 import { isLongAgo } from './absence'
 import { CatchUp } from './catchUp'
+import { MarkerTargets } from './markerTargets'
+import { onReturn, withOpened } from './marks'
 import { Places } from './places'
 
 const STORE_DELAY_MS = 5000
 
-/** Follows what the reader has in sight: it keeps the markers true, stores their place, and knows whether they are catching up. */
+/** What is known of the reader: where they are in each view, what they have met, and whether they are catching up. */
 export class Visit {
   readonly places: Places
+  readonly markerTargets = new MarkerTargets()
+  marks: Marks = NO_MARKS
   viewport: Viewport | null = null
   visible = false
   /** That of the view in use. */
-  catchUp: CatchUp | null = null
+  private catchUp: CatchUp | null = null
   private storeTimer: ReturnType<typeof setTimeout> | undefined
 
   constructor(
@@ -26,18 +30,45 @@ export class Visit {
     this.places = new Places(storage)
   }
 
+  async load(): Promise<void> {
+    // Earlier releases did not store when the reader last looked, but their last refresh is near that.
+    const { rankedAt } = this.store.getState()
+    const [marks] = await Promise.all([this.storage.marks.read(), this.places.load(rankedAt)])
+    this.marks = { ...marks, lastVisibleAt: marks.lastVisibleAt ?? rankedAt }
+    if (this.visible) this.marks = onReturn(this.marks, this.now())
+  }
+
+  show(): void {
+    this.visible = true
+    this.marks = onReturn(this.marks, this.now())
+    const isCatchingUp = this.catchUp !== null && !this.catchUp.isOver && !isLongAgo(this.catchUp.startedAt, this.now())
+    if (!isCatchingUp) this.catchUp = null
+  }
+
+  hide(): void {
+    this.save()
+    this.visible = false
+  }
+
   /** Each time that a view comes on screen it may have to catch up. */
   catchUpOf(viewKey: string): CatchUp {
-    if (this.catchUp?.viewKey !== viewKey) this.catchUp = new CatchUp(viewKey, this.places.of(viewKey), this.now())
+    if (this.catchUp?.viewKey !== viewKey) {
+      this.noteSeen()
+      this.catchUp = new CatchUp(viewKey, this.places.of(viewKey), this.now())
+    }
     return this.catchUp
   }
 
-  setVisible(visible: boolean): void {
-    if (!visible) this.storePlaces()
-    this.visible = visible
-    const isCatchingUp = this.catchUp !== null && !this.catchUp.isOver && !isLongAgo(this.catchUp.startedAt, this.now())
-    if (visible && !isCatchingUp) this.catchUp = null
-    this.updateMarkers()
+  noteTouch(): void {
+    this.catchUp?.noteTouch()
+  }
+
+  noteOpened(id: string): void {
+    const { board } = this.store.getState()
+    const story = board?.stories.find((one) => one.id === id)
+    if (!board || !story) return
+    this.marks = withOpened(this.marks, story, board.newsAt)
+    void this.storage.marks.write(this.marks)
   }
 
   place(): ViewState | undefined {
@@ -46,28 +77,31 @@ export class Visit {
 
   notePlace(change: Partial<ViewState>): void {
     this.places.update(this.store.getState().board!.viewKey, change)
-    this.updateMarkers()
-    this.storeTimer ??= setTimeout(() => this.storePlaces(), STORE_DELAY_MS)
-  }
-
-  /** A view counts as seen only once it is up to date, so a glance while offline does not cancel the catch-up. */
-  noteSeen(): void {
-    if (this.visible && this.catchUp?.isOver) this.places.update(this.catchUp.viewKey, { seenAt: this.now() })
+    this.storeTimer ??= setTimeout(() => this.save(), STORE_DELAY_MS)
   }
 
   updateMarkers(): void {
-    const { board, markers: before } = this.store.getState()
-    const markers = board && this.viewport && this.visible ? this.places.look(board.viewKey, this.viewport) : []
-    if (JSON.stringify(markers) !== JSON.stringify(before)) this.store.setState({ markers })
+    const { markers: shown } = this.store.getState()
+    const place = this.place()
+    const markers = place && this.viewport && this.visible ? this.markerTargets.look(place, this.viewport, shown) : []
+    if (JSON.stringify(markers) !== JSON.stringify(shown)) this.store.setState({ markers })
   }
 
-  storePlaces(): void {
+  save(): void {
     clearTimeout(this.storeTimer)
     this.storeTimer = undefined
+    this.noteSeen()
     const { board, news, loaded } = this.store.getState()
     if (!loaded || !board) return
-    this.noteSeen()
     void this.places.store(news)
+    void this.storage.marks.write(this.marks)
     void this.storage.board.write(board.view.liveOnly ? null : { viewKey: board.viewKey, stories: board.stories })
+  }
+
+  /** The old board does not count as seen, so a glance while offline does not cancel the catch-up. */
+  private noteSeen(): void {
+    if (!this.visible) return
+    this.marks = { ...this.marks, lastVisibleAt: this.now() }
+    if (this.catchUp?.hasShownResults) this.places.update(this.catchUp.viewKey, { seenAt: this.now() })
   }
 }
