@@ -26,7 +26,7 @@ test.each(
       expired: mapValues(values.news.retired, (listedAt) => ({ publishedAt: 0, forgetAt: listedAt + WEEK }))
     },
     statuses: mapValues(values.statuses, (status) => ({ ...NEVER_FETCHED, ...status })),
-    views: mapValues(values.layouts, (layout) => ({ layout, scrollY: 0, seenAt: null, sightedIds: [] })),
+    views: mapValues(values.layouts, (layout) => ({ layout, scrollY: 0, seenAt: null })),
     lastRefresh: { ...values.lastRefresh, articleCount: null }
   })
 )('what release 1.0 stored opens whole: %s', async (name, expected) => {
