@@ -1,9 +1,7 @@
 import { CATEGORIES, type Category } from '@/src/types'
-import { fold } from '../text/folding'
+import { plainName } from '../text/plainName'
 import { CATEGORY_NAMES } from './categoryNames'
 
-const WORD_BREAKS = /[\s_+-]+/g
-const APOSTROPHES = /['’ʼ]/g
 const FILLER_BEFORE =
   /^(?:(?:us|uk|india|china|global|international|local|other|more|latest|top|noticias(?: de)?|actualites?|berita|новости|новини|اخبار|חדשות) |ข่าว)/
 const FILLER_AFTER = /(?: (?:news|desk|stories|headlines|nachrichten|haberleri|समाचार|පුවත්)|新闻|新聞|ニュース|뉴스)$/
@@ -14,8 +12,6 @@ const CONJUNCTIONS =
 const LIFESTYLE = /^(?:life|lifestyle|living|style|styl|stil|leben|vida|estilo)$/
 
 let knownNames: ReadonlyMap<string, Category> | undefined
-
-export const plainName = (name: string): string => fold(name).replace(APOSTROPHES, '').replace(WORD_BREAKS, ' ').trim()
 
 /** A name that counts in one language only is kept as "salute*it". */
 function listNames(): Map<string, Category> {

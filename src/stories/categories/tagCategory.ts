@@ -1,5 +1,6 @@
 import type { Category } from '@/src/types'
-import { categoriesOfName, plainName } from './nameCategory'
+import { plainName } from '../text/plainName'
+import { categoriesOfName } from './nameCategory'
 
 const LIST_BREAKS = /[;|؛；]/
 /** A comma lists tags only where a feed packs them all into one. Among several it is part of a name: "Economy, Business and Finance". */
