@@ -1,8 +1,5 @@
 import { countries, type TCountryCode } from 'countries-list'
-import english from 'i18n-iso-countries/langs/en.json'
 import french from 'i18n-iso-countries/langs/fr.json'
-
-import { COUNTRY_ALIASES } from './countryAliases'
 
 /** Where a library's name is the formal one, or is spelt as no newspaper would. */
 const EVERYDAY_NAMES: Record<'en' | 'fr', Record<string, string>> = {
@@ -38,17 +35,10 @@ const EVERYDAY_NAMES: Record<'en' | 'fr', Record<string, string>> = {
   }
 }
 
-const namesIn = (list: Record<string, string | string[]>, country: string): string[] => [list[country] ?? []].flat()
+const FRENCH_NAMES: Record<string, string | string[]> = french.countries
 
 /** From bundled lists, since Hermes has no Intl.DisplayNames. */
 export function countryName(country: string, language: 'en' | 'fr'): string {
-  const listed = language === 'fr' ? namesIn(french.countries, country)[0] : countries[country as TCountryCode]?.name
+  const listed = language === 'fr' ? [FRENCH_NAMES[country]].flat()[0] : countries[country as TCountryCode]?.name
   return EVERYDAY_NAMES[language][country] ?? listed ?? country
-}
-
-/** Formal, former, native and short names and well-known parts, which a search should find but no screen shows. */
-export function otherCountryNames(country: string): string[] {
-  const { name, native, alias = [] } = countries[country as TCountryCode]
-  const added = COUNTRY_ALIASES[country]?.split(',') ?? []
-  return [name, native, ...alias, ...namesIn(english.countries, country), ...namesIn(french.countries, country), ...added]
 }

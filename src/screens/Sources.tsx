@@ -11,8 +11,8 @@ import { SearchField } from '@/src/components/common/SearchField'
 import { Page } from '@/src/components/common/Page'
 import { SectionHeading } from '@/src/components/common/SectionHeading'
 import { SourceRow } from '@/src/components/sources/SourceRow'
-import { sourceRows } from '@/src/locales/sourceRows'
 import { t } from '@/src/locales/translate'
+import { sourceRows } from '@/src/search/sourceRows'
 import { useApp } from '@/src/store/instance'
 import { enabledSources, MAX_ENABLED_SOURCES } from '@/src/store/sources/sourceList'
 import type { Source } from '@/src/types'
@@ -38,7 +38,6 @@ function SourceList(): ReactElement {
         data={sourceRows(sources, homeCountry, listedAsOn, query.trim())}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
-        automaticallyAdjustKeyboardInsets
         ListEmptyComponent={<EmptyState icon="magnify" message={t('sources.noMatch')} />}
         keyboardDismissMode="on-drag"
         getItemType={(row) => typeof row}

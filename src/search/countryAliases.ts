@@ -1,3 +1,7 @@
+import { countries, type TCountryCode } from 'countries-list'
+import english from 'i18n-iso-countries/langs/en.json'
+import french from 'i18n-iso-countries/langs/fr.json'
+
 /** English, French and native names that people type and that neither countries-list nor i18n-iso-countries has. */
 export const COUNTRY_ALIASES: Record<string, string> = {
   AE: 'EAU, Dubai, Abu Dhabi, Abou Dabi',
@@ -47,4 +51,11 @@ export const COUNTRY_ALIASES: Record<string, string> = {
   US: 'Amérique, The States, Alaska, Hawaii, Hawaï',
   ZA: 'RSA',
   ZW: 'Rhodésie'
+}
+
+/** Formal, former, native and short names and well-known parts, which a search should find but no screen shows. */
+export function otherCountryNames(country: string): string[] {
+  const { name, native, alias = [] } = countries[country as TCountryCode]
+  const lists: Record<string, string | string[]>[] = [english.countries, french.countries]
+  return [name, native, ...alias, ...lists.flatMap((list) => list[country] ?? []), ...(COUNTRY_ALIASES[country]?.split(',') ?? [])]
 }

@@ -1,7 +1,7 @@
 import { COUNTRIES } from '@/src/feeds/catalogue/countries'
+import { countryName } from '@/src/locales/countryNames'
 import { COUNTRY_ALIASES } from './countryAliases'
-import { countryName } from './countryNames'
-import { countryMatches, searchPlaces } from './placeSearch'
+import { countriesMatching, searchPlaces, searchRegions } from './placeSearch'
 
 const PLACES = Object.entries({
   US: 'États-Unis',
@@ -62,12 +62,17 @@ describe.each(['en', 'fr'])('on a phone in %s', (language) => {
   })
 })
 
-test('a region is found by its name', () => {
+test.each([
+  ['le nord', [['north-america', undefined]]],
+  ['Ukraine', [['europe', 'Ukraine']]],
+  ['usa', [['north-america', 'États-Unis']]],
+  ['atlantide', []]
+])('a region is found by its name or a country’s: %j', (query, found) => {
   const regions = [
     { code: 'europe', name: 'Europe' },
     { code: 'north-america', name: 'Amérique du Nord' }
   ]
-  expect(searchPlaces(regions, 'le nord', 'europe')).toEqual([regions[1]])
+  expect(searchRegions(regions, PLACES, query, 'europe').map(({ code, foundBy }) => [code, foundBy])).toEqual(found)
 })
 
 test.each([
@@ -83,5 +88,5 @@ test.each([
   ['FR', ' ', false],
   ['ZZ', 'zz', false]
 ])('whether %s matches %j is %s', (code, query, matches) => {
-  expect(countryMatches(code, query)).toBe(matches)
+  expect(countriesMatching(query).includes(code)).toBe(matches)
 })

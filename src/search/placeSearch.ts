@@ -1,11 +1,14 @@
-import { COUNTRIES } from '@/src/feeds/catalogue/countries'
+import { COUNTRIES, regionOf } from '@/src/feeds/catalogue/countries'
+import { countryName } from '@/src/locales/countryNames'
 import { fold } from '@/src/stories/text/folding'
 
-import { countryName, otherCountryNames } from './countryNames'
+import { otherCountryNames } from './countryAliases'
 
 export interface Place {
   code: string
   name: string
+  /** The country by which a search found this region. */
+  foundBy?: string
 }
 
 /** A name or a query, without case, accents, spaces or punctuation. */
@@ -78,8 +81,11 @@ function matchOf(country: string, { words, whole, short }: Spelling): Match | nu
   return names.includes(`|${name}|`) ? 'titled' : names.includes(`|${name}`) ? 'titledStart' : null
 }
 
-/** Whether the query is a country's code or starts one of its names, in English, in French or in its own language. False if it is empty. */
-export const countryMatches = (countryCode: string, query: string): boolean => matchOf(countryCode, spell(query)) !== null
+/** The countries whose code is the query, or that have a name that starts with it, in English, in French or in their own language. */
+export function countriesMatching(query: string): string[] {
+  const wanted = spell(query)
+  return COUNTRIES.filter((country) => matchOf(country, wanted) !== null)
+}
 
 /** Ignores case, accents, articles and punctuation. The best matches come first; with no query, the place in use does. */
 export function searchPlaces(places: Place[], query: string, chosen: string): Place[] {
@@ -95,4 +101,14 @@ export function searchPlaces(places: Place[], query: string, chosen: string): Pl
     .filter(({ rank }) => rank >= 0)
     .sort((a, b) => a.rank - b.rank || (a.name < b.name ? -1 : 1))
     .map(({ place }) => place)
+}
+
+/** Regions by their own names, and then by those of their countries. */
+export function searchRegions(regions: Place[], countries: Place[], query: string, chosen: string): Place[] {
+  const found = searchPlaces(regions, query, chosen)
+  for (const country of searchPlaces(countries, query, chosen)) {
+    const region = regions.find(({ code }) => code === regionOf(country.code))
+    if (region && !found.some(({ code }) => code === region.code)) found.push({ ...region, foundBy: country.name })
+  }
+  return found
 }

@@ -1,17 +1,10 @@
+import { placeText } from '@/src/locales/sourceText'
+import { t } from '@/src/locales/translate'
 import { compareText } from '@/src/stories/order'
 import { fold } from '@/src/stories/text/folding'
 import type { Source } from '@/src/types'
 
-import { countryMatches } from './placeSearch'
-import { placeText } from './sourceText'
-import { t } from './translate'
-
-const plain = (text: string): string => fold(text).replace(/[^\p{L}\p{N}]/gu, '')
-
-function matches(source: Source, query: string): boolean {
-  const text = source.builtIn ? source.name : source.name + source.url
-  return plain(text).includes(plain(query)) || (source.country !== null && countryMatches(source.country, query))
-}
+import { searchSources } from './sourceSearch'
 
 /** Headings and rows in one list, each group by name: the reader's feeds, the home country's, the others that are on, then the rest by place. */
 export function sourceRows(sources: Source[], homeCountry: string, listedAsOn: Set<string>, query: string): (string | Source)[] {
@@ -21,8 +14,7 @@ export function sourceRows(sources: Source[], homeCountry: string, listedAsOn: S
     return listedAsOn.has(source.id) ? [2, t('sources.on')] : [source.region === 'global' ? 3 : 4, placeText(source)]
   }
 
-  const rows = sources
-    .filter((source) => query === '' || matches(source, query))
+  const rows = searchSources(sources, query)
     .map((source) => {
       const [tier, heading] = groupOf(source)
       return { source, heading, groupOrder: tier + fold(heading), name: fold(source.name) }
