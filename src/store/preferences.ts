@@ -41,9 +41,16 @@ export function createPreferences(store: AppStore, { storage, deviceCountry }: S
     await storage.preferences.update(withChanges).catch(() => store.setState({ notice: { kind: 'changeFailed' } }))
   }
 
+  async function load(): Promise<void> {
+    const stored = await storage.preferences.read()
+    parts.sourceList.setState({ preferences: withChanges(stored) })
+    // The phone's language gives the home country once. On a full disk the next start tries again.
+    if (!stored) storage.preferences.update(withChanges).catch(() => {})
+  }
+
   return {
     set,
-    load: async () => parts.sourceList.setState({ preferences: withChanges(await storage.preferences.read()) }),
+    load,
     setCountry: (country) => set({ country, region: regionOf(country) }),
     clearFilters: () => set({ category: 'All', liveOnly: false })
   }
