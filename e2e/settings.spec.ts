@@ -50,7 +50,9 @@ test.describe('with one source', () => {
     }
     await reader.addFeed('  Blog.Example/rss ')
     await expect(page.getByRole('switch', { name: 'The blog' })).toContainText(/blog.example\/rss.*Europe · France.*OK/)
-    await expect(page.getByRole('alert')).toHaveText('The blog was added. Its stories show under France, Europe and Global.')
+    await expect(page.getByRole('alert')).toHaveText(
+      'The blog was added. Its stories show when they rank in the top 40 for France, Europe or Global.'
+    )
     await reader.restart()
     await expect(reader.bubbles).toHaveCount(2)
 
@@ -62,6 +64,31 @@ test.describe('with one source', () => {
     await page.getByRole('button', { name: 'Back' }).tap()
     await reader.openTab('Board')
     await expect(reader.bubbles).toHaveCount(1)
+  })
+
+  test('the result of an add waits for a reader who left, and goes with its feed', async ({ page, reader, network }) => {
+    let answer
+    network.publish('blog', COMET)
+    network.gate = new Promise((resolve) => (answer = resolve))
+    await reader.openSources()
+    await reader.addFeed(urlOf('blog'))
+    await page.getByRole('button', { name: 'Back' }).tap()
+    answer()
+    await page.getByRole('link', { name: 'Sources 2 of 50 on' }).tap()
+    await expect(page.getByRole('alert')).toContainText('The blog was added')
+
+    await page.getByRole('button', { name: 'Delete' }).tap()
+    await page.getByRole('button', { name: 'Delete', exact: true }).tap()
+    await expect(page.getByRole('alert')).toHaveCount(0)
+  })
+
+  test('a region is found by one of its countries', async ({ page, reader }) => {
+    await reader.openTab('Settings')
+    await page.getByRole('button', { name: 'Region Europe' }).tap()
+    await page.getByPlaceholder('Search').fill('Kenya')
+    await expect(page.getByRole('radio').filter({ visible: true })).toContainText([/Africa\s*Kenya/])
+    await reader.choose('Africa')
+    await expect(page.getByRole('button', { name: 'Region Africa' })).toBeVisible()
   })
 
   test('the address of a built-in feed that is off is named, and can be switched on', async ({ page, reader }) => {
@@ -119,6 +146,8 @@ test('Sources starts with the home country, by name, and is searched by name or 
   await expect.poll(async () => (await rows()).filter((row) => !/japan/i.test(row.join())).length).toBe(0)
   await search.fill('le monde')
   await expect.poll(async () => (await rows())[0][0]).toMatch(/^Le Monde/)
+  await search.fill('New York Times')
+  await expect(page.getByRole('switch', { name: 'NYT World' })).toBeChecked()
   await search.fill('zzzz')
-  await expect(page.getByText('No source has that name or country.')).toBeVisible()
+  await expect(page.getByText('No source has that name, address or country.')).toBeVisible()
 })

@@ -1,4 +1,4 @@
-import type { AddFeedResult } from '@/src/store/sources/sources'
+import type { AddFeedResult } from '@/src/store/sources/sourcesState'
 import type { Feed, FeedFault, Source, Time } from '@/src/types'
 
 import { countryName } from './countryNames'
@@ -23,16 +23,18 @@ export function statusText({ lastStatus, lastError, lastFetchedAt, replaced }: S
     .join(' · ')
 }
 
-/** A feed's name is joined on, never passed as a value, since it is feed text. */
-export function addFeedText(outcome: AddFeedResult): string {
+function addedText({ name, country, region }: Source, hasRecentItems: boolean): string {
+  const places = { country: countryName(country!, LANGUAGE), region: t(`regions.${region}`) }
+  return `${name} ${t(hasRecentItems ? 'sources.added' : 'sources.addedEmpty', places)}`
+}
+
+/** Nothing if it is about a source that has since been deleted. A feed's name is joined on, never passed as a value, since it is feed text. */
+export function addFeedText(outcome: AddFeedResult, source: Source | undefined): string | undefined {
   switch (outcome.result) {
-    case 'added': {
-      const { name, country, region } = outcome.feed
-      const places = { country: countryName(country!, LANGUAGE), region: t(`regions.${region}`) }
-      return `${name} ${t(outcome.hasRecentItems ? 'sources.added' : 'sources.addedEmpty', places)}`
-    }
+    case 'added':
+      return source && addedText(source, outcome.hasRecentItems)
     case 'listed':
-      return `${t(outcome.source.enabled ? 'sources.listedOn' : 'sources.listedOff')} ${outcome.source.name}`
+      return source && `${t(source.enabled ? 'sources.listedOn' : 'sources.listedOff')} ${source.name}`
     case 'failed':
       return faultText(outcome.fault)
     default:

@@ -2,11 +2,12 @@ import type { StoreApi } from 'zustand/vanilla'
 
 import type { FeedClient } from '@/src/feeds/http/client'
 import type { Storage } from '@/src/storage/storage'
-import type { CatalogueEntry, Home, Preferences, SavedArticle, Source, SourceChoices, Time } from '@/src/types'
+import type { CatalogueEntry, Home, Preferences, SavedArticle, Time } from '@/src/types'
 import type { WorkRunner } from '@/src/work'
 
 import type { BoardState, PullNotice } from './board/boardState'
 import type { LatestNews } from './refresh/refreshState'
+import type { SourcesState } from './sources/sourcesState'
 
 export type * from './board/boardState'
 export type * from './refresh/refreshState'
@@ -31,13 +32,10 @@ export type Notice =
   | { kind: 'removed'; count: number; undo: () => void }
   | PullNotice
 
-export interface AppState extends LatestNews, BoardState {
+export interface AppState extends LatestNews, BoardState, SourcesState {
   /** Storage has been read. */
   loaded: boolean
   preferences: Preferences
-  choices: SourceChoices
-  /** Follows from the home, `choices` and `statuses`. */
-  sources: Source[]
   saved: SavedArticle[]
   /** The story whose sheet is open, under which the board must keep still. */
   openStoryId: string | null

@@ -34,4 +34,6 @@ export interface Source extends Feed, FeedStatus {
 export interface SourceChoices {
   custom: Feed[]
   switches: Record<string, boolean>
+  /** Places that the reader freed while defaults were waiting for one. Those defaults leave them free. */
+  freedPlaces?: number
 }

@@ -1,35 +1,30 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Button, HelperText, TextInput } from 'react-native-paper'
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { addFeedText } from '@/src/locales/sourceText'
 import { t } from '@/src/locales/translate'
-import { app } from '@/src/store/instance'
-import type { AddFeedResult } from '@/src/store/sources/sources'
+import { app, useApp } from '@/src/store/instance'
 import { TOUCH_SIZE } from '@/src/theme'
 
 export function AddFeedField(): ReactElement {
-  const [address, setAddress] = useState('')
-  const [outcome, setOutcome] = useState<AddFeedResult | null>(null)
-  const [checking, setChecking] = useState(false)
+  const { address, checking, outcome } = useApp((state) => state.feedForm)
+  const sourceId = outcome && 'sourceId' in outcome ? outcome.sourceId : null
+  const source = useApp((state) => state.sources.find(({ id }) => id === sourceId))
+  const message = outcome && addFeedText(outcome, source)
+  const isError = Boolean(message) && outcome?.result !== 'added'
+  useAnnouncement(message ?? null)
 
-  async function add(): Promise<void> {
-    if (checking) return
-    setChecking(true)
-    setOutcome(null)
-    const found = await app.sources.add(address)
-    setChecking(false)
-    setOutcome(found)
-    if (found.result === 'added') setAddress((typed) => (typed === address ? '' : typed))
+  function add(): void {
+    if (!checking) void app.sources.add(address)
   }
 
   async function switchOn(id: string): Promise<void> {
     await app.sources.setEnabled(id, true)
-    setOutcome(null)
-    setAddress('')
+    app.sources.typeAddress('')
   }
 
-  const isError = outcome !== null && outcome.result !== 'added'
   return (
     <View style={styles.form}>
       <View style={styles.row}>
@@ -43,10 +38,7 @@ export function AddFeedField(): ReactElement {
           autoCapitalize="none"
           autoCorrect={false}
           returnKeyType="done"
-          onChangeText={(typed) => {
-            setAddress(typed)
-            setOutcome(null)
-          }}
+          onChangeText={app.sources.typeAddress}
           onSubmitEditing={add}
           style={styles.field}
         />
@@ -54,13 +46,13 @@ export function AddFeedField(): ReactElement {
           {t('sources.add')}
         </Button>
       </View>
-      {outcome && (
+      {message && (
         <HelperText type={isError ? 'error' : 'info'} role="alert">
-          {addFeedText(outcome)}
+          {message}
         </HelperText>
       )}
-      {outcome?.result === 'listed' && !outcome.source.enabled && (
-        <Button style={styles.offer} contentStyle={styles.button} onPress={() => switchOn(outcome.source.id)}>
+      {outcome?.result === 'listed' && source?.enabled === false && (
+        <Button style={styles.offer} contentStyle={styles.button} onPress={() => switchOn(source.id)}>
           {t('sources.switchOn')}
         </Button>
       )}

@@ -1,7 +1,7 @@
 import { CATEGORIES, type CatalogueEntry, type Home } from '@/src/types'
 
 /** Of the 50 sources that may be on, five are left for the reader's own. */
-const MOST_SOURCES = 45
+export const MOST_DEFAULT_SOURCES = 45
 const MOST_HOME_PUBLISHERS = 8
 /** Keeps Global from being one country's view of the world. */
 const MOST_ENGLISH_DESKS_PER_COUNTRY = 2
@@ -116,7 +116,7 @@ export function defaultSources(catalogue: CatalogueEntry[], home: Home, deviceLa
     const passing = (entries: CatalogueEntry[]): CatalogueEntry[] => tests.reduce((left, test) => left.filter(test), entries)
     const taken = new Set(passing(chosen).map((entry) => entry[of]))
     for (const entry of passing(candidates)) {
-      if (chosen.length === MOST_SOURCES) return chosen
+      if (chosen.length === MOST_DEFAULT_SOURCES) return chosen
       if (taken.size >= count) break
       if (taken.has(entry[of]) || breaksLimit([...chosen, entry], entry, home)) continue
       taken.add(entry[of])

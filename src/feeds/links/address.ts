@@ -8,7 +8,6 @@ const INVISIBLE = /[\u200b-\u200f\u202a-\u202e\u2060-\u2069]/g
 const SCHEME = /^([a-z][a-z\d+-]*):(?!\d)/i
 // Browsers and older readers hand feeds over as feed://host or feed:https://host.
 const FEED_SCHEME = /^(?:feeds?|rss|web\+feed):(?=\/\/|https?:)/i
-const SUBDOMAIN = /^(?:www\d?|m|amp|rss|feeds?)\.(?=.+\.)/
 const HOST = /^(?:(?:[^.:]+\.)+[^.:]+\.?|localhost|\[.+\])(?::\d+)?$/
 
 /** The address to fetch and store for what the reader typed. Its query stays whole, since it may choose the feed. */
@@ -29,6 +28,3 @@ function identityOf(url: string): string {
 
 /** The scheme, "www.", a final slash, tracking parameters and a fragment do not make another feed. */
 export const isSameFeed = (urlA: string, urlB: string): boolean => identityOf(urlA) === identityOf(urlB)
-
-/** A link's host, without a first part such as "www." or "feeds.". */
-export const siteOf = (link: string): string => splitLink(link)?.host.replace(SUBDOMAIN, '') ?? ''

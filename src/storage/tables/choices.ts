@@ -1,4 +1,4 @@
-import { array, boolean, nullable, object, picklist, record, string } from 'valibot'
+import { array, boolean, nullable, number, object, optional, picklist, record, string } from 'valibot'
 import { CATEGORIES, REFRESH_MINUTES, REGIONS, SCOPES, type Preferences, type SourceChoices } from '@/src/types'
 import { plainTable } from './plainTable'
 
@@ -31,5 +31,5 @@ const feed = object({
 export const SOURCE_CHOICES = plainTable<SourceChoices>(
   'sources',
   1,
-  object({ custom: array(feed), switches: record(string(), boolean()) })
+  object({ custom: array(feed), switches: record(string(), boolean()), freedPlaces: optional(number()) })
 )

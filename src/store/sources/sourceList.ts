@@ -1,18 +1,20 @@
+import { followAddressChanges } from '@/src/feeds/catalogue/addressChanges'
 import { deadFeedIds } from '@/src/feeds/catalogue/health'
 import { keepsFailing, NEVER_FETCHED } from '@/src/feeds/http/status'
-import { siteOf } from '@/src/feeds/links/address'
 import type { CatalogueEntry, Feed, FeedStatus, Home, Source, SourceChoices } from '@/src/types'
 
 import type { AppState, AppStore, Services } from '../state'
+import { publisherOf } from './publishers'
 
 export const MAX_ENABLED_SOURCES = 50
-export const NO_CHOICES: SourceChoices = { custom: [], switches: {} }
+/** Some feeds give a whole paragraph as their title. */
+const LONGEST_NAME = 60
 
 export interface SourceList {
   /** Sets state that the list of sources follows from, and the list with it. */
   setState(patch: Partial<AppState>): void
-  /** The default feeds that the limit keeps off. */
-  defaultsOverLimit(): CatalogueEntry[]
+  /** Whether the limit keeps any default feed off. */
+  hasWaitingDefaults(): boolean
 }
 
 interface BuiltIn {
@@ -24,33 +26,43 @@ interface BuiltIn {
 
 export const enabledSources = (sources: Source[]): Source[] => sources.filter(({ enabled }) => enabled)
 
+export const isFull = (sources: Source[]): boolean => enabledSources(sources).length >= MAX_ENABLED_SOURCES
+
 /** The sources that a refresh can be expected to hear from, with the given statuses. */
 export const workingSources = (sources: Source[], statuses: Record<string, FeedStatus>): Source[] =>
   enabledSources(sources)
     .map((source) => ({ ...source, ...statuses[source.id] }))
     .filter((source) => !keepsFailing(source))
 
-/** A custom feed belongs to the publisher whose site its articles link to. */
-function withPublisher(feed: Feed, others: Feed[], statuses: Record<string, FeedStatus>): Feed {
-  const site = statuses[feed.id]?.site
-  const sibling = site && others.find(({ id, url }) => (statuses[id]?.site ?? (url.includes(site) && siteOf(url))) === site)
-  return sibling ? { ...feed, publisher: sibling.publisher } : feed
+function shortName(name: string): string {
+  const characters = [...name]
+  return characters.length > LONGEST_NAME ? `${characters.slice(0, LONGEST_NAME).join('').trimEnd()}…` : name
 }
 
 /** The reader's own choices come first. Defaults take the room that is left, which a change of country can make too small. */
-function listSources({ catalogue, defaults, replaced }: BuiltIn, { choices: { custom, switches }, statuses }: AppState): Source[] {
+function enabledIds({ catalogue, defaults }: BuiltIn, { custom, switches, freedPlaces = 0 }: SourceChoices): Set<string> {
   const chosen = [...custom.filter(({ id }) => switches[id] !== false), ...catalogue.filter(({ id }) => switches[id])]
-  const on = new Set([...chosen, ...defaults.filter(({ id }) => !(id in switches))].slice(0, MAX_ENABLED_SOURCES).map(({ id }) => id))
-  const toSource = (feed: Feed, builtIn: boolean): Source => ({
+  const untouched = defaults.filter(({ id }) => !(id in switches))
+  const places = Math.min(MAX_ENABLED_SOURCES, Math.max(chosen.length, MAX_ENABLED_SOURCES - freedPlaces))
+  return new Set([...chosen, ...untouched].slice(0, places).map(({ id }) => id))
+}
+
+function listSources(builtIn: BuiltIn, { choices, statuses }: AppState): Source[] {
+  const { catalogue, defaults, replaced } = builtIn
+  const { custom, switches } = choices
+  const on = enabledIds(builtIn, choices)
+  const toSource = (feed: Feed, isBuiltIn: boolean): Source => ({
     ...feed,
     ...(statuses[feed.id] ?? NEVER_FETCHED),
-    builtIn,
+    builtIn: isBuiltIn,
     enabled: on.has(feed.id),
     replaced: !(feed.id in switches) && replaced.some(({ id }) => id === feed.id)
   })
   const defaultsFirst = [...new Map([...defaults, ...catalogue].map((feed) => [feed.id, feed])).values()]
   return [
-    ...custom.map((feed) => toSource(withPublisher(feed, [...defaultsFirst, ...custom], statuses), false)),
+    ...custom.map((feed) =>
+      toSource({ ...feed, name: shortName(feed.name), publisher: publisherOf(feed, defaultsFirst, custom, statuses) }, false)
+    ),
     ...defaultsFirst.map((feed) => toSource(feed, true))
   ]
 }
@@ -90,15 +102,17 @@ export function createSourceList(store: AppStore, services: Services): SourceLis
       const before = store.getState()
       const state = { ...before, ...patch }
       if (!state.loaded) return store.setState(patch)
+      if (!before.loaded) state.statuses = followAddressChanges(state.statuses, services.catalogue(state.preferences))
       const lastBuiltIn = known?.builtIn
       const builtIn = builtInOf(state)
       const isSame = builtIn === lastBuiltIn && state.choices === before.choices && state.statuses === before.statuses
-      store.setState(isSame ? patch : { ...patch, sources: listSources(builtIn, state) })
+      store.setState(isSame ? patch : { ...patch, statuses: state.statuses, sources: listSources(builtIn, state) })
     },
-    defaultsOverLimit() {
+    hasWaitingDefaults() {
       const state = store.getState()
-      const on = new Set(enabledSources(state.sources).map(({ id }) => id))
-      return builtInOf(state).defaults.filter(({ id }) => !on.has(id))
+      const builtIn = builtInOf(state)
+      const on = enabledIds(builtIn, state.choices)
+      return builtIn.defaults.some(({ id }) => !on.has(id) && !(id in state.choices.switches))
     }
   }
 }

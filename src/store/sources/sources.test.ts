@@ -70,7 +70,49 @@ describe('a change of country', () => {
     expect(phone.on().filter((id) => id.startsWith('pe'))).toHaveLength(10)
     await phone.app.sources.setEnabled('jp0', false)
     expect(phone.on()).toHaveLength(49)
+    await phone.start()
+    await phone.app.sources.setEnabled('pe0', false)
+    expect(phone.on()).toHaveLength(48)
+    await phone.app.sources.setEnabled('pe15', true)
+    expect([phone.on().length, phone.state().notice]).toEqual([49, null])
   })
+
+  test('never turns a default that the limit kept off into a choice of the reader’s', async () => {
+    const phone = await travellingPhone({ japanese: 44 })
+    for (let index = 0; index < 12; index++) await phone.app.sources.setEnabled(`pe${index}`, true)
+    await phone.app.preferences.setCountry('JP')
+    expect(phone.on()).not.toContain('jp43')
+    for (let index = 0; index < 12; index++) await phone.app.sources.setEnabled(`pe${index}`, false)
+    expect(Object.keys(phone.state().choices.switches).filter((id) => !id.startsWith('pe'))).toEqual([])
+    expect(phone.on()).toHaveLength(45)
+    expect(phone.on()).toContain('jp43')
+  })
+})
+
+test('the home country is the phone’s at the first run, and stays when its language changes', async () => {
+  const services = { deviceCountry: 'PL' }
+  const phone = await createTestApp([], services).start()
+  services.deviceCountry = 'US'
+  await phone.start()
+  expect(phone.state().preferences).toMatchObject({ country: 'PL', region: 'europe' })
+})
+
+test('a feed whose address changes keeps its switch, articles and last success, but not the old address’s faults', async () => {
+  const catalogue = [feed('moving'), feed('other')]
+  const phone = await createTestApp(catalogue, { defaults: () => catalogue.slice(1) }).start()
+  phone.publish('moving', headline(1))
+  await until(phone.app.sources.setEnabled('moving', true))
+  await phone.refresh()
+  const { lastFetchedAt } = phone.source('moving')
+  phone.answer('moving', { status: 429, retryAfterMs: HOUR })
+  await phone.refresh()
+
+  catalogue[0] = feed('moving', { url: urlOf('moved') })
+  phone.publish('moved', headline(2))
+  await phone.start()
+  expect(phone.source('moving')).toMatchObject({ enabled: true, lastFetchedAt, validators: null, consecutiveFailures: 0, retryAt: null })
+  await phone.refresh()
+  expect(phone.titles()).toEqual([headline(1), headline(2)].sort())
 })
 
 test('the 51st source is refused, whether switched on or added', async () => {
@@ -116,10 +158,44 @@ describe('adding a feed', () => {
     })
   })
 
+  test('judges what is recent by the hosts’ clock', async () => {
+    const phone = await phoneWithBlog()
+    phone.client.hostTime = () => Date.now()
+    phone.clockError = 100 * HOUR
+    await phone.refresh()
+    expect(await add(phone)).toMatchObject({ result: 'added', hasRecentItems: true })
+  })
+
+  test('leaves its result in the form, and keeps an address that failed or was typed meanwhile', async () => {
+    const phone = await phoneWithBlog()
+    await add(phone, 'gazette')
+    expect(phone.state().feedForm).toEqual({ address: 'gazette', checking: false, outcome: { result: 'malformed' } })
+    const adding = add(phone)
+    expect(phone.state().feedForm).toMatchObject({ checking: true, outcome: null })
+    phone.app.sources.typeAddress('next.example')
+    await adding
+    expect(phone.state().feedForm).toMatchObject({ address: 'next.example', checking: false, outcome: { result: 'added' } })
+  })
+
+  test('offline does not blame the feed', async () => {
+    const phone = await phoneWithBlog()
+    phone.client.network = 'unreachable'
+    phone.app.schedule.setConnected(false)
+    expect(await add(phone)).toEqual({ result: 'offline' })
+  })
+
+  test('shortens a very long title', async () => {
+    const phone = await travellingPhone()
+    phone.answer('blog', toRss('🙂'.repeat(250), [{ title: headline(999), link: 'https://blog.example/1' }]))
+    await add(phone)
+    expect(custom(phone)[0].name).toBe(`${'🙂'.repeat(60)}…`)
+  })
+
   test('files it under the home country’s own region, whichever region is chosen', async () => {
     const phone = await phoneWithBlog()
     await phone.app.preferences.set({ country: 'JP', region: 'oceania' })
-    expect((await add(phone)).feed).toMatchObject({ country: 'JP', region: 'asia' })
+    await add(phone)
+    expect(custom(phone)).toMatchObject([{ country: 'JP', region: 'asia' }])
   })
 
   test.each([
@@ -129,7 +205,7 @@ describe('adding a feed', () => {
     [{ result: 'failed', fault: { reason: 'http', status: 404 } }, urlOf('blog'), { status: 404 }],
     [{ result: 'not-https' }, 'http://blog.example/rss', ''],
     [{ result: 'empty' }, '  ', ''],
-    [{ result: 'listed', source: { id: 'pe3', enabled: false } }, ' PE3.example/rss?utm_source=mail', '']
+    [{ result: 'listed', sourceId: 'pe3' }, ' PE3.example/rss?utm_source=mail', '']
   ])('acceptance 10: is refused as %j for %j answering %j', async (refusal, typed, answer) => {
     const phone = await travellingPhone()
     phone.answer('blog', answer)
@@ -153,6 +229,24 @@ describe('adding a feed', () => {
     expect(phone.state().board.stories.find((story) => story.headline === headline(0))).toMatchObject({ sourceCount })
   })
 
+  test.each([
+    ['blogs.example/ada', 'blogs.example/ben', 2],
+    ['blogs.example/@ada', 'blogs.example/@ben', 2],
+    ['ada.blogs.example/posts', 'ben.blogs.example/posts', 2],
+    ['blogs.example/users/ada', 'blogs.example/users/ben', 2],
+    ['sites.google.com/view/ada', 'sites.google.com/view/ben', 2],
+    ['blogs.example/ada', 'blogs.example/ada', 1],
+    ['paper.example/news', 'www.paper.example/sport', 1],
+    ['paper.example/2026', 'paper.example/harbour', 1]
+  ])('and another, whose articles are under %s and %s, makes %i sources', async (first, second, sourceCount) => {
+    const phone = await phoneWithBlog({ title: headline(999), link: `https://${first}/one` })
+    phone.publish('second', { title: headline(999), link: `https://${second}/two` })
+    await add(phone)
+    await add(phone, urlOf('second'))
+    await phone.start()
+    expect(phone.state().board.stories.find((story) => story.headline === headline(999))).toMatchObject({ sourceCount })
+  })
+
   test('on a full disk says so and lists nothing', async () => {
     const phone = await phoneWithBlog()
     phone.disk.changesLeft = 0
@@ -164,7 +258,7 @@ describe('adding a feed', () => {
 
   test('and deleting it removes its stories but not what was saved from it', async () => {
     const phone = await phoneWithBlog()
-    const { feed: added } = await add(phone)
+    const { sourceId } = await add(phone)
     await phone.app.saved.save({
       articleId: 'x',
       title: headline(999),
@@ -174,19 +268,29 @@ describe('adding a feed', () => {
       category: 'World',
       publishedAt: 0
     })
-    await phone.app.sources.remove(added.id)
+    await phone.app.sources.remove(sourceId)
     await phone.start()
     expect(custom(phone)).toEqual([])
     expect(phone.headlines()).not.toContain(headline(999))
     expect(phone.state().saved).toMatchObject([{ title: headline(999), sourceName: 'The blog' }])
   })
 
+  test('again after deleting it brings only what it lists now', async () => {
+    const phone = await phoneWithBlog()
+    await phone.app.sources.remove((await add(phone)).sourceId)
+    await phone.start()
+    phone.publish('blog', headline(998))
+    await add(phone)
+    expect(phone.titles()).toContain(headline(998))
+    expect(phone.titles()).not.toContain(headline(999))
+  })
+
   test('again after deleting it forgets its error and its Retry-After', async () => {
     const phone = await phoneWithBlog()
-    const { feed: added } = await add(phone)
+    const { sourceId } = await add(phone)
     phone.answer('blog', { status: 429, retryAfterMs: HOUR })
     await phone.refresh()
-    await phone.app.sources.remove(added.id)
+    await phone.app.sources.remove(sourceId)
     phone.publish('blog', headline(998))
     await add(phone)
     expect(custom(phone)).toMatchObject([{ lastStatus: 'ok', lastError: null, consecutiveFailures: 0, retryAt: null }])
