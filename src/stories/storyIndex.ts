@@ -1,7 +1,7 @@
 import type { Article, Feed, FeedsById, News, Time } from '@/src/types'
 import type { Work } from '@/src/work'
-import { Grouping } from './clustering/grouping'
-import { takeIn, type FeedItems } from './intake'
+import { Clusterer } from './clustering/clusterer'
+import { takeIn, type FeedItems, type Intake } from './intake'
 import { withArticles } from './news'
 import { RETENTION } from './retention'
 
@@ -28,38 +28,38 @@ function idsByLink({ articles }: News): Map<string, string> {
   return ids
 }
 
-function feedsWithArticles(feeds: Feed[], ...lists: ReadonlyMap<string, Article>[]): FeedsById {
+function feedsWithArticles(feeds: Feed[], articles: News['articles']): FeedsById {
   const named = new Set<string>()
-  for (const articles of lists) articles.forEach(({ sourceId }) => named.add(sourceId))
+  articles.forEach(({ sourceId }) => named.add(sourceId))
   return new Map(feeds.filter(({ id }) => named.has(id)).map((feed) => [feed.id, feed]))
 }
 
 /** The stored articles are not indexed until there is an article to group. */
 export function createStoryIndex(stored: News, retention: number = RETENTION): StoryIndex {
+  const clusterer = new Clusterer()
   let news = stored
   let ids: Map<string, string> | undefined
-  let grouping: Grouping | undefined
 
-  function* regroup(gone: Set<string>, written: Map<string, Article>, allFeeds: Feed[]): Work<Article[]> {
-    const feeds = feedsWithArticles(allFeeds, news.articles, written)
-    const restored = grouping
-    // An update that throws or is abandoned leaves the grouping half changed, so the next one must not find it.
-    grouping = undefined
-    const current = restored ?? new Grouping()
-    if (!restored) yield* current.restore([...news.articles.values()], feeds)
-    const moved = yield* current.apply(gone, [...written.values()], feeds)
-    grouping = current
-    return moved
+  /** Returns every article that was given another cluster id. */
+  function* cluster({ gone, written }: Intake, { feeds, now }: IndexUpdate): Work<Article[]> {
+    const needsCluster = ({ id, title, clusterId }: Article): boolean => !clusterId || title !== news.articles.get(id)?.title
+    const changed = new Set([...written.values()].filter(needsCluster))
+    if (changed.size === 0) return []
+    const articles = new Map(news.articles)
+    gone.forEach((id) => articles.delete(id))
+    written.forEach((article, id) => articles.set(id, article))
+    return yield* clusterer.update({ articles, changed, feeds: feedsWithArticles(feeds, articles), now })
   }
 
   return {
     idOfLink: (link) => (ids ??= idsByLink(news)).get(link),
 
-    *update({ feedItems, feeds, now, forgottenFeedId }) {
-      const { gone, written, expired } = yield* takeIn(news, feedItems, now, retention, forgottenFeedId)
+    *update(update) {
+      const intake = yield* takeIn(news, update.feedItems, update.now, retention, update.forgottenFeedId)
+      const { gone, written, expired } = intake
       if (gone.size + written.size === 0) return (news = expired === news.expired ? news : { ...news, expired })
 
-      if (grouping || written.size > 0) for (const article of yield* regroup(gone, written, feeds)) written.set(article.id, article)
+      for (const article of yield* cluster(intake, update)) written.set(article.id, article)
       for (const id of gone) ids?.delete(news.articles.get(id)!.link)
       for (const { link, id } of written.values()) ids?.set(link, id)
       return (news = { ...withArticles(news, gone, written.values()), expired })

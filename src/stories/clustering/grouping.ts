@@ -1,85 +1,61 @@
 import type { Article, FeedsById } from '@/src/types'
 import type { Work } from '@/src/work'
 import { byTimeThenLink } from '../order'
-import { Clusters } from './clusters'
-import type { IndexedArticle, Story } from './indexTypes'
+import { parseTitle } from '../title/title'
+import { gatherGroups } from './gathering'
+import { groupIn, Groups, survivorOf } from './groups'
+import type { Group, IndexedArticle } from './indexTypes'
 import { Lexicons } from './lexicons'
-import { linkStories } from './linking'
-import { mergeStories } from './merging'
-import { NeighbourSearch } from './neighbours'
+import { linkGroups } from './linking'
+import { mergeGroups } from './merging'
 import { TitleIndex } from './titleIndex'
 
 const ARTICLES_PER_STEP = 10
 
-/** Decides which cluster each article is in. `feeds` has every feed that an article names, except those that were deleted. */
+/** Decides which articles are one story. It only takes articles in: to forget any, make a new one. */
 export class Grouping {
-  private readonly articles = new Map<string, IndexedArticle>()
-  private readonly clusters = new Clusters()
+  private readonly groups = new Groups()
+  /** An article that was added again, under another title, counts only where it stands now. */
+  private readonly latestById = new Map<string, IndexedArticle>()
   private readonly titles = new TitleIndex()
   private readonly lexicons = new Lexicons();
 
-  /** Indexes articles that already have their cluster ids. */
-  *restore(articles: Article[], feeds: FeedsById): Work<void> {
+  /** `feeds` are those that have articles. */
+  *add(articles: Article[], feeds: FeedsById): Work<void> {
     this.lexicons.setFeeds(feeds)
-    yield* this.addAll(articles, feeds)
-    yield* this.clusters.settle()
-  }
-
-  /** A written article without a cluster id is new. Returns every article that was given another cluster id. */
-  *apply(gone: Iterable<string>, written: Article[], feeds: FeedsById): Work<Article[]> {
-    const altered = written.filter(({ clusterId }) => clusterId)
-    const arrivals = written.filter(({ clusterId }) => !clusterId).sort(byTimeThenLink)
-    yield
-    this.lexicons.setFeeds(feeds)
-    yield* this.removeAll([...gone, ...altered.map(({ id }) => id)])
-    // Altered articles go back to their clusters before a new one looks for a match.
-    const grown = yield* this.addAll(altered.concat(arrivals), feeds)
-    yield* this.lexicons.tidy()
-
-    const context = { clusters: this.clusters, search: new NeighbourSearch(), languages: this.lexicons.bestCoveredFirst() }
-    const changed = yield* mergeStories(grown, context)
-    yield* linkStories(changed, context)
-    return yield* this.clusters.settle()
-  }
-
-  private *addAll(articles: Article[], feeds: FeedsById): Work<Set<Story>> {
-    const grown = new Set<Story>()
-    for (let index = 0; index < articles.length; index++) {
+    const grown = new Set<Group>()
+    const inOrder = [...articles].sort(byTimeThenLink)
+    for (let index = 0; index < inOrder.length; index++) {
       if (index % ARTICLES_PER_STEP === 0) yield
-      grown.add(this.add(articles[index], feeds))
+      grown.add(this.placeByTitle(inOrder[index], feeds))
     }
-    yield* this.clusters.recount()
-    return grown
+    yield* this.groups.recount()
+
+    const context = { groups: this.groups, languages: this.lexicons.bestCoveredFirst() }
+    const changed = yield* mergeGroups(grown, context)
+    const gathered = yield* mergeGroups(yield* gatherGroups(changed, context), context)
+    yield* linkGroups(new Set([...changed, ...gathered].map(survivorOf)), context)
   }
 
-  private *removeAll(ids: string[]): Work<void> {
-    for (let index = 0; index < ids.length; index++) {
-      if (index % ARTICLES_PER_STEP === 0) yield
-      this.remove(ids[index])
-    }
-    yield* this.clusters.recount()
+  /** The articles of each story, as they were when they were added. */
+  clusters(): Article[][] {
+    const byCluster = new Map<Group[], Article[]>()
+    this.latestById.forEach(({ article, group }) => byCluster.get(group.cluster)?.push(article) ?? byCluster.set(group.cluster, [article]))
+    return [...byCluster.values()]
   }
 
-  private add(article: Article, feeds: FeedsById): Story {
-    const { id, clusterId, sourceId, publishedAt } = article
-    const feed = feeds.get(sourceId)
+  private placeByTitle(article: Article, feeds: FeedsById): Group {
+    const feed = feeds.get(article.sourceId)
     const lexicon = feed?.language ? this.lexicons.of(feed.language) : this.lexicons.guessFor(article)
-    const { words, vector } = lexicon.add(article)
-    const joined = clusterId ? this.clusters.get(clusterId) : this.titles.clusterFor(words, publishedAt)
-    const story = this.clusters.storyFor(joined ?? this.clusters.open(clusterId || id), lexicon.language)
-    const indexed = { article, publisher: feed?.publisher ?? sourceId, story, words, vector, sharedWords: 0 }
-    this.clusters.add(indexed)
+    const { language } = lexicon
+    const { words, vector } = lexicon.add(article, feed ? parseTitle(article.title, feed).subject : article.title)
+    const match = this.titles.groupFor(words, article.publishedAt)
+    const group =
+      match?.language === language ? match : ((match && groupIn(language, match.cluster)) ?? this.groups.open(language, match?.cluster))
+    const indexed = { article, publisher: feed?.publisher ?? article.sourceId, words, vector, group }
+    this.groups.add(indexed)
     this.titles.add(indexed)
-    this.articles.set(id, indexed)
-    return story
-  }
-
-  private remove(id: string): void {
-    const indexed = this.articles.get(id)
-    if (!indexed) return
-    this.lexicons.of(indexed.story.language.code).remove(indexed.article)
-    this.clusters.remove(indexed)
-    this.titles.remove(indexed)
-    this.articles.delete(id)
+    this.latestById.set(article.id, indexed)
+    return group
   }
 }

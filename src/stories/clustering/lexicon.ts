@@ -1,10 +1,9 @@
 import type { Article } from '@/src/types'
 import { HIRAGANA } from '../text/characters'
-import { everydayWordsOf, fillerOf, withoutAffixes } from '../text/filler'
+import { everydayWordsOf, fillerOf } from '../text/filler'
 import { isCountry, Stemmer } from '../text/stem'
 import { AS_NAME, AS_OPENING, WordReader } from '../text/wordReader'
 import type { Language, Term, TermKind, TermVector } from './indexTypes'
-import { SUMMARY_STRENGTH, UNIT } from './termIndex'
 
 export interface ArticleTokens {
   /** The ids of the title's content words, each once. */
@@ -14,6 +13,8 @@ export interface ArticleTokens {
 
 /** With more capitals than this, a title gives every word one. */
 const TITLE_CASE_SHARE = 0.8
+/** Beside 1 for a term in the title. */
+const SUMMARY_STRENGTH = 0.75
 
 /** A day of the month or a recent year, which unrelated titles share. */
 const DATE_NUMBER = /^(?:[1-9]|[12]\d|3[01]|20\d\d)(?!\d)/
@@ -27,26 +28,33 @@ export class Lexicon {
   private readonly stemmer: Stemmer
   private readonly filler: Set<string>
   private readonly everydayStems: Set<number>
-  /** By the number of title terms. Articles share these lists, which may be longer than their terms. */
-  private readonly strengths: number[][] = []
-  /** Scratch space, so that an article's own list is made at its final length. */
-  private readonly terms: Term[] = []
 
   constructor(code: string) {
-    this.language = { code, terms: new Map(), articleCount: 0, storyCount: 0, version: 0, lastMark: 0, rarities: [0] }
+    this.language = { code, terms: new Map(), articleCount: 0, groupCount: 0 }
     this.reader = new WordReader(code, (word, script) => this.termOf(word, script))
     this.stemmer = new Stemmer(code)
     this.filler = new Set(fillerOf(code))
     this.everydayStems = new Set(everydayWordsOf(code).map((word) => this.stemmer.stemOf(word)))
   }
 
-  add(article: Article): ArticleTokens {
-    return this.count(article, 1)
-  }
+  /** `subject` is the title without its labels and its outlet. */
+  add({ title, summary }: Article, subject: string): ArticleTokens {
+    const { reader } = this
+    this.language.articleCount++
 
-  /** Reading it again is cheaper than remembering for two days how it wrote each word. */
-  remove(article: Article): void {
-    this.count(article, -1)
+    reader.read(title)
+    const words = reader.distinctWords(reader.ids)
+    let capitals = 0
+    for (let index = 0; index < reader.count; index++) if (reader.forms[index] >= AS_OPENING) capitals++
+    const isTitleCase = capitals > TITLE_CASE_SHARE * reader.count
+
+    const terms: Term[] = []
+    if (subject !== title) reader.read(subject)
+    this.countTerms(terms, isTitleCase)
+    const titleTermCount = terms.length
+    reader.read(summary)
+    this.countTerms(terms, false)
+    return { words, vector: { terms, titleTermCount, strengths: terms.map((_, at) => (at < titleTermCount ? 1 : SUMMARY_STRENGTH)) } }
   }
 
   /** How much the text looks like this language. */
@@ -55,48 +63,17 @@ export class Lexicon {
     return this.reader.stopwordCount
   }
 
-  /** Lets go of the words of the last refresh, and of those among their terms that no article has. */
-  tidy(): void {
-    this.reader.values.forEach((term) => term?.articleCount === 0 && this.language.terms.delete(term.stem))
-    this.reader.forgetWords()
-  }
-
-  private count({ title, summary }: Article, change: 1 | -1): ArticleTokens {
-    const { reader, language } = this
-    language.lastMark++
-    language.articleCount += change
-
-    reader.read(title)
-    const words = reader.distinctWords(reader.ids)
-    let capitals = 0
-    for (let index = 0; index < reader.count; index++) if (reader.forms[index] >= AS_OPENING) capitals++
-    const isTitleCase = capitals > TITLE_CASE_SHARE * reader.count
-
-    const bareTitle = withoutAffixes(title)
-    if (bareTitle.length < title.length) reader.read(bareTitle)
-    const titleTermCount = this.countTerms(0, change, isTitleCase)
-    reader.read(summary)
-    const termCount = this.countTerms(titleTermCount, change, false)
-    const strengths = (this.strengths[titleTermCount] ??= [])
-    while (strengths.length < termCount) strengths.push(strengths.length < titleTermCount ? UNIT : SUMMARY_STRENGTH)
-    return { words, vector: { terms: this.terms.slice(0, termCount), titleTermCount, strengths } }
-  }
-
-  /** Adds the new terms of the text just read to the `termCount` found so far, and returns their new number. */
-  private countTerms(termCount: number, change: 1 | -1, isTitleCase: boolean): number {
+  /** Adds the terms of the text just read to those of its article. */
+  private countTerms(terms: Term[], isTitleCase: boolean): void {
     const { places, forms, values, count } = this.reader
-    const { terms } = this
-    const mark = this.language.lastMark
     for (let index = 0; index < count; index++) {
       const term = values[places[index]]
-      if (!term || term.mark === mark) continue
-      term.mark = mark
-      term.articleCount += change
-      terms[termCount++] = term
-      if (forms[index] < AS_OPENING) term.nameVotes -= change
-      else if (forms[index] === AS_NAME && !isTitleCase) term.nameVotes += change
+      if (!term || terms.includes(term)) continue
+      terms.push(term)
+      term.articleCount++
+      if (forms[index] < AS_OPENING) term.nameVotes--
+      else if (forms[index] === AS_NAME && !isTitleCase) term.nameVotes++
     }
-    return termCount
   }
 
   private termOf(word: string, script: number | null): Term | null {
@@ -105,18 +82,7 @@ export class Lexicon {
     let term = this.language.terms.get(stem)
     if (!term) {
       const kind = this.kindOf(word, stem, script)
-      term = {
-        stem,
-        kind,
-        articleCount: 0,
-        storyCount: 0,
-        nameVotes: 0,
-        weight: 0,
-        loneStories: null,
-        grownStories: null,
-        mark: 0,
-        markedAt: 0
-      }
+      term = { stem, kind, articleCount: 0, groupCount: 0, nameVotes: 0, weight: 0, loneGroups: [], grownGroups: [] }
       this.language.terms.set(stem, term)
     }
     return term

@@ -1,5 +1,4 @@
 import type { Article, FeedsById } from '@/src/types'
-import type { Work } from '@/src/work'
 import { compareText } from '../order'
 import type { Language } from './indexTypes'
 import { Lexicon } from './lexicon'
@@ -38,13 +37,6 @@ export class Lexicons {
       .map(({ language }) => language)
       .filter(({ articleCount }) => articleCount > 0)
       .sort((a, b) => publisherCount(b) - publisherCount(a) || englishFirst(a.code, b.code))
-  }
-
-  *tidy(): Work<void> {
-    for (const lexicon of this.byCode.values()) {
-      yield
-      lexicon.tidy()
-    }
   }
 }
 

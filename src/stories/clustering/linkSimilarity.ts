@@ -1,36 +1,31 @@
-import type { Story } from './indexTypes'
-import { measure } from './similarity'
+import type { Group } from './indexTypes'
+import type { Profile } from './profiles'
 
-// Fitted together. docs/grouping.md has the figures that a change must keep.
 /** In shared title terms, of which a country or a weak word counts for half. */
 const LEAST_EVIDENCE = 2.5
 const EVIDENCE_POWER = 0.25
 
-/** Whether the story is about a country that the other does not mention. */
-function hasOtherCountry({ keyTerms }: Story, { vector: { terms } }: Story): boolean {
+/** Whether the group is about a country that the other does not mention. */
+function hasOtherCountry({ keyTerms }: Group, { vector: { terms } }: Group): boolean {
   return keyTerms.some(({ kind, stem }) => kind === 'country' && !terms.some((term) => term.stem === stem))
 }
 
-/**
- * The cosine of two stories in different languages, over the names, numbers, cognates and translations that they share.
- * The terms of `story` must be marked in the language of `other`.
- */
-export function linkSimilarity(story: Story, other: Story): number {
-  const mark = other.language.lastMark
-  const own = story.vector
+/** The cosine of two groups in different languages, over the names, numbers, cognates and translations that they share. */
+export function linkSimilarity(longer: Profile, shorter: Profile): number {
+  const { group, places } = longer
+  const other = shorter.group
+  const own = group.vector
   const { terms, strengths, titleTermCount } = other.vector
   let shared = 0
   let evidence = 0
   for (let at = 0; at < terms.length; at++) {
     const term = terms[at]
-    if (term.mark !== mark) continue
-    const ownTerm = own.terms[term.markedAt]
-    shared += strengths[at] * term.weight * own.strengths[term.markedAt] * ownTerm.weight
-    if (at < titleTermCount || term.markedAt < own.titleTermCount) evidence += term.kind === 'word' && ownTerm.kind === 'word' ? 1 : 0.5
+    const place = places.get(term.stem)
+    if (place === undefined) continue
+    const ownTerm = own.terms[place]
+    shared += strengths[at] * term.weight * own.strengths[place] * ownTerm.weight
+    if (at < titleTermCount || place < own.titleTermCount) evidence += term.kind === 'word' && ownTerm.kind === 'word' ? 1 : 0.5
   }
-  if (evidence < LEAST_EVIDENCE || (hasOtherCountry(story, other) && hasOtherCountry(other, story))) return 0
-
-  measure(story)
-  measure(other)
-  return (shared / Math.sqrt(story.size * other.size)) * (evidence / LEAST_EVIDENCE) ** EVIDENCE_POWER
+  if (evidence < LEAST_EVIDENCE || (hasOtherCountry(group, other) && hasOtherCountry(other, group))) return 0
+  return (shared / Math.sqrt(longer.size * shorter.size)) * (evidence / LEAST_EVIDENCE) ** EVIDENCE_POWER
 }

@@ -1,43 +1,54 @@
-import { byId, storyIn, survivorOf, type Clusters } from './clusters'
-import type { Language, Story } from './indexTypes'
-import type { NeighbourSearch } from './neighbours'
-import { markTerms } from './termIndex'
+import { groupIn, type Groups } from './groups'
+import type { Group, Language } from './indexTypes'
+import { neighboursOf } from './neighbours'
+import { profileOf, type Profile } from './profiles'
 
 export interface Match {
-  story: Story
-  other: Story
+  group: Group
+  other: Group
   similarity: number
 }
 
 /** What the second and third steps work with. */
 export interface StepContext {
-  clusters: Clusters
-  search: NeighbourSearch
+  groups: Groups
   /** Those that have articles. The first is the hub: the one with the most publishers. */
   languages: Language[]
 }
 
-type Similarity = (story: Story, other: Story) => number
+/** It goes through the terms of the shorter vector. */
+type Similarity = (longer: Profile, shorter: Profile) => number
 
-export const bestFirst = (a: Match, b: Match): number => b.similarity - a.similarity || byId(a.story, b.story) || byId(a.other, b.other)
+export const bestFirst = (a: Match, b: Match): number =>
+  b.similarity - a.similarity || a.group.number - b.group.number || a.other.number - b.other.number
 
-/** The story's nearest neighbours in that language, the most similar first. */
-export function matchesOf(story: Story, language: Language, similarityOf: Similarity, { search }: StepContext): Match[] {
-  const neighbours = search.neighboursOf(story, language)
-  const matches: Match[] = []
-  if (neighbours.length > 0) markTerms(story, language)
-  for (let index = 0; index < neighbours.length; index++) {
-    const similarity = similarityOf(story, neighbours[index])
-    if (similarity > 0) matches.push({ story, other: neighbours[index], similarity })
+/** Finds the groups that are like a group. It remembers their profiles, so it serves only until the terms are counted again. */
+export class Matcher {
+  private readonly profiles = new Map<Group, Profile>()
+
+  constructor(private readonly similarityOf: Similarity) {}
+
+  /** The group's nearest neighbours in that language, the most similar first. */
+  matchesOf(group: Group, language: Language): Match[] {
+    return neighboursOf(group, language)
+      .map((other) => ({ group, other, similarity: this.compare(this.profileOf(group), this.profileOf(other)) }))
+      .filter(({ similarity }) => similarity > 0)
+      .sort(bestFirst)
   }
-  return matches.length > 1 ? matches.sort(bestFirst) : matches
+
+  private compare(a: Profile, b: Profile): number {
+    return a.places.size >= b.places.size ? this.similarityOf(a, b) : this.similarityOf(b, a)
+  }
+
+  private profileOf(group: Group): Profile {
+    let profile = this.profiles.get(group)
+    if (!profile) this.profiles.set(group, (profile = profileOf(group)))
+    return profile
+  }
 }
 
-/** Makes one cluster of the two, unless that would join two stories of the hub language through their links. Returns whether it did. */
-export function unite({ story, other }: Match, { clusters, languages: [hub] }: StepContext): boolean {
-  const [a, b] = [survivorOf(story).cluster, survivorOf(other).cluster]
-  const isMergeInHub = story.language === hub && other.language === hub
-  if (a === b || (!isMergeInHub && storyIn(hub, a) && storyIn(hub, b))) return false
-  clusters.unite(a, b)
-  return true
+/** Only a merge in the hub language may put two of its groups in one cluster. No other join may, even through a third group. */
+export function mayJoin(a: Group, b: Group, { languages: [hub] }: StepContext): boolean {
+  const isMergeInHub = a.language === hub && b.language === hub
+  return isMergeInHub || a.cluster === b.cluster || !groupIn(hub, a.cluster) || !groupIn(hub, b.cluster)
 }

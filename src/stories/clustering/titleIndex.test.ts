@@ -5,8 +5,7 @@ const words = (first, count) => Array.from({ length: count }, (_, index) => firs
 const entry = (titleWords, latestAt = NOON) => ({
   article: { link: String(titleWords), publishedAt: NOON },
   words: titleWords,
-  sharedWords: 0,
-  story: { cluster: { stories: [{ latestAt }] } }
+  group: { cluster: [{ earliestAt: NOON, latestAt }] }
 })
 
 function indexOf(...entries) {
@@ -27,23 +26,22 @@ test.each([
   { shared: 0, old: 0, fresh: 0, joins: false }
 ])('$shared shared words beside $old and $fresh others: joins at a Jaccard of 0.45 or more ($joins)', ({ shared, old, fresh, joins }) => {
   const held = entry([...words(0, shared), ...words(100, old)])
-  expect(indexOf(held).clusterFor([...words(0, shared), ...words(200, fresh)], NOON)).toBe(joins ? held.story.cluster : undefined)
+  expect(indexOf(held).groupFor([...words(0, shared), ...words(200, fresh)], NOON)).toBe(joins ? held.group : undefined)
 })
 
 test('the most similar title wins', () => {
   const [near, nearest] = [entry([1, 2, 3, 8]), entry([1, 2, 3, 4, 9])]
-  expect(indexOf(near, nearest).clusterFor([1, 2, 3, 4], NOON)).toBe(nearest.story.cluster)
+  expect(indexOf(near, nearest).groupFor([1, 2, 3, 4], NOON)).toBe(nearest.group)
 })
 
 test('the window is 24 hours from the latest article of the cluster, not from the matching one', () => {
   const held = entry([1, 2], NOON + 10 * HOUR)
-  expect(indexOf(held).clusterFor([1, 2], NOON + 34 * HOUR)).toBe(held.story.cluster)
-  expect(indexOf(held).clusterFor([1, 2], NOON + 34 * HOUR + 1)).toBeUndefined()
+  expect(indexOf(held).groupFor([1, 2], NOON + 34 * HOUR)).toBe(held.group)
+  expect(indexOf(held).groupFor([1, 2], NOON + 34 * HOUR + 1)).toBeUndefined()
 })
 
-test('a removed title matches no more', () => {
-  const held = entry([1, 2])
-  const index = indexOf(held)
-  index.remove(held)
-  expect(index.clusterFor([1, 2], NOON)).toBeUndefined()
+test('the window also ends 24 hours before the earliest article', () => {
+  const held = entry([1, 2], NOON + 10 * HOUR)
+  expect(indexOf(held).groupFor([1, 2], NOON - 24 * HOUR)).toBe(held.group)
+  expect(indexOf(held).groupFor([1, 2], NOON - 24 * HOUR - 1)).toBeUndefined()
 })

@@ -22,6 +22,6 @@ export function detailsOf(cluster: Cluster, chosen: ScopeView, ranker: Ranker): 
   if (!story) return null
   const articles = ranker.articlesOf(cluster)
   const lead = articles.find(({ article }) => article.id === story.leadArticleId)!
-  const coverage = coverageOf(ranker.articlesInScope(cluster, view)!, ranker.language)
-  return { story, lead, summary: summaryOf(lead, [...coverage.own, ...coverage.others]), coverage, articles }
+  const scoped = ranker.articlesInScope(cluster, view)!
+  return { story, lead, summary: summaryOf(lead, scoped.current, ranker.titles), coverage: coverageOf(scoped, ranker.language), articles }
 }

@@ -1,11 +1,11 @@
 import { millisecondsInHour } from 'date-fns/constants'
 import type { SourcedArticle } from '@/src/types'
 import type { TitleReader } from '../text/titleWords'
-import { reportStyleOf } from './reportStyle'
-import { withoutLabels } from './titleLabels'
+import { reportStyleOf } from '../title/reportStyle'
+import { parseTitle } from '../title/title'
 
 /** A title says less of what the story is now as it ages, by this time constant. */
-const MEMORY = 3 * millisecondsInHour
+const MEMORY = 4 * millisecondsInHour
 /** A title that is this much older than the story's latest has half its merit, since events have probably overtaken it. */
 const OVERTAKEN_AFTER = 36 * millisecondsInHour
 /** How much better than the headline on show another must be, so that only a new development changes it. */
@@ -17,7 +17,7 @@ const CHALLENGERS = 12
 /** Longer titles are cut in most bubbles. */
 const USUAL_LENGTH = 62
 /** Well past this many titles, a word that most of them have only names the subject, and says little of what has just happened. */
-const FEW_TITLES = 10
+const FEW_TITLES = 4
 /** Lets form decide among titles that share nothing. */
 const LEAST_ECHO = 0.15
 
@@ -38,16 +38,16 @@ function toCandidates(articles: SourcedArticle[], titles: TitleReader): Candidat
     .sort((a, b) => a.article.fetchedAt - b.article.fetchedAt)
     .map((sourced) => {
       const { article, feed } = sourced
-      const title = withoutLabels(article.title)
+      const title = parseTitle(article.title, feed)
       const count = (countByPublisher.get(feed.publisher) ?? 0) + 1
       countByPublisher.set(feed.publisher, count)
-      const style = reportStyleOf(article)
+      const style = reportStyleOf(title, article.link)
       const weight = (style * Math.exp((article.publishedAt - latestAt) / MEMORY)) / Math.sqrt(count)
       return {
         sourced,
-        stems: titles.stemsOf(title, feed.language ?? 'en'),
+        stems: titles.stemsOf(title.subject, feed.language ?? 'en'),
         weight,
-        form: style * Math.min(1, USUAL_LENGTH / title.length)
+        form: style * Math.min(1, USUAL_LENGTH / title.text.length)
       }
     })
 }

@@ -4,6 +4,7 @@ import { voteCategory } from '../categories/category'
 import { compareText } from '../order'
 import { RETENTION } from '../retention'
 import { TitleReader } from '../text/titleWords'
+import { parseTitle } from '../title/title'
 import { chooseLead } from './headline'
 import { scopedArticles, scopeKeyOf, visibleArticles, type ScopedArticles, type ScopeView } from './scope'
 import { highestScoreOf, isLive, latestOf, publisherCount, radiusOf, scoreOf, scoreShareIn } from './score'
@@ -32,9 +33,9 @@ const outranks = (a: Scored, b: Scored): boolean =>
 
 /** Reads the news as the feeds that are on show it. It remembers each cluster's description for as long as the cluster is unchanged. */
 export class Ranker {
+  readonly titles = new TitleReader()
   private readonly feedsOn: ReadonlyMap<string, Feed>
   private readonly descriptions = new WeakMap<Cluster, Description>()
-  private readonly titles = new TitleReader()
   private last: { news: News; key: string; stories: RankedStory[] } | undefined
 
   /** `language` is the phone's. */
@@ -105,11 +106,11 @@ export class Ranker {
   }
 
   private newStory(cluster: Cluster, { current, own }: ScopedArticles): Story {
-    const lead = chooseLead(own, this.language, this.titles).article
+    const { article: lead, feed } = chooseLead(own, this.language, this.titles)
     const latest = latestOf(current).article
     return {
       id: cluster.id,
-      headline: lead.title,
+      headline: parseTitle(lead.title, feed).text,
       leadArticleId: lead.id,
       headlineFetchedAt: lead.fetchedAt,
       sourceCount: publisherCount(current),

@@ -1,0 +1,64 @@
+import type { Article } from '@/src/types'
+import type { Work } from '@/src/work'
+
+/** The articles that grouping has put together. Each still has its old cluster id, or none if it is new. */
+export interface Regrouped {
+  articles: Article[]
+  /** If false, and it is only a smaller part of an old cluster, it stays in that cluster. */
+  maySplitOff: boolean
+}
+
+/** The articles that one new cluster has from one old cluster. */
+interface Share {
+  oldId: string
+  of: Regrouped
+  size: number
+}
+
+const CLUSTERS_PER_STEP = 200
+
+/** Sized by publishers, as the bubble was, and then by articles. */
+function sharesOf(regrouped: Regrouped, publisherOf: (article: Article) => string): Share[] {
+  const byOldId = new Map<string, string[]>()
+  for (const article of regrouped.articles) {
+    if (article.clusterId && !byOldId.get(article.clusterId)?.push(publisherOf(article)))
+      byOldId.set(article.clusterId, [publisherOf(article)])
+  }
+  return [...byOldId].map(([oldId, publishers]) => ({ oldId, of: regrouped, size: new Set(publishers).size + publishers.length / 1e6 }))
+}
+
+/**
+ * Gives each new cluster the id of the old one that it continues: in a merge the larger's, and in a split the larger part keeps it.
+ * The articles that were not grouped again follow the larger part of their cluster. Returns those whose cluster id changes.
+ */
+export function* passOnIds(clusters: Regrouped[], all: Article[], publisherOf: (article: Article) => string): Work<Article[]> {
+  const shares: Share[] = []
+  for (let index = 0; index < clusters.length; index++) {
+    if (index % CLUSTERS_PER_STEP === 0) yield
+    shares.push(...sharesOf(clusters[index], publisherOf))
+  }
+
+  const ids = new Map<Regrouped, string>()
+  const successorIds = new Map<string, string>()
+  for (const { oldId, of } of shares.sort((a, b) => b.size - a.size)) {
+    if (successorIds.has(oldId)) continue
+    if (!ids.has(of)) ids.set(of, oldId)
+    successorIds.set(oldId, ids.get(of)!)
+  }
+  yield
+
+  const taken = new Set(all.map(({ clusterId }) => clusterId))
+  // A cluster is named after its first article, which may have named another before.
+  const unusedId = (id: string): string => (taken.has(id) ? unusedId(`${id}+`) : id)
+  const idsByArticle = new Map<string, string>()
+  for (const cluster of clusters) {
+    const id = ids.get(cluster) ?? (cluster.maySplitOff && unusedId(cluster.articles[0].id))
+    if (id) for (const article of cluster.articles) idsByArticle.set(article.id, id)
+  }
+  yield
+
+  return all.flatMap((article) => {
+    const clusterId = idsByArticle.get(article.id) ?? successorIds.get(article.clusterId) ?? article.clusterId
+    return clusterId === article.clusterId ? [] : { ...article, clusterId }
+  })
+}

@@ -1,0 +1,44 @@
+import { millisecondsInHour } from 'date-fns/constants'
+import type { Article, FeedsById, Time } from '@/src/types'
+import type { Work } from '@/src/work'
+import { JOIN_WINDOW, STORY_WINDOW } from '../windows'
+import { passOnIds } from './clusterIds'
+import { Grouping } from './grouping'
+
+const REGROUP_AFTER = millisecondsInHour
+
+export interface Arrivals {
+  /** All that are held, with the new ones, which have no cluster id yet. */
+  articles: ReadonlyMap<string, Article>
+  /** Those that are new, or have another title. */
+  changed: Set<Article>
+  /** Those that have articles. */
+  feeds: FeedsById
+  now: Time
+}
+
+/** Adds articles to the clusters, and groups the last day afresh once an hour, so that no early join binds for long. */
+export class Clusterer {
+  private last: { grouping: Grouping; madeAt: Time } | undefined;
+
+  /** Returns every article that was given another cluster id. */
+  *update(arrivals: Arrivals): Work<Article[]> {
+    const { articles, changed, feeds, now } = arrivals
+    const all = [...articles.values()]
+    const kept = this.last && Math.abs(now - this.last.madeAt) < REGROUP_AFTER ? this.last : undefined
+    // An update that throws or is abandoned leaves the grouping half changed, so the next one must not find it.
+    this.last = undefined
+    const { grouping, madeAt } = kept ?? { grouping: new Grouping(), madeAt: now }
+    yield* grouping.add(kept ? [...changed] : all.filter((one) => changed.has(one) || now - one.publishedAt <= JOIN_WINDOW), feeds)
+
+    // A cluster's oldest articles leave the window first, and without them the rest would seem to fall apart.
+    const isRecent = (article: Article): boolean => changed.has(article) || now - article.publishedAt <= STORY_WINDOW
+    const clusters = grouping
+      .clusters()
+      .map((members) => members.flatMap(({ id }) => articles.get(id) ?? []))
+      .map((members) => ({ articles: members, maySplitOff: members.some(isRecent) }))
+    const moved = yield* passOnIds(clusters, all, ({ sourceId }) => feeds.get(sourceId)?.publisher ?? sourceId)
+    this.last = { grouping, madeAt }
+    return moved
+  }
+}
