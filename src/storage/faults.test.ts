@@ -156,18 +156,47 @@ describe('a full disk', () => {
   })
 })
 
-describe('a read that fails once', () => {
-  function failOnce(store, failing) {
-    store.failsToRead = (key) => {
-      if (key === failing) store.failsToRead = () => false
-      return key === failing
-    }
+describe('a read that fails', () => {
+  /** Twice by default, since each read has a second try. */
+  function failReads(store, failing, times = 2) {
+    store.failsToRead = (key) => key === failing && times-- > 0
   }
 
-  test('on any key, or on the list of keys, loses nothing', async () => {
+  test('once, on any key or on the list of keys, is not noticed', async () => {
     for (const key of [undefined, ...Object.keys(full)]) {
       const store = createFaultyStore(full)
-      failOnce(store, key)
+      failReads(store, key, 1)
+      await expectToRead(open(store), { ...cacheWith(NEWS), ...DURABLE })
+    }
+  })
+
+  test('throughout a start, then a refresh that brings other news, deletes no article', async () => {
+    const later = articles(140, 200)
+    for (const key of [undefined, ...Object.keys(full).filter((name) => /articles|retired/.test(name))]) {
+      const store = createFaultyStore(full)
+      const storage = open(store)
+      failReads(store, key, Infinity)
+      const { articles: held } = await storage.news.read()
+      failReads(store, key, 0)
+      await storage.news.write(newsOf([...held.values(), ...later]))
+
+      const restarted = open(store)
+      const news = await restarted.news.read()
+      expect([...news.articles.values()].map(({ id }) => id).sort()).toEqual(
+        articles(0, 200)
+          .map(({ id }) => id)
+          .sort()
+      )
+      await restarted.news.write(news)
+      const rows = Object.entries(store.contents).flatMap(([name, text]) => (name.includes('/articles/') ? JSON.parse(text) : []))
+      expect(rows).toHaveLength(200)
+    }
+  })
+
+  test('twice, on any key or on the list of keys, loses nothing', async () => {
+    for (const key of [undefined, ...Object.keys(full)]) {
+      const store = createFaultyStore(full)
+      failReads(store, key)
       const storage = open(store)
       expectConsistent(await storage.news.read())
       await Promise.allSettled(Object.values(storage).map((part) => part.read()))
@@ -183,7 +212,7 @@ describe('a read that fails once', () => {
       const store = createFaultyStore(full)
       const change = jest.fn((current) => current)
       const storage = open(store)
-      failOnce(store, `bubble/1/${key}`)
+      failReads(store, `bubble/1/${key}`)
       await expect(storage[name].update(change)).rejects.toThrow('read failed')
       expect(change).not.toHaveBeenCalled()
       expect(store.contents).toEqual(full)

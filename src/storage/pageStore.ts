@@ -7,6 +7,8 @@ export type KeyValueStore = Pick<AsyncStorage, 'getItem' | 'setItem' | 'removeIt
 
 /** The numbered pages of one table. */
 export interface PageStore<Content> {
+  /** The table can be used without the pages that fail to be read. */
+  isCache?: boolean
   /** In rising order. */
   list(): Promise<number[]>
   /** Null if the page is damaged or gone. */
@@ -44,14 +46,23 @@ export function plainPageStores(store: KeyValueStore): OpenPageStore {
   }
 }
 
-/** A page of the cache that cannot be read counts as damaged, since the feeds can fill it again. */
 export function cachePageStores(store: KeyValueStore, run: WorkRunner): OpenPageStore {
   return (name, parse) => {
     const texts = plainPageStores(store)(name, (text) => text)
     const read = async (page: number): Promise<ReturnType<typeof parse>> => {
-      const text = await texts.read(page).catch(() => null)
+      const text = await texts.read(page)
       return run(inOneStep(() => parse(text)))
     }
-    return { ...texts, read }
+    return { ...texts, read, isCache: true }
+  }
+}
+
+/** A read can fail for a moment, as when the database is locked. */
+export function withSecondRead(store: KeyValueStore): KeyValueStore {
+  return {
+    setItem: (key, value) => store.setItem(key, value),
+    removeItem: (key) => store.removeItem(key),
+    getItem: (key) => store.getItem(key).catch(() => store.getItem(key)),
+    getAllKeys: () => store.getAllKeys().catch(() => store.getAllKeys())
   }
 }

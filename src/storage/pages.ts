@@ -11,7 +11,7 @@ export interface Table<Item, Row extends [string, ...unknown[]]> {
 }
 
 export interface Pages<Item> {
-  /** In the order that the items were first stored. */
+  /** In the order that the items were first stored. A cache leaves out what it cannot read, and `save` never touches those pages. */
   load(): Promise<Map<string, Item>>
   /** Writes the pages that differ. It rejects if any fails, and the next call tries those again. One call at a time. */
   save(items: ReadonlyMap<string, Item>): Promise<void>
@@ -36,6 +36,8 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
   const pageStore = openPageStore(table.name, parsePage)
   let pages: Page<Item>[] = []
   let loaded = false
+  /** Unknown while the pages cannot be listed. */
+  let nextNumber: number | undefined
   let saved: ReadonlyMap<string, Item> | undefined
 
   function parsePage(text: string | null): Map<string, Item> | null {
@@ -51,10 +53,26 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
     }
   }
 
-  async function load(): Promise<Map<string, Item>> {
+  async function listPages(): Promise<number[]> {
     const numbers = await pageStore.list()
-    const contents = await Promise.all(numbers.map(pageStore.read))
-    pages = contents.map((items, index) => ({ number: numbers[index], items: items ?? new Map(), unsaved: !items }))
+    nextNumber = (numbers.at(-1) ?? -1) + 1
+    return numbers
+  }
+
+  async function readPage(number: number): Promise<Page<Item>[]> {
+    const items = await pageStore.read(number)
+    return [{ number, items: items ?? new Map(), unsaved: !items }]
+  }
+
+  function leaveUnread(error: unknown): [] {
+    if (!pageStore.isCache) throw error
+    return []
+  }
+
+  async function load(): Promise<Map<string, Item>> {
+    const numbers = await listPages().catch(leaveUnread)
+    pages = (await Promise.all(numbers.map((number) => readPage(number).catch(leaveUnread)))).flat()
+    // An item whose page was once unreadable may be on a later page too, which has the newer copy.
     const all = new Map<string, Item>()
     for (const page of pages) page.items.forEach((item, id) => all.set(id, item))
     loaded = true
@@ -64,7 +82,7 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
 
   function revise(page: Page<Item>, items: ReadonlyMap<string, Item>, placed: Set<string>): void {
     page.items.forEach((stored, id) => {
-      const item = items.get(id)
+      const item = placed.has(id) ? undefined : items.get(id)
       placed.add(id)
       if (item === stored) return
       if (item === undefined) {
@@ -80,7 +98,7 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
   function append(id: string, item: Item): void {
     let last = pages[pages.length - 1]
     if (!last || last.items.size >= table.rowsPerPage) {
-      last = { number: last ? last.number + 1 : 0, items: new Map(), unsaved: true }
+      last = { number: nextNumber!++, items: new Map(), unsaved: true }
       pages.push(last)
     }
     last.items.set(id, item)
@@ -95,7 +113,7 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
 
   function* startSaving(items: ReadonlyMap<string, Item>, failures: unknown[]): Work<Promise<unknown>[]> {
     const placed = new Set<string>()
-    for (const page of pages) {
+    for (const page of [...pages].reverse()) {
       revise(page, items, placed)
       yield
     }
@@ -119,6 +137,7 @@ export function openPages<Item, Row extends [string, ...unknown[]]>(
     async save(items) {
       const failures: unknown[] = []
       if (!loaded) await load()
+      if (nextNumber === undefined) await listPages()
       if (items === saved && !pages.some((page) => page.unsaved)) return
       saved = items
       await Promise.all(await run(startSaving(items, failures)))

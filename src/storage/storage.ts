@@ -6,7 +6,7 @@ import { cached, durable, type Cached, type Durable, type Stored } from './acces
 import { backedUpPageStores } from './backupCopy'
 import { ARTICLES, EXPIRED } from './newsTables'
 import { openPages, type Pages } from './pages'
-import { cachePageStores, plainPageStores, type KeyValueStore } from './pageStore'
+import { cachePageStores, plainPageStores, withSecondRead, type KeyValueStore } from './pageStore'
 import { asSavedList, SAVED } from './saved'
 import { BOARD, MARKS, VIEWS } from './tables/board'
 import { PREFERENCES, SOURCE_CHOICES } from './tables/choices'
@@ -55,7 +55,8 @@ async function removeClusterPages(store: KeyValueStore): Promise<void> {
 }
 
 /** Only the news goes through `run`. The small tables wait for no timer, since a phone stops timers when the app leaves the screen. */
-export function openStorage(store: KeyValueStore, run: WorkRunner): Storage {
+export function openStorage(disk: KeyValueStore, run: WorkRunner): Storage {
+  const store = withSecondRead(disk)
   const articlePages = openPages(ARTICLES, cachePageStores(store, run), run)
   const expiredPages = openPages(EXPIRED, cachePageStores(store, run), run)
   const cache = cachePageStores(store, runAtOnce)
