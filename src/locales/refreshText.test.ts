@@ -1,4 +1,4 @@
-import { refreshText, updatedAgo, wrongClockText } from './refreshText'
+import { refreshText, updatedAgo, warningOf } from './refreshText'
 import { clockTime } from './times'
 
 jest.mock('expo-localization', () => ({ getLocales: () => [{ languageCode: 'de' }, { languageCode: 'en' }] }))
@@ -13,21 +13,28 @@ test.each([
   expect(updatedAgo(0, seconds * 1000)).toBe(text)
 })
 
+const WELL = { problem: null, answered: 45, total: 45, updatedAt: 0 }
+
 test.each([
-  [{ progress: { done: 0, total: 0 } }, 'Updating…'],
-  [{ progress: { done: 3, total: 45 } }, 'Updating… 3 of 45'],
-  [{ problem: { kind: 'partial', answered: 2, total: 50 }, updatedAt: 0 }, 'Only 2 of 50 sources answered · Updated 6h ago'],
-  [{ problem: { kind: 'partial', answered: 0, total: 1 } }, 'No source answered']
-])('%j reads %j', (state, text) => {
-  expect(refreshText({ progress: null, problem: null, updatedAt: null, ...state }, 6 * 3_600_000)).toBe(text)
+  [{}, { done: 0, total: 0 }, 'Updating…'],
+  [{}, { done: 3, total: 45 }, 'Updating… 3 of 45'],
+  [{}, null, 'Updated 6h ago'],
+  [{ problem: 'unanswered' }, { done: 3, total: 43 }, 'Updated 6h ago'],
+  [{ problem: 'unanswered', updatedAt: null }, null, '']
+])('%j with progress %j reads %j', (status, progress, text) => {
+  expect(refreshText({ ...WELL, ...status }, progress, 6 * 3_600_000)).toBe(text)
 })
 
 test.each([
-  [3 * 86_400_000 - 900, 'Your phone’s clock is 3 days behind'],
-  [-3_599_000, 'Your phone’s clock is 1 hour ahead'],
-  [45 * 60_000, 'Your phone’s clock is 45 minutes behind']
-])('a clock offset of %d ms reads %j', (offset, text) => {
-  expect(wrongClockText(offset)).toBe(text)
+  [{}, 0, undefined],
+  [{ problem: 'offline' }, 3_600_000, 'Offline'],
+  [{ problem: 'unanswered', answered: 2 }, 0, 'Only 2 of 45 sources answered'],
+  [{ problem: 'unanswered', answered: 0 }, 0, 'No source answered'],
+  [{}, 3 * 86_400_000 - 900, 'Your phone’s clock is 3 days behind'],
+  [{}, -3_599_000, 'Your phone’s clock is 1 hour ahead'],
+  [{}, 45 * 60_000, 'Your phone’s clock is 45 minutes behind']
+])('%j with a clock offset of %d ms warns %j', (status, offset, text) => {
+  expect(warningOf({ ...WELL, ...status }, offset)?.text).toBe(text)
 })
 
 test('the offline time has its day unless that is today', () => {

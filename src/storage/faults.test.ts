@@ -14,7 +14,7 @@ const cacheWith = (news) => ({
   news,
   statuses: { gazette: { ...STATUS, lastFetchedAt: news.articles.size } },
   views: { all: viewOf([{ id: 'a', x: news.articles.size, y: 2, radius: 30 }]) },
-  lastRefresh: { updatedAt: news.articles.size, rankedAt: 1, articleCount: news.articles.size }
+  lastRefresh: { clockOffset: news.articles.size, rankedAt: 1, articleCount: news.articles.size }
 })
 
 const refresh = (storage, news) => Promise.all(Object.entries(cacheWith(news)).map(([name, value]) => storage[name].write(value)))

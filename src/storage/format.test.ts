@@ -27,7 +27,7 @@ test.each(
     },
     statuses: mapValues(values.statuses, (status) => ({ ...NEVER_FETCHED, ...status })),
     views: mapValues(values.layouts, (layout) => ({ layout, scrollY: 0, seenAt: null })),
-    lastRefresh: { ...values.lastRefresh, articleCount: null }
+    lastRefresh: { rankedAt: values.lastRefresh.rankedAt, clockOffset: 0, articleCount: null }
   })
 )('what release 1.0 stored opens whole: %s', async (name, expected) => {
   const value = await openWithoutPauses(createFaultyStore(stored))[name].read()

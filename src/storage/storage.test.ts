@@ -1,4 +1,5 @@
 import * as fc from 'fast-check'
+import { NO_MARKS } from '@/src/types'
 import { createMemoryStore } from './memory'
 import { openStorage } from './storage'
 import { createFaultyStore } from './testing/faultyStore'
@@ -28,7 +29,8 @@ test('a fresh install reads as empty and writes nothing', async () => {
     {},
     {},
     null,
-    { updatedAt: null, rankedAt: null, articleCount: null }
+    NO_MARKS,
+    { clockOffset: 0, rankedAt: null, articleCount: null }
   ])
   expect(store.contents).toEqual({})
 })
@@ -91,9 +93,9 @@ describe('the cache', () => {
   test('of writes that pile up, the latest wins and the others are skipped', async () => {
     const store = createFaultyStore()
     const { lastRefresh } = open(store)
-    await Promise.all(range(0, 20).map((updatedAt) => lastRefresh.write({ updatedAt, rankedAt: 1, articleCount: 0 })))
+    await Promise.all(range(0, 20).map((clockOffset) => lastRefresh.write({ clockOffset, rankedAt: 1, articleCount: 0 })))
     expect(store.writes).toHaveLength(1)
-    expect(await open(store).lastRefresh.read()).toEqual({ updatedAt: 19, rankedAt: 1, articleCount: 0 })
+    expect(await open(store).lastRefresh.read()).toEqual({ clockOffset: 19, rankedAt: 1, articleCount: 0 })
   })
 
   test('positions are kept to 0.01 pt, a view to a page, without waiting for the work runner', async () => {

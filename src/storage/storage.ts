@@ -32,7 +32,7 @@ export interface Storage {
 /** Room for several pages of Saved. */
 const PAGES_TO_EVICT = 10
 const ONLY_ID = 'value'
-const NEVER_REFRESHED: RefreshRecord = { updatedAt: null, rankedAt: null, articleCount: null }
+const NEVER_REFRESHED: RefreshRecord = { clockOffset: 0, rankedAt: null, articleCount: null }
 
 function asValue<Item, Absent extends Item | null>(pages: Pages<Item>, absent: Absent): Stored<Item | Absent> {
   return {

@@ -53,18 +53,20 @@ export function createApp(services: Services): App {
   const store = createStore<AppState>(() => initialState(services.deviceCountry))
   const now = (): Time => services.now() + store.getState().clockOffset
 
-  const readFeed = createFeedReader(services)
   const sourceList = createSourceList(store, services)
-  const pipeline = createResultPipeline(store, services, sourceList)
-  const refresher = createRefresher(store, now, readFeed, pipeline)
-  const schedule = createSchedule(store, services.now, refresher, () => void loadUnread())
+  const pipeline = createResultPipeline(store, services, now, sourceList)
+  const refresher = createRefresher(store, now, createFeedReader(services), pipeline)
+  const schedule = createSchedule(store, services.now, refresher, {
+    areFeedsKnown: () => !unread.has(preferences) && !unread.has(sources),
+    readAgain: () => loadUnread()
+  })
   const fetchNewSources = (): void => void schedule.refresh('owed')
 
   const board = createBoard(store, services, now)
   const preferences = createPreferences(store, services, { sourceList, fetchNewSources, replanRefreshes: schedule.replan })
   const saved = createSaved(store, services.storage, now)
-  const sourceParts = { sourceList, readFeed, fetchNewSources, accept: refresher.accept, forgetFeed: pipeline.forgetFeed }
-  const sources = createSources(store, services, sourceParts)
+  const { readFeed, accept } = refresher
+  const sources = createSources(store, services, { sourceList, readFeed, fetchNewSources, accept, forgetFeed: pipeline.forgetFeed })
   const unread = new Set<{ load(): Promise<void> }>([preferences, sources, saved])
   let loading: Promise<void> | undefined
 
@@ -76,7 +78,7 @@ export function createApp(services: Services): App {
 
   async function load(drawing?: Drawing): Promise<void> {
     const [record] = await Promise.all([services.storage.lastRefresh.read(), loadUnread([preferences])])
-    store.setState({ updatedAt: record.updatedAt, rankedAt: record.rankedAt })
+    store.setState({ rankedAt: record.rankedAt, clockOffset: record.clockOffset })
     await board.load(drawing?.canDraw)
     // Reading the articles would hold back the stored board's first frame.
     await drawing?.untilDrawn()

@@ -17,6 +17,7 @@ export interface FeedStatus {
   consecutiveFailures: number
   /** The first of the consecutive failures. */
   failingSince: Time | null
+  /** The last success or counted failure. */
   lastTriedAt: Time | null
   retryAt: Time | null
   /** Null if the articles held may not be those of the feed's last answer. */
@@ -30,8 +31,8 @@ export interface FeedStatus {
 }
 
 export interface RefreshRecord {
-  /** When most working sources had last answered. */
-  updatedAt: Time | null
+  /** The correction of the phone's clock, so that ages are right after a start with no network. */
+  clockOffset: number
   /** The moment that scores are worked out for, so that a view comes back exactly as it was left. */
   rankedAt: Time | null
   /** How many articles the stored statuses describe. If fewer are read back, no validator can be trusted. */

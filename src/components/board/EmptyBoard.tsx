@@ -28,6 +28,7 @@ function emptyActions(reason: Exclude<EmptyReason, 'loading'>, view: BoardView):
     nothingRecent: { icon: 'clock-outline', steps: [...wider, retry, sources] },
     noSources: { icon: 'map-marker-question-outline', steps: [{ label: t('empty.addFeed'), onPress: openSources }, ...wider] },
     sourcesOff: { icon: 'rss-off', steps: [...wider, sources] },
+    fewAnswered: { icon: 'cloud-alert-outline', steps: [...unfiltered, retry, sources] },
     sourcesFailing: { icon: 'cloud-alert-outline', steps: [...wider, ...unfiltered, retry, sources] }
   }[reason]
 }

@@ -67,9 +67,23 @@ test('a validator that is not ASCII is not kept, since Android would refuse to s
   expect((await read()).validators).toEqual({ 'If-Modified-Since': 'Wed, 08 Apr 2026 10:00:00 GMT' })
 })
 
-test('the host’s time is its Date header plus the age of a cached copy', async () => {
-  serve(304, { Date: new Date(NOW + 5000).toUTCString(), Age: '60' })
-  expect((await read()).hostClockAhead).toBe(65_000)
+test.each([null, {}])('"not modified" is an error if the request had no validators (%j)', async (validators) => {
+  serve(304, {})
+  expect(await read('/rss', validators)).toEqual(failed({ reason: 'http', status: 304 }))
+})
+
+test('a feed that stops short gives its whole items, and no validators', async () => {
+  serve(200, { ETag: '"1"' }, FEED.slice(0, FEED.indexOf('</channel>')))
+  expect(await read()).toMatchObject({ ...READ, validators: null })
+})
+
+test.each([
+  ['60', 65_000],
+  ['-60', 5000],
+  ['old', 5000]
+])('the host’s time lies between its Date and that plus its Age (%j)', async (age, most) => {
+  serve(200, { Date: new Date(NOW + 5000).toUTCString(), Age: age }, FEED)
+  expect((await read()).hostClock).toEqual({ least: 5000, most })
 })
 
 test.each([

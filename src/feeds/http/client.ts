@@ -5,8 +5,8 @@ import { decodeFeed } from './decode'
 /** What a response's headers say, whatever its status. */
 export interface ResponseFacts {
   validators: Validators
-  /** The time by the host's clock. */
-  hostTime: Time | null
+  /** The time by the host's clock lies between these two. */
+  hostTime: { earliest: Time; latest: Time } | null
   retryAfterMs: number | null
 }
 
@@ -51,13 +51,16 @@ function validatorsFrom(headers: Headers): Validators {
   return validators
 }
 
+const secondsToMs = (header: string): number | null => (/^\d+$/.test(header) ? Number(header) * 1000 : null)
+
 function factsFrom(headers: Headers, now: Time): ResponseFacts {
-  // A cache on the way keeps the first Date, and adds how old the copy is.
-  const sentAt = parseDate(headers.get('Date') ?? '')
-  const hostTime = sentAt && sentAt + (Number(headers.get('Age')) || 0) * 1000
+  // A cache on the way adds the copy's Age. Some keep its first Date, and others send the current one.
+  const date = parseDate(headers.get('Date') ?? '')
+  const ageMs = secondsToMs(headers.get('Age') ?? '') ?? 0
+  const hostTime = date === null ? null : { earliest: date, latest: date + ageMs }
   const retryAfter = headers.get('Retry-After') ?? ''
   const retryAt = parseDate(retryAfter)
-  const retryAfterMs = /^\d+$/.test(retryAfter) ? Number(retryAfter) * 1000 : retryAt && retryAt - (hostTime ?? now)
+  const retryAfterMs = secondsToMs(retryAfter) ?? (retryAt && retryAt - (date ?? now))
   return { validators: validatorsFrom(headers), hostTime, retryAfterMs }
 }
 
@@ -96,7 +99,8 @@ export function createFeedClient({ fetch, now, headers: commonHeaders }: Environ
     })
     const { ok, status, headers } = response
     onResponse?.(factsFrom(headers, now()))
-    if (status === 304) throw new FeedRejection({ reason: 'not-modified' })
+    const isConditional = Object.keys(validators ?? {}).length > 0
+    if (status === 304 && isConditional) throw new FeedRejection({ reason: 'not-modified' })
     if (!ok) throw new FeedRejection({ reason: 'http', status })
     const bytes = await readBody(response)
     // On Android an aborted body can end as if it were whole.

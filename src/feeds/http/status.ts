@@ -42,8 +42,9 @@ export function statusAfterFailure(
   now: Time
 ): FeedStatus {
   const retryAt = retryAfterMs === null ? null : now + Math.min(retryAfterMs, LONGEST_WAIT_MS)
-  const shown: FeedStatus = { ...status, lastStatus: 'error', lastError: fault, lastTriedAt: now, retryAt }
-  return counted ? { ...shown, consecutiveFailures: status.consecutiveFailures + 1, failingSince: status.failingSince ?? now } : shown
+  const shown: FeedStatus = { ...status, lastStatus: 'error', lastError: fault, retryAt }
+  if (!counted) return shown
+  return { ...shown, consecutiveFailures: status.consecutiveFailures + 1, failingSince: status.failingSince ?? now, lastTriedAt: now }
 }
 
 export const keepsFailing = ({ consecutiveFailures }: FeedStatus): boolean => consecutiveFailures >= FAILURES_BEFORE_PULL_SKIPS

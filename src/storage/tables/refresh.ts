@@ -1,4 +1,4 @@
-import { literal, nullable, number, object, picklist, record, string, variant } from 'valibot'
+import { literal, nullable, number, object, optional, picklist, record, string, variant } from 'valibot'
 import type { FeedStatus, RefreshRecord } from '@/src/types'
 import { orNull, plainTable } from './plainTable'
 
@@ -30,5 +30,5 @@ export const STATUSES = plainTable<FeedStatus>(
 export const LAST_REFRESH = plainTable<RefreshRecord>(
   'refresh',
   1,
-  object({ updatedAt: nullable(number()), rankedAt: nullable(number()), articleCount: orNull(number()) })
+  object({ clockOffset: optional(number(), 0), rankedAt: nullable(number()), articleCount: orNull(number()) })
 )

@@ -1,5 +1,5 @@
 import { createTestApp, stepTimeByHand, wait } from '../testing/testApp'
-import { feed, headline } from '../testing/feedFixtures'
+import { feed, headline, rssOf, START } from '../testing/feedFixtures'
 
 stepTimeByHand()
 
@@ -9,6 +9,7 @@ const FEEDS = [
   feed('paris', { region: 'europe', country: 'FR' }),
   feed('rome', { region: 'europe', country: 'IT' })
 ]
+const ROME = rssOf('rome', [headline(2)], START)
 const everyFeed = (answer) => Object.fromEntries(FEEDS.map(({ id }) => [id, answer]))
 
 async function phoneWith({ view = {}, answers = {}, off = [] }) {
@@ -35,7 +36,9 @@ test.each([
   ['sourcesFailing', { answers: everyFeed({ status: 500 }) }],
   ['offline', { answers: everyFeed('unreachable') }],
   ['offline', { view: { category: 'Sports' }, answers: everyFeed('unreachable') }],
-  ['nothingRecent', { answers: everyFeed({ status: 304 }) }]
+  ['nothingRecent', { answers: everyFeed(rssOf('empty', [], 0)) }],
+  ['noMatch', { view: { scope: 'country', country: 'IT', category: 'Tech' }, answers: { ...everyFeed({ status: 500 }), rome: ROME } }],
+  ['fewAnswered', { view: { category: 'Sports' }, answers: { world: { status: 500 }, paris: { status: 500 } } }]
 ])('%s: %j', async (reason, situation) => {
   const phone = await phoneWith(situation)
   expect(phone.headlines()).toEqual([])

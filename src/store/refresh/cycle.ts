@@ -1,45 +1,43 @@
 import { isDueAnotherTry } from '@/src/feeds/catalogue/health'
-import { keepsFailing, mustWait } from '@/src/feeds/http/status'
+import type { ClockRange } from '@/src/feeds/http/reader'
+import { mustWait } from '@/src/feeds/http/status'
 import type { Source, Time } from '@/src/types'
 
-/** The response time assumed for a feed that has never answered. */
-const USUAL_RESPONSE_MS = 1000
+import { hasFailed, isWave, type Attempt, type Failure } from './verdicts'
 
-const expectedMs = ({ lastStatus, responseMs }: Source): number =>
-  lastStatus === 'error' ? Number.MAX_VALUE : (responseMs ?? USUAL_RESPONSE_MS)
-const quickestFirst = (sources: Source[]): Source[] => sources.sort((a, b) => expectedMs(a) - expectedMs(b))
-
-/** From one timed refresh or pull to the next. Retries, and the fetch of a source that has just come on, belong to the cycle in force. */
+/** What is known since the last timed refresh or pull. Retries, and the fetch of a source that has just come on, add to it. */
 export class Cycle {
-  /** Sources that need no further request: they answered, or failed through their own fault. */
-  readonly settled = new Set<string>()
-  readonly answered = new Set<string>()
+  /** The ids of sources that need no further request. */
+  readonly settled: Set<string>
+  private readonly failures: Failure[] = []
+  private answerCount = 0
+  private readonly clocksByPublisher = new Map<string, ClockRange>()
 
-  /** A pull skips the sources that keep failing. */
-  restart(trigger: 'cycle' | 'pull', sources: Source[]): void {
-    this.settled.clear()
-    if (trigger === 'pull')
-      for (const source of sources) if (source.replaced || (source.enabled && keepsFailing(source))) this.settled.add(source.id)
+  constructor(skipped: Source[] = []) {
+    this.settled = new Set(skipped.map(({ id }) => id))
   }
 
-  noteAnswer(id: string): void {
-    this.settled.add(id)
-    this.answered.add(id)
+  note(attempt: Attempt): void {
+    if (hasFailed(attempt)) return void this.failures.push(attempt)
+    const { feed, outcome } = attempt
+    this.answerCount++
+    this.settled.add(feed.id)
+    if (outcome.hostClock) this.clocksByPublisher.set(feed.publisher, outcome.hostClock)
   }
 
-  noteDropped(id: string): void {
-    this.settled.delete(id)
-    this.answered.delete(id)
+  get hostClocks(): ClockRange[] {
+    return [...this.clocksByPublisher.values()]
   }
 
-  /** Quickest first, so that one slow host does not hold up the others. */
+  /** Every request counts, retries too, or a network that loses most of them would look sound once each feed had got through. */
+  get mostHostsFail(): boolean {
+    return this.failures.length > this.answerCount && isWave(this.failures)
+  }
+
+  /** The sources that are still to be asked. A replaced feed has its daily try only once the network has proved sound. */
   owed(sources: Source[], now: Time): Source[] {
-    const isWanted = (source: Source): boolean => source.enabled || (source.replaced && isDueAnotherTry(source, now))
-    return quickestFirst(sources.filter((source) => isWanted(source) && !this.settled.has(source.id) && !mustWait(source, now)))
-  }
-
-  /** A source that is on and has answered in this cycle, which can show whether the network works. */
-  knownToWork(sources: Source[]): Source | undefined {
-    return quickestFirst(sources.filter(({ id, enabled }) => enabled && this.answered.has(id) && this.settled.has(id)))[0]
+    const isNetworkSound = this.answerCount > 0 && !this.mostHostsFail
+    const isWanted = (source: Source): boolean => source.enabled || (source.replaced && isNetworkSound && isDueAnotherTry(source, now))
+    return sources.filter((source) => isWanted(source) && !this.settled.has(source.id) && !mustWait(source, now))
   }
 }

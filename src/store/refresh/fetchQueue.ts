@@ -1,21 +1,24 @@
-import { PARALLEL_FETCHES, type FeedOutcome } from '@/src/feeds/http/reader'
+import { wasTooSlow, type FeedOutcome, type ReadFeed } from '@/src/feeds/http/reader'
+import { MOST_AT_ONCE, type RequestLimit } from '@/src/feeds/http/requestLimit'
 import type { Source } from '@/src/types'
 
-import type { Attempt } from './verdicts'
+import { reachedHost, type Attempt } from './verdicts'
 
 interface Parts {
   /** The sources still wanted, in the order to ask them. Called before each request, so it may change as the queue runs. */
   wanted(): Source[]
-  read(source: Source, signal: AbortSignal): Promise<FeedOutcome>
+  readFeed: ReadFeed
+  limit: RequestLimit
   onAttempt(attempt: Attempt): void
 }
 
-/** The requests of one refresh, six at a time. It asks each source once, unless told to ask again. */
+/** The requests of one round. It asks each source once, and once more, alone, if its download ran out of time among others. */
 export class FetchQueue {
-  /** In the order that the requests started. A request under way is null. */
-  private readonly slots: (Attempt | null)[] = []
-  private readonly asked = new Set<string>()
-  private readonly underWay = new Map<string, Promise<void>>()
+  /** By source id, in the order that they started. A request under way is null. */
+  private readonly requests = new Map<string, Attempt | null>()
+  private readonly idsToAskAlone = new Set<string>()
+  private readonly turns = new Set<Promise<unknown>>()
+  private isWaitingForTurn = false
   private readonly controller = new AbortController()
 
   constructor(private readonly parts: Parts) {}
@@ -26,27 +29,29 @@ export class FetchQueue {
 
   /** The requests that have ended, in the order that they started. */
   get attempts(): Attempt[] {
-    return this.slots.filter((slot) => slot !== null)
+    return [...this.requests.values()].filter((attempt) => attempt !== null)
   }
 
-  /** The first requests, once they have all ended. */
-  get firstWave(): Attempt[] | null {
-    const wave = this.slots.slice(0, PARALLEL_FETCHES)
-    return wave.length === PARALLEL_FETCHES && wave.every((slot) => slot !== null) ? wave : null
+  get hasFirstWaveEnded(): boolean {
+    const wave = [...this.requests.values()].slice(0, MOST_AT_ONCE)
+    return wave.length === MOST_AT_ONCE && !wave.includes(null)
   }
 
   get progress(): { done: number; total: number } {
-    return { done: this.asked.size - this.underWay.size, total: this.asked.size + this.waiting().length }
+    return { done: this.attempts.length, total: this.requests.size + this.waiting().length }
   }
 
-  /** Starts as many requests as there is room for. */
+  /** Starts requests as the limit allows. The source is chosen when its turn comes, so only one turn is waited for at a time. */
   fill(): void {
-    if (!this.stopped) for (const source of this.waiting().slice(0, PARALLEL_FETCHES - this.underWay.size)) this.start(source)
+    if (this.isWaitingForTurn || !this.next()) return
+    this.isWaitingForTurn = true
+    const turn: Promise<unknown> = this.parts.limit.inTurn(() => this.takeTurn()).then(() => this.turns.delete(turn))
+    this.turns.add(turn)
   }
 
   /** Sources whose requests have ended may be asked again. */
   forgetEnded(): void {
-    for (const id of this.asked) if (!this.underWay.has(id)) this.asked.delete(id)
+    for (const { feed } of this.attempts) this.requests.delete(feed.id)
   }
 
   /** Requests under way are abandoned, and count as never made. */
@@ -54,28 +59,58 @@ export class FetchQueue {
     this.controller.abort()
   }
 
-  async untilEmpty(): Promise<void> {
-    for (this.fill(); this.underWay.size > 0;) await Promise.all(this.underWay.values())
+  get isEmpty(): boolean {
+    return this.turns.size === 0
   }
 
-  /** Asks a source apart from the queue, only to learn whether it answers. */
-  async answers(source: Source): Promise<boolean> {
-    return (await this.parts.read(source, this.controller.signal)).result !== 'failed'
+  async untilEmpty(): Promise<void> {
+    this.fill()
+    while (!this.isEmpty) await Promise.all(this.turns)
+  }
+
+  /** Asks a source apart from the queue, only to learn whether the network works. */
+  async reaches(source: Source): Promise<boolean> {
+    return reachedHost({ feed: source, outcome: await this.parts.limit.inTurn(() => this.read(source)) })
+  }
+
+  private read({ url, validators, country }: Source): Promise<FeedOutcome> {
+    return this.parts.readFeed(url, { signal: this.controller.signal, validators, country })
   }
 
   private waiting(): Source[] {
-    return this.parts.wanted().filter(({ id }) => !this.asked.has(id))
+    return this.parts.wanted().filter(({ id }) => !this.requests.has(id))
   }
 
-  private start(feed: Source): void {
-    const slot = this.slots.push(null) - 1
-    const request = this.parts.read(feed, this.controller.signal).then((outcome) => {
-      this.underWay.delete(feed.id)
-      if (this.stopped) return
-      this.parts.onAttempt((this.slots[slot] = { feed, outcome }))
-      this.fill()
-    })
-    this.asked.add(feed.id)
-    this.underWay.set(feed.id, request)
+  private next(): Source | undefined {
+    const idsUnderWay = [...this.requests.keys()].filter((id) => this.requests.get(id) === null)
+    if (this.stopped || idsUnderWay.some((id) => this.idsToAskAlone.has(id))) return undefined
+    return this.waiting().find(({ id }) => idsUnderWay.length === 0 || !this.idsToAskAlone.has(id))
+  }
+
+  private async takeTurn(): Promise<void> {
+    this.isWaitingForTurn = false
+    const source = this.next()
+    if (!source) return
+    const request = this.ask(source)
+    this.fill()
+    await request
+    this.fill()
+  }
+
+  private async ask(feed: Source): Promise<void> {
+    const { limit, onAttempt } = this.parts
+    const isAlone = limit.isOneAtATime || this.idsToAskAlone.has(feed.id)
+    this.requests.set(feed.id, null)
+    const outcome = await this.read(feed)
+    if (this.stopped) return
+    limit.adjustTo(outcome)
+    if (wasTooSlow(outcome) && !isAlone) {
+      this.requests.delete(feed.id)
+      this.idsToAskAlone.add(feed.id)
+    } else {
+      const attempt = { feed, outcome }
+      this.requests.set(feed.id, attempt)
+      onAttempt(attempt)
+    }
   }
 }

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check'
 
-import { feed, headline, HOUR, MINUTE, START, urlOf } from '../testing/feedFixtures'
+import { feed, headline, HOUR, MINUTE, rssOf, START, urlOf } from '../testing/feedFixtures'
 import { appWithFeeds, createTestApp, stepTimeByHand, until, wait } from '../testing/testApp'
 
 stepTimeByHand()
@@ -36,7 +36,7 @@ describe('acceptance 11: a failing feed', () => {
     await phone.refresh()
     expect(phone.headlines()).toEqual(expect.arrayContaining([BRIDGE, headline(1000)]))
     expect(phone.source('f0')).toMatchObject({ lastStatus: 'error', lastError, lastFetchedAt })
-    expect([phone.errors(), phone.state().problem]).toEqual([['f0'], null])
+    expect([phone.errors(), phone.status().problem]).toEqual([['f0'], null])
   })
 
   test('is skipped by a pull from its third failure on, and retried by the cycle', async () => {
@@ -177,6 +177,19 @@ describe('validators', () => {
     expect(phone.headlines()).not.toContain(FERRY)
     await wait(5000)
     expect(phone.headlines()).toContain(FERRY)
+  })
+
+  test('are not kept for a feed that was cut short, so its other half comes', async () => {
+    const phone = await createTestApp([feed('a')]).start()
+    const whole = rssOf('a', [FERRY, COMET], START)
+    const fetchFeed = phone.client.fetchFeed
+    phone.answer('a', whole)
+    phone.client.fetchFeed = (...request) => fetchFeed(...request).then((text) => text.slice(0, text.indexOf(COMET)))
+    await phone.refresh()
+    expect(phone.titles()).toEqual([FERRY])
+    phone.client.fetchFeed = fetchFeed
+    await phone.refresh()
+    expect(phone.titles()).toEqual([COMET, FERRY])
   })
 
   test('are not trusted when stored articles have gone missing', async () => {

@@ -16,38 +16,54 @@ export interface Schedule {
   replan(): void
 }
 
+/** What the reader has stored. Parts of it may have been unreadable at the start. */
+interface ReaderData {
+  /** Whether it is known which feeds are on. Until then none may be asked. */
+  areFeedsKnown(): boolean
+  readAgain(): Promise<void>
+}
+
 const FIRST_RETRY_MS = 5000
 const LONGEST_RETRY_MS = 60_000
 
-export function createSchedule(store: AppStore, now: () => Time, refresher: Refresher, beforeCycle: () => void): Schedule {
+export function createSchedule(store: AppStore, now: () => Time, refresher: Refresher, readerData: ReaderData): Schedule {
   let inForeground = false
   let lastCycleAt = -Infinity
   let retryMs = FIRST_RETRY_MS
   let cycleTimer: ReturnType<typeof setTimeout> | undefined
   let retryTimer: ReturnType<typeof setTimeout> | undefined
 
+  async function refresh(trigger: Trigger): Promise<number> {
+    if (!store.getState().loaded) return 0
+    clearTimeout(retryTimer)
+    if (!readerData.areFeedsKnown()) await readerData.readAgain()
+    else if (trigger !== 'owed') void readerData.readAgain()
+    const asked = readerData.areFeedsKnown() ? await refresher.refresh(trigger) : 0
+    planRetry()
+    planCycle()
+    return asked
+  }
+
+  /** The system can be wrong about being offline, and only a request can show it, even if no source is owed. */
+  const askAgain = (): void => void refresh(store.getState().offline && !refresher.hasOwedSources() ? 'cycle' : 'owed')
+
   function planRetry(): void {
     clearTimeout(retryTimer)
-    if (!refresher.hasOwedSources()) retryMs = FIRST_RETRY_MS
-    else if (inForeground) retryTimer = setTimeout(retry, retryMs)
+    const isNeeded = refresher.hasOwedSources() || store.getState().offline
+    if (!isNeeded) retryMs = FIRST_RETRY_MS
+    else if (inForeground && !refresher.isFetching()) retryTimer = setTimeout(retry, retryMs)
   }
 
   function retry(): void {
     retryMs = Math.min(2 * retryMs, LONGEST_RETRY_MS)
-    void refresh('owed')
+    askAgain()
   }
 
-  function refresh(trigger: Trigger): Promise<number> {
-    if (!store.getState().loaded) return Promise.resolve(0)
-    clearTimeout(retryTimer)
-    if (trigger !== 'owed') beforeCycle()
-    return refresher.refresh(trigger).finally(planRetry)
-  }
-
-  function runCycle(): void {
-    lastCycleAt = now()
-    void refresh('cycle')
-    planCycle()
+  /** The network may be back, so requests that hang on the old one are not waited for. */
+  function retryNow(): void {
+    retryMs = FIRST_RETRY_MS
+    if (store.getState().offline) refresher.interrupt()
+    askAgain()
   }
 
   function untilNextCycle(): number {
@@ -56,19 +72,13 @@ export function createSchedule(store: AppStore, now: () => Time, refresher: Refr
     return elapsed < 0 ? 0 : store.getState().preferences.refreshMinutes * millisecondsInMinute - elapsed
   }
 
+  /** On a slow link a round can outlast the interval. The cycle then waits for it, or the last feeds would never be reached. */
   function planCycle(): void {
     clearTimeout(cycleTimer)
-    if (!inForeground) return
-    if (untilNextCycle() <= 0) runCycle()
-    else cycleTimer = setTimeout(runCycle, untilNextCycle())
-  }
-
-  /** The network may be back, so requests that hang on the old one are not waited for. */
-  function tryAgain(): void {
-    const offline = store.getState().problem?.kind === 'offline'
-    retryMs = FIRST_RETRY_MS
-    if (offline) refresher.interrupt()
-    void refresh(offline && !refresher.hasOwedSources() ? 'cycle' : 'owed')
+    if (!inForeground || refresher.isFetching()) return
+    if (untilNextCycle() > 0) return void (cycleTimer = setTimeout(planCycle, untilNextCycle()))
+    lastCycleAt = now()
+    void refresh('cycle')
   }
 
   return {
@@ -76,7 +86,7 @@ export function createSchedule(store: AppStore, now: () => Time, refresher: Refr
     replan: planCycle,
     setForeground(foreground) {
       inForeground = foreground
-      if (foreground && untilNextCycle() > 0) tryAgain()
+      if (foreground && untilNextCycle() > 0) retryNow()
       planCycle()
       if (foreground) return
       clearTimeout(retryTimer)
@@ -85,7 +95,9 @@ export function createSchedule(store: AppStore, now: () => Time, refresher: Refr
     },
     setConnected(connected) {
       refresher.setConnected(connected)
-      if (connected && inForeground) tryAgain()
+      if (!inForeground) return
+      if (connected) retryNow()
+      else planRetry()
     }
   }
 }

@@ -16,16 +16,24 @@ export interface ScopeStatus {
   updatedAt: Time | null
 }
 
+/** An error from an earlier visit stands only once a refresh has ended without an answer from the source. */
+export function isFailing({ id, lastStatus }: Source, { failedIds, answeredIds, progress }: AppState): boolean {
+  return failedIds.includes(id) || (lastStatus === 'error' && !progress && !answeredIds.includes(id))
+}
+
 function updatedAtOf(sources: Source[]): Time | null {
   const newestFirst = sources.map(({ lastFetchedAt }) => lastFetchedAt ?? 0).sort((a, b) => b - a)
   return newestFirst[Math.floor(sources.length / 2)] || null
 }
 
-export function scopeStatus({ sources, preferences, problem }: AppState): ScopeStatus {
-  const inScope = enabledSources(sources).filter((source) => covers(source, preferences))
-  const answered = inScope.filter(({ lastStatus }) => lastStatus === 'ok').length
-  const failing = inScope.filter(({ lastStatus }) => lastStatus === 'error').length
-  const total = inScope.length
-  if (problem?.kind === 'offline') return { problem: 'offline', answered: 0, total, updatedAt: updatedAtOf(inScope) }
-  return { problem: failing > 0 && 2 * failing >= total ? 'unanswered' : null, answered, total, updatedAt: updatedAtOf(inScope) }
+export function scopeStatus(state: AppState): ScopeStatus {
+  const sources = enabledSources(state.sources).filter((source) => covers(source, state.preferences))
+  const failing = sources.filter((source) => isFailing(source, state)).length
+  const isUnanswered = failing > 0 && 2 * failing >= sources.length
+  return {
+    problem: state.offline ? 'offline' : isUnanswered ? 'unanswered' : null,
+    answered: sources.filter(({ id }) => state.answeredIds.includes(id)).length,
+    total: sources.length,
+    updatedAt: updatedAtOf(sources)
+  }
 }

@@ -1,5 +1,5 @@
-import { PARALLEL_FETCHES, type FeedOutcome } from '@/src/feeds/http/reader'
-import { publisherCount } from '@/src/stories/ranking/score'
+import { wasTooSlow, type FeedOutcome } from '@/src/feeds/http/reader'
+import { MOST_AT_ONCE } from '@/src/feeds/http/requestLimit'
 import type { Feed } from '@/src/types'
 
 export interface Attempt {
@@ -7,62 +7,85 @@ export interface Attempt {
   outcome: FeedOutcome
 }
 
-/**
- * Whose fault a failure is. 'feed' is shown on its row and counted. 'unsure' is shown but not counted.
- * 'network' leaves the feed's status as it was.
- */
-export type Blame = 'feed' | 'unsure' | 'network'
+export interface Failure extends Attempt {
+  outcome: Extract<FeedOutcome, { result: 'failed' }>
+}
 
-/** 'up' if a feed known to work has answered; 'down' if it has not, if the system says so, or if the app was suspended. */
-export type NetworkState = 'up' | 'down' | 'unknown'
+export interface Verdict extends Failure {
+  /** It goes on the feed's row. */
+  isShown: boolean
+  /** It brings the feed nearer to being skipped and replaced. */
+  isCounted: boolean
+  /** The feed is asked again before the next timed refresh. */
+  isRetried: boolean
+}
+
+/** What was known when a round of requests ended. */
+interface Circumstances {
+  isNetworkUp: boolean
+  mostHostsFail: boolean
+}
 
 /** What Wi-Fi login pages answer in place of a feed, besides a page or a redirect. */
 const LOGIN_STATUSES = [401, 403, 407, 511]
 
-const hasFailed = ({ outcome }: Attempt): boolean => outcome.result === 'failed'
-const isWave = (failures: Attempt[]): boolean => publisherCount(failures) >= PARALLEL_FETCHES
+export const hasFailed = (attempt: Attempt): attempt is Failure => attempt.outcome.result === 'failed'
+export const countPublishers = (feeds: Feed[]): number => new Set(feeds.map(({ publisher }) => publisher)).size
 
-/** Whether the feed's own host may never have been reached. */
-function mayBeTheNetwork({ outcome }: Attempt): boolean {
-  if (outcome.result !== 'failed') return false
-  return outcome.fault.reason === 'http' ? LOGIN_STATUSES.includes(outcome.fault.status) : outcome.fault.reason !== 'too-large'
+const publishersOf = (attempts: Attempt[]): number => countPublishers(attempts.map(({ feed }) => feed))
+const gotNoReply = ({ outcome }: Attempt): boolean =>
+  outcome.result === 'failed' && outcome.fault.reason === 'unreachable' && !wasTooSlow(outcome)
+
+/** As many publishers as can be asked at once. */
+export const isWave = (attempts: Attempt[]): boolean => publishersOf(attempts) >= MOST_AT_ONCE
+
+/** False for whatever a dead network or a login page could have caused. */
+export function reachedHost({ outcome }: Attempt): boolean {
+  if (outcome.result !== 'failed' || wasTooSlow(outcome)) return true
+  const { fault } = outcome
+  return fault.reason === 'http' ? !LOGIN_STATUSES.includes(fault.status) : fault.reason === 'too-large'
 }
 
-/** The runs of failures, with an empty one wherever two answers are neighbours. */
-function runsOfFailures(attempts: Attempt[]): Attempt[][] {
-  const runs: Attempt[][] = [[]]
+/** The runs of failures between answers, and the one that follows the last answer. Any of them may be empty. */
+function runsOfFailures(attempts: Attempt[]): { earlier: Failure[][]; last: Failure[] } {
+  const earlier: Failure[][] = []
+  let last: Failure[] = []
   for (const attempt of attempts) {
-    if (hasFailed(attempt)) runs[runs.length - 1].push(attempt)
-    else runs.push([])
+    if (hasFailed(attempt)) last.push(attempt)
+    else {
+      earlier.push(last)
+      last = []
+    }
   }
-  return runs
+  return { earlier, last }
 }
 
 /** One publisher's page in place of its feed says nothing of the network. */
-export function isOffline(attempts: Attempt[]): boolean {
-  const isUnreachable = ({ outcome }: Attempt): boolean => outcome.result === 'failed' && outcome.fault.reason === 'unreachable'
-  return attempts.every(mayBeTheNetwork) && (publisherCount(attempts) > 1 || attempts.some(isUnreachable))
+export function looksOffline(attempts: Attempt[]): boolean {
+  return !attempts.some(reachedHost) && (publishersOf(attempts) > 1 || attempts.some(gotNoReply))
 }
 
-/** Whether the last failures could be the network's, which asking a feed known to work would settle. */
+/** Whether the network may have been down when the last requests failed. */
 export function endsInDoubt(attempts: Attempt[]): boolean {
-  const last = runsOfFailures(attempts).pop()!
-  return isWave(last) || (last.length > 0 && attempts.every(mayBeTheNetwork))
+  const { last } = runsOfFailures(attempts)
+  return isWave(last) || (last.length > 0 && !attempts.some(reachedHost))
 }
 
-/** Takes a refresh's attempts in the order that they started, and what was known of the network once they had ended. */
-export function blameFor(attempts: Attempt[], network: NetworkState): Map<Attempt, Blame> {
-  const noneReached = attempts.every(mayBeTheNetwork)
-  const isLone = publisherCount(attempts) === 1 && network === 'unknown'
-  const blames = new Map<Attempt, Blame>()
-  runsOfFailures(attempts).forEach((run, index, runs) => {
-    const isLast = index === runs.length - 1
-    const isShared = isWave(run)
-    for (const attempt of run) {
-      const isOwn = !mayBeTheNetwork(attempt)
-      const isExcused = isShared || noneReached || (isLast && network === 'down' && !isOwn)
-      blames.set(attempt, !isExcused || (isLast && network === 'up') ? 'feed' : isOwn || isLone ? 'unsure' : 'network')
-    }
+/** A wave of failures in a row is an outage that has passed. The last failures are one if the network is still down. */
+function failuresInOutage(attempts: Attempt[], isNetworkUp: boolean): Set<Failure> {
+  const { earlier, last } = runsOfFailures(attempts)
+  return new Set([...earlier.filter(isWave).flat(), ...(isNetworkUp ? [] : last)])
+}
+
+/** Takes a round's attempts in the order that they started. */
+export function judgeFailures(attempts: Attempt[], { isNetworkUp, mostHostsFail }: Circumstances): Verdict[] {
+  const inOutage = failuresInOutage(attempts, isNetworkUp)
+  const isLonePublisher = publishersOf(attempts) === 1
+  return attempts.filter(hasFailed).map((failure) => {
+    const isShared = mostHostsFail || inOutage.has(failure)
+    const isCounted = isNetworkUp && !isShared && !wasTooSlow(failure.outcome)
+    const isShown = isLonePublisher || reachedHost(failure) || !inOutage.has(failure)
+    const isRetried = !isShown || (!isCounted && gotNoReply(failure))
+    return { ...failure, isShown, isCounted, isRetried }
   })
-  return blames
 }

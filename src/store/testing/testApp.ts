@@ -6,6 +6,7 @@ import { createFaultyStore } from '@/src/storage/testing/faultyStore'
 import { createSlicedRunner } from '@/src/work'
 
 import { createApp } from '../app'
+import { scopeStatus } from '../refresh/scopeStatus'
 import { feed, headline, MINUTE, rssOf, START, urlOf } from './feedFixtures'
 
 export const VIEWPORT = { width: 390, height: 580 }
@@ -57,6 +58,7 @@ export function createTestApp(catalogue, overrides = {}, stored = {}) {
     titles: () => [...phone.state().news.articles.values()].map(({ title }) => title).sort(),
     source: (id) => phone.state().sources.find((source) => source.id === id),
     errors: () => phone.state().sources.flatMap(({ id, lastStatus }) => (lastStatus === 'error' ? [id] : [])),
+    status: () => scopeStatus(phone.state()),
     emptyReason: () => phone.state().board.emptyReason,
     answer: (id, answer) => (client.answers[urlOf(id)] = answer),
     publish(id, ...items) {
@@ -69,6 +71,7 @@ export function createTestApp(catalogue, overrides = {}, stored = {}) {
       const time = Date.now()
       jest.clearAllTimers()
       jest.setSystemTime(time)
+      client.bodiesUnderWay = 0
       const run = createSlicedRunner()
       phone.app = createApp({
         client: forThisLaunch(client, ['fetchFeed']),
