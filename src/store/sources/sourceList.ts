@@ -1,6 +1,6 @@
 import { followAddressChanges } from '@/src/feeds/catalogue/addressChanges'
 import { deadFeedIds } from '@/src/feeds/catalogue/health'
-import { keepsFailing, NEVER_FETCHED } from '@/src/feeds/http/status'
+import { NEVER_FETCHED } from '@/src/feeds/http/status'
 import type { CatalogueEntry, Feed, FeedStatus, Home, Source, SourceChoices } from '@/src/types'
 
 import type { AppState, AppStore, Services } from '../state'
@@ -27,12 +27,6 @@ interface BuiltIn {
 export const enabledSources = (sources: Source[]): Source[] => sources.filter(({ enabled }) => enabled)
 
 export const isFull = (sources: Source[]): boolean => enabledSources(sources).length >= MAX_ENABLED_SOURCES
-
-/** The sources that a refresh can be expected to hear from, with the given statuses. */
-export const workingSources = (sources: Source[], statuses: Record<string, FeedStatus>): Source[] =>
-  enabledSources(sources)
-    .map((source) => ({ ...source, ...statuses[source.id] }))
-    .filter((source) => !keepsFailing(source))
 
 function shortName(name: string): string {
   const characters = [...name]

@@ -160,7 +160,7 @@ describe('adding a feed', () => {
 
   test('judges what is recent by the hosts’ clock', async () => {
     const phone = await phoneWithBlog()
-    phone.client.hostTime = () => Date.now()
+    phone.client.hostTime = () => ({ earliest: Date.now(), latest: Date.now() })
     phone.clockError = 100 * HOUR
     await phone.refresh()
     expect(await add(phone)).toMatchObject({ result: 'added', hasRecentItems: true })
