@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native'
 import { Icon, Text } from 'react-native-paper'
 import { useShallow } from 'zustand/react/shallow'
 
+import { useAnnouncement } from '@/src/hooks/useAnnouncement'
 import { useNow } from '@/src/hooks/useNow'
 import { useOnScreen } from '@/src/hooks/useOnScreen'
 import { refreshText, warningOf } from '@/src/locales/refreshText'
@@ -25,12 +26,14 @@ export function RefreshStatus(): ReactElement {
   const storiesFrom = useApp((state) => (state.board?.stories.length ? (status.updatedAt ?? state.rankedAt) : null))
   const now = useNow(1000, useOnScreen())
 
-  const banner = status.problem === 'offline' && storiesFrom !== null && t('board.offline', { time: clockTime(storiesFrom, now) })
+  const banner = status.problem === 'offline' && storiesFrom !== null ? t('board.offline', { time: clockTime(storiesFrom, now) }) : null
   const warning = banner ? null : warningOf(status, clockOffset)
+  // The count of sources changes with each answer, so it is left out of what is spoken.
+  useAnnouncement(warning?.kind === 'unanswered' ? t('empty.fewAnswered') : (banner ?? warning?.text ?? null))
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={Boolean(banner)}>
+      <View aria-hidden={banner !== null}>
         <View>
           <Text role="heading" variant="titleLarge" {...ONE_LINE} style={warning && styles.unseen}>
             {t('board.title')}
@@ -38,7 +41,7 @@ export function RefreshStatus(): ReactElement {
           {warning && (
             <View role="alert" style={[StyleSheet.absoluteFill, styles.row]}>
               <Icon source={WARNING_ICONS[warning.kind]} size={18} color={colors.error} />
-              <Text variant="labelMedium" {...ONE_LINE} adjustsFontSizeToFit style={[styles.fill, { color: colors.error }]}>
+              <Text variant="labelMedium" maxFontSizeMultiplier={HEADER_FONT_SCALE} style={[styles.warning, { color: colors.error }]}>
                 {warning.text}
               </Text>
             </View>
@@ -63,6 +66,8 @@ export function RefreshStatus(): ReactElement {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   unseen: { opacity: 0 },
+  // Two lines take the height of the title.
+  warning: { flex: 1, lineHeight: 14 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   banner: { position: 'absolute', inset: -2, paddingHorizontal: 12, borderRadius: 8 }
 })

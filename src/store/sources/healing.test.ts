@@ -66,6 +66,14 @@ test('days without a network replace nothing', async () => {
   expect(phone.state().sources.filter(({ replaced }) => replaced)).toEqual([])
 })
 
+test('days on which four feeds in five time out replace nothing', async () => {
+  const phone = await reader()
+  await phone.visit(1)
+  const hanging = phone.state().sources.filter(({ enabled }, index) => enabled && index % 5 > 0)
+  await phone.visit(5, Object.fromEntries(hanging.map(({ id }) => [id, 'hang'])))
+  expect([phone.errors().length, phone.state().sources.filter(({ replaced }) => replaced)]).toEqual([hanging.length, []])
+})
+
 test('a country’s last feeds stay on, since none can take their place', async () => {
   const phone = await reader()
   const own = CATALOGUE.filter(({ country }) => country === 'FJ')
