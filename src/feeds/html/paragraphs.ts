@@ -3,13 +3,13 @@ import { CDATA_END, CDATA_START, MAX_READ } from '../xml/values'
 import { entityAt, type Entity } from './entities'
 import { MarkupReader, type Role } from './markup'
 
-const WORD = /[^\0- &<\]\x7f-\xa0\u2028\u2029]+/.source
-/** Words with single spaces between them, and about as many as a summary takes. */
-const WORDS = new RegExp(`${WORD}(?: ${WORD}){0,55}`, 'y')
-const NOT_PLAIN_LINE = anythingBut(`${WORD}(?: ${WORD})*`)
+/** Text that needs no change, but for doubled spaces: all but controls, unusual spaces, "&", "<" and "]". */
+const PLAIN = /[\^-~ -%'-;=-\\\xa1-\u2027\u202a-\uffff]/.source
+/** About as much as a summary takes. */
+const PLAIN_RUN = new RegExp(`${PLAIN}{1,340}`, 'y')
+const NOT_ALL_PLAIN = anythingBut(`${PLAIN}*`)
 const SPACES = /\s+/y
 const BARE_LESS: Entity = { length: 1, text: '<' }
-const LINE_FEED = 10
 const AMPERSAND = 38
 const LESS = 60
 const CLOSING_BRACKET = 93
@@ -17,8 +17,16 @@ const CLOSING_BRACKET = 93
 const isSpace = (code: number): boolean => code === 32 || (code >= 9 && code <= 13) || code === 0xa0 || code === 0x2028 || code === 0x2029
 const isBlank = (code: number): boolean => code <= 32 || (code >= 0x7f && (code < 0xa0 || isSpace(code)))
 
-/** Whether the content is already one tidy line of plain text, as most titles and many summaries are. */
-export const isPlainLine = (content: string): boolean => !NOT_PLAIN_LINE.test(content)
+/** Whether the content is already one tidy line of plain text, as most titles are. */
+export const isPlainLine = (content: string): boolean => !NOT_ALL_PLAIN.test(content) && !content.includes('  ')
+
+/** The words from this place on that have single spaces between them. */
+function wordsAt(content: string, at: number): string {
+  PLAIN_RUN.lastIndex = at
+  const run = PLAIN_RUN.exec(content)![0]
+  const gap = run.indexOf('  ')
+  return gap >= 0 ? run.slice(0, gap) : run[run.length - 1] === ' ' ? run.slice(0, -1) : run
+}
 
 export interface Link {
   /** Its place in the paragraph's text. */
@@ -42,6 +50,8 @@ export interface Paragraph {
   links: Link[]
   /** Where the first tag or new line falls, or 0. */
   firstBreak: number
+  /** Where the source's lines end, in a paragraph that follows a picture. */
+  lineEnds: number[]
   /** Where the last inline element other than a link opens, or -1. */
   lastElement: number
   /** Where the last `<time>` opens and closes, or -1. */
@@ -62,6 +72,7 @@ export class ParagraphReader implements Paragraph {
   inFigure = false
   links: Link[] = []
   firstBreak = 0
+  lineEnds: number[] = []
   lastElement = -1
   timeStart = -1
   timeEnd = -1
@@ -98,9 +109,9 @@ export class ParagraphReader implements Paragraph {
     this.lastElement = this.timeStart = this.timeEnd = -1
     if (this.endedBy === 'figure') this.inFigure = !this.markup.closing
     if (this.links.length > 0) this.links = []
+    if (this.lineEnds.length > 0) this.lineEnds = []
     if (this.openLink) this.openLink = { start: 0, end: 0, tag: this.openLink.tag }
-    if (this.at === 0 && this.size <= length && isPlainLine(this.content)) this.takeAsWritten()
-    else this.readUpTo(length)
+    this.readUpTo(length)
     return this.length > 0
   }
 
@@ -136,11 +147,11 @@ export class ParagraphReader implements Paragraph {
       } else if (isBlank(code)) {
         if (!isSpace(code)) continue
         spaced = true
-        if (code === LINE_FEED) this.firstBreak ||= written
         if (end < size && isSpace(content.charCodeAt(end))) end = endOfMatch(SPACES, content, at)
+        if (written > 0 && content.slice(at, end).includes('\n')) this.takeLineEnd(written)
       } else {
-        end = endOfMatch(WORDS, content, at)
-        piece = content.slice(at, end)
+        piece = wordsAt(content, at)
+        end = at + piece.length
       }
       if (!piece) continue
       text = !written ? piece : spaced ? text + ' ' + piece : text + piece
@@ -158,10 +169,9 @@ export class ParagraphReader implements Paragraph {
     this.whole = ended || at >= size
   }
 
-  private takeAsWritten(): void {
-    this.text = this.content
-    this.length = this.at = this.size
-    this.whole = true
+  private takeLineEnd(place: number): void {
+    this.firstBreak ||= place
+    if (this.afterPicture) this.lineEnds.push(place)
   }
 
   /** Notes the tag that starts at `start` in the content and falls at `place` in the text. True if it ends the paragraph. */

@@ -1,6 +1,6 @@
 import type { Link } from '../html/paragraphs'
 import { bareValue } from '../xml/values'
-import { haveSameLetters, startsLowerCase } from './sentences'
+import { haveSameLetters, nextSentence } from './sentences'
 
 /** What a summary is compared with. */
 export interface Headline {
@@ -16,7 +16,7 @@ export interface Headline {
 const SPELLING_SLACK = 6
 const TARGET = /href=["']?([^"'\s>]*)/i
 const BEFORE_OUTLET = / [-–—|]$/
-const AFTER_TITLE = /^(?:[.:] | ?[-–—|] |[。：] ?)/
+const BAR = /^ ?[|｜] /
 
 /** Aggregators write "Headline - Outlet". */
 export function withoutOutlet(title: string, outlet: string): string {
@@ -27,21 +27,18 @@ export function withoutOutlet(title: string, outlet: string): string {
 }
 
 const isSpelling = (text: string, title: string): boolean =>
-  Math.abs(text.length - title.length) <= SPELLING_SLACK && text !== '' && (text === title || haveSameLetters(text, title))
-
-/** Whether a text of this length may be the title, with or without its outlet. */
-export const mayBeTitle = (length: number, { title, outlet }: Headline): boolean =>
-  length <= title.length + outlet.length + 1 + SPELLING_SLACK && length >= title.length - SPELLING_SLACK
+  Math.abs(text.length - title.length) <= SPELLING_SLACK && text !== '' && haveSameLetters(text, title)
 
 export const isTitle = (text: string, { title, outlet }: Headline): boolean =>
   isSpelling(text, title) || (outlet !== '' && isSpelling(text, `${title} ${outlet}`))
 
-/** What follows a title that is a sentence of its own at the start of the text. Null if the sentence goes on. */
+/** What follows a title that is a sentence of its own at the start of the text. Null if the sentence goes on, as it may after a dash. */
 export function afterTitle(text: string, title: string): string | null {
-  if (text.charCodeAt(0) !== title.charCodeAt(0) || !text.startsWith(title)) return null
+  if (!text.startsWith(title)) return null
   const rest = text.slice(title.length)
-  const separator = AFTER_TITLE.exec(rest)?.[0] ?? (/[!?！？؟]$/.test(title) && rest.charAt(0) === ' ' ? ' ' : null)
-  return separator && !startsLowerCase(rest.slice(separator.length)) ? rest.slice(separator.length) : null
+  if (BAR.test(rest)) return rest.replace(BAR, '')
+  const next = nextSentence(text, title.length - 1)
+  return next >= 0 && next <= title.length + '. '.length ? text.slice(next) : null
 }
 
 /** Without the site, which a link may leave out, and without the fragment or a final slash. */

@@ -1,20 +1,21 @@
 // What publishers put before the story: the headline again, a byline, a date or a caption.
 import type { Paragraph } from '../html/paragraphs'
-import { afterTitle, isTitle, mayBeTitle, type Headline } from './headline'
+import { isCreditLine } from './credits'
+import { afterTitle, isTitle, type Headline } from './headline'
 import { isNames } from './names'
-import { BYLINE, mayBeByline } from './phrases'
+import { BYLINE } from './phrases'
 import { endsSentence, startsLowerCase } from './sentences'
 
 const LONGEST_DATE_LINE = 120
 const CAPTION_START = '[caption'
 const CAPTION_END = '[/caption]'
-const OPENING_BRACKET = 91
 const SEPARATOR = /^[\s.:|–—-]*/
+const DASH_OR_COLON = /^ ?[:–—-]/
 const GOES_ON = /^(?:[,;]|['’]s\b)/
 
 /** A byline names at least two words, which tells it from "By Monday". */
 function withoutByline(text: string): string {
-  const match = mayBeByline(text) && BYLINE.exec(text)
+  const match = BYLINE.exec(text)
   if (!match) return text
   const names = match[1]
   const rest = text.slice(match[0].length)
@@ -31,26 +32,32 @@ function isDateLine({ text, timeStart, timeEnd }: Paragraph, from: number): bool
 function afterFirstBreak(paragraph: Paragraph, headline: Headline): string | null {
   const { text, firstBreak } = paragraph
   const opening = text.slice(0, firstBreak)
-  if (!isTitle(opening, headline) && withoutByline(opening)) return null
+  const opensWithTitle = isTitle(opening, headline)
+  if (!opensWithTitle && withoutByline(opening)) return null
   if (isDateLine(paragraph, firstBreak)) return ''
+  if (opensWithTitle && DASH_OR_COLON.test(text.slice(firstBreak))) return null
   const rest = text.slice(firstBreak).replace(SEPARATOR, '')
   return startsLowerCase(rest) || GOES_ON.test(rest) ? null : rest
 }
 
-/** One cheap test for all the rules here, since most paragraphs start with the story. */
-function mayHaveOpening({ text, length, firstBreak, timeStart }: Paragraph, headline: Headline): boolean {
-  if (timeStart >= 0 || (firstBreak > 0 && firstBreak < length) || mayBeTitle(length, headline)) return true
-  const first = text.charCodeAt(0)
-  return first === headline.title.charCodeAt(0) || first === OPENING_BRACKET || mayBeByline(text)
+/** Under a picture, plain text may have a line for the caption and one for the credit. Where they end, or 0. */
+function endOfCaptionLines({ text, lineEnds }: Paragraph): number {
+  const [firstEnd, secondEnd = text.length] = lineEnds
+  const first = text.slice(0, firstEnd)
+  if (startsLowerCase(text.slice(firstEnd).trimStart())) return 0
+  if (isCreditLine(first, '')) return firstEnd
+  const storyGoesOn = startsLowerCase(text.slice(secondEnd).trimStart())
+  return !storyGoesOn && isCreditLine(text.slice(firstEnd, secondEnd).trim(), first) ? secondEnd : 0
 }
 
 /** Where the story starts in a paragraph. Its length if it holds none. */
 export function startOfStory(paragraph: Paragraph, headline: Headline): number {
-  if (!mayHaveOpening(paragraph, headline)) return 0
   const { text, firstBreak } = paragraph
   if (isTitle(text, headline) || isDateLine(paragraph, 0)) return text.length
   // WordPress leaves its own mark for a caption in some excerpts.
   if (text.startsWith(CAPTION_START) && text.includes(CAPTION_END)) return text.indexOf(CAPTION_END) + CAPTION_END.length
+  const captionEnd = paragraph.afterPicture && paragraph.lineEnds.length > 0 ? endOfCaptionLines(paragraph) : 0
+  if (captionEnd > 0) return captionEnd
   const rest =
     (firstBreak > 0 && firstBreak < text.length ? afterFirstBreak(paragraph, headline) : null) ?? afterTitle(text, headline.title)
   return text.length - withoutByline(rest ?? text).length

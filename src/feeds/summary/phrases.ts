@@ -46,19 +46,18 @@ const PICTURE = anyOf(`
 /** "Photo: Ann Sample" or "(Foto: Agency)". The group is the name. */
 export const PICTURE_CREDIT = new RegExp(`^[[(（]?(?:${PICTURE} ?[:：/=]|photo by |fot\\.) ?(.+)$`, 'i')
 
-/** Each starts with two plain letters, which `mayBeByline` goes by. */
-const BY_WORDS =
-  'By | by | BY | Written [Bb]y | Von | Par | Por | Di | Door | Av | Af | Oleh | Autor ?: | Author ?: | Автор ?: | Text ?: | Tekst ?: | Yazan ?:'
-const BY = anyOf(BY_WORDS)
+/** Agencies, and what a credit says of a picture that none took. */
+export const PICTURE_SOURCE = new RegExp(
+  `^©|(?:^|/ ?|via )${anyOf(`
+    Getty Images | Reuters | REUTERS | AFP | AP(?: Photo)? | EPA | EFE | dpa | ANSA | PAP | Imago | IMAGO | Shutterstock | iStock | Unsplash | Pixabay
+    Handout | Supplied | Reprodução | Divulgação | Arquivo [Pp]essoal | Archivo | Cortesía | Gentileza`)}(?:$| ?/)`
+)
 
-const firstTwoOf = (text: string): number => (text.charCodeAt(0) << 14) ^ text.charCodeAt(1)
-const BY_STARTS = new Set(BY_WORDS.split(' | ').map(firstTwoOf))
-
-/** Two characters rule out most texts, at a fraction of the pattern's cost. */
-export const mayBeByline = (text: string): boolean => text.length > 1 && BY_STARTS.has(firstTwoOf(text))
+const BY = anyOf(`
+  By | by | BY | Written [Bb]y | Von | Par | Por | Di | Door | Av | Af | Oleh | Autor ?: | Author ?: | Автор ?: | Text ?: | Tekst ?: | Yazan ?:`)
 
 /** "By", then the names as the group, up to the end, a dash or a full stop that is not an initial's. */
 export const BYLINE = new RegExp(`^${BY} (.{3,100}?)(?:$| [|–—-] |(?<=[^A-Z][^A-Z.])\\.(?: |$))`)
 
 /** Lower-case words that names and lists of names hold. */
-export const WITHIN_NAMES = new Set('and the in for und et y e en och og i dan и de del da di la le van von der al bin'.split(' '))
+export const WITHIN_NAMES = new Set('and the in for und et y e en och og i dan и de del da di la le van von der al bin via'.split(' '))

@@ -1,12 +1,10 @@
-import { anythingBut } from '../patterns'
-import { isAsciiLetter } from '../xml/nameKeys'
-
 // Written without \p{…}, which Babel expands into very large classes for Hermes.
 const PUNCTUATION = '\\s!-/:-@[-`{-~\\xa1-\\xbf،؛؟۔।॥၊။።\\u2000-\\u2bff\\u3000-\\u3003\\u3008-\\u301f！（），．：；？＞｜'
 const NOT_LETTERS = new RegExp(`[${PUNCTUATION}]+`, 'g')
-const LETTER = new RegExp(`[^${PUNCTUATION}]`)
+const NO_LETTERS = new RegExp(`^[${PUNCTUATION}]*$`)
 
-const SENTENCE_END = /[.!?…؟।۔።။]["'”“’»)\]]? |[。！？…][」』）\]]? ?/g
+/** A space follows the stop, except in Chinese and Japanese. One class comes first, which Hermes searches for twice as fast. */
+const SENTENCE_END = /[.!?…؟।۔።။。！？](?:(?<![。！？])["'”“’»)\]]? |(?<=[。！？…])[」』）\]]? ?)/g
 /** An initial, a rank or a month, whose full stop ends no sentence. */
 const ABBREVIATION =
   /(?:^|[ .(])(?:[A-ZА-Я]|Mrs?|Ms|Mme|MM|Dra?|Prof|Sra?|St|Mt|Jr|Gov|Sen|Rep|Gen|Col|Lt|Sgt|Capt|Rev|No|Nr|vs?|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)$/
@@ -14,7 +12,6 @@ const LONGEST_ABBREVIATION = 6
 const ELLIPSIS_AT_END = /(?:…|\.\.)[\])]?$/
 const FULL_STOPS = '.。．।۔።။'
 const STOPS = `${FULL_STOPS}!?…！？؟`
-const HAS_STOP = anythingBut(`[^${STOPS}]*`)
 const CLOSERS = '"\'”“’»«)]」』）'
 const OTHER_ENDINGS = ':;,：；，、،؛-–—'
 /** Thai ends a sentence with a space alone. */
@@ -25,24 +22,24 @@ const STOP_BY_SCRIPT: [RegExp, string][] = [
   [/[\u1200-\u137f]/, '።'],
   [/[\u0e00-\u0e7f]/, '']
 ]
-const FIRST_WITH_OWN_STOP = '\u0900'
-const COMPARED_START = 16
 
 /** A text without its case, spaces and punctuation, for comparing. Feeds often spell these differently in a title and a summary. */
 export const lettersOf = (text: string): string => text.toLowerCase().replace(NOT_LETTERS, '')
 
-/** False if two different letters are where the texts first part, which rules out most pairs at a fraction of the cost. */
-function startAlike(a: string, b: string): boolean {
-  let at = 0
-  while (at < COMPARED_START && a[at] === b[at]) at++
-  const inA = a.charAt(at)
-  const inB = b.charAt(at)
-  return inA.toLowerCase() === inB.toLowerCase() || !hasLetters(inA) || !hasLetters(inB)
+export const hasLetters = (text: string): boolean => !NO_LETTERS.test(text)
+
+/** Whether `lettersOf` would give the same for both. It stops at the first difference. */
+export function haveSameLetters(a: string, b: string): boolean {
+  for (let inA = 0, inB = 0; inA < a.length || inB < b.length;) {
+    const areAlike = a.charAt(inA).toUpperCase() === b.charAt(inB).toUpperCase()
+    const passesA = areAlike || (inA < a.length && !hasLetters(a[inA]))
+    const passesB = areAlike || (inB < b.length && !hasLetters(b[inB]))
+    if (!passesA && !passesB) return false
+    if (passesA) inA++
+    if (passesB) inB++
+  }
+  return true
 }
-
-export const haveSameLetters = (a: string, b: string): boolean => startAlike(a, b) && lettersOf(a) === lettersOf(b)
-
-export const hasLetters = (text: string): boolean => text !== '' && (isAsciiLetter(text.charCodeAt(0)) || LETTER.test(text))
 
 export const startsLowerCase = (text: string): boolean => text !== '' && text.charAt(0) !== text.charAt(0).toUpperCase()
 
@@ -55,13 +52,10 @@ function lastMark(text: string): string {
   return at < 0 ? ' ' : text.charAt(at)
 }
 
-export const endsSentence = (text: string): boolean => text.charAt(text.length - 1) === '.' || STOPS.includes(lastMark(text))
+export const endsSentence = (text: string): boolean => STOPS.includes(lastMark(text))
 
 /** An ellipsis is no full stop. */
 export const endsInFullStop = (text: string): boolean => FULL_STOPS.includes(lastMark(text)) && !text.endsWith('..')
-
-/** A quick test before `nextSentence`, since a sentence can start only after a stop. */
-export const hasStopBeforeEnd = (text: string, from: number): boolean => HAS_STOP.test(text.slice(from, -1))
 
 /** Where the first sentence that starts after `from` does, or -1. */
 export function nextSentence(text: string, from: number): number {
@@ -84,8 +78,7 @@ export function wholeSentences(text: string): string {
 
 /** The text with a full stop, unless it already ends in punctuation. */
 export function withStop(text: string): string {
-  if (text.charAt(text.length - 1) === '.') return text
   const last = lastMark(text)
   if (STOPS.includes(last) || OTHER_ENDINGS.includes(last)) return text
-  return text + ((last >= FIRST_WITH_OWN_STOP ? STOP_BY_SCRIPT.find(([script]) => script.test(last))?.[1] : undefined) ?? '.')
+  return text + (STOP_BY_SCRIPT.find(([script]) => script.test(last))?.[1] ?? '.')
 }

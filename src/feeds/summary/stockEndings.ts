@@ -1,22 +1,16 @@
 // Endings that are known by their words: "Read more", a picture's credit and a copyright notice.
+import { isCredit } from './credits'
 import { isNames } from './names'
-import { COPYRIGHT_NOTICE, PICTURE_CREDIT, READ_MORE } from './phrases'
-import { hasStopBeforeEnd, nextSentence, startsLowerCase } from './sentences'
+import { COPYRIGHT_NOTICE, READ_MORE } from './phrases'
+import { nextSentence, startsLowerCase } from './sentences'
 
 const LONGEST_ENDING = 48
-/** Two or three words that start with a capital and end in dots or an arrow. */
-const MARKED_WORDS = / ([A-ZÀ-ÞА-Я][^\sA-Z]+(?: [^\sA-Z]+){1,2}? ?(?:\.\.\.|…|»|→|>>?))$/
-const CLOSING_MARKS = '.…»→>'
-const LONGEST_MARKED_WORDS = 28
+/** Two or three words that start with a capital and end in dots or an arrow. It is matched backwards from the text's end. */
+const MARKED_WORDS = /(?<= ([A-ZÀ-ÞА-Я][^\sA-Z]+(?: [^\sA-Z]+){1,2}? ?(?:\.\.\.|[…»→>])))/y
 
 export function isReadMore(text: string): boolean {
   const match = READ_MORE.exec(text)
   return match !== null && isNames(match[1] ?? '')
-}
-
-export function isCredit(text: string): boolean {
-  const match = PICTURE_CREDIT.exec(text)
-  return match !== null && isNames(match[1].replace(/\S+/, ''))
 }
 
 const isStockEnding = (text: string): boolean =>
@@ -27,12 +21,9 @@ export function endBeforeStockEnding(text: string): number {
   const { length } = text
   const from = length > LONGEST_ENDING ? length - LONGEST_ENDING : 0
   if (text[0] === '©') return 0
-  const last = text[length - 1]
-  const endsInOneDot = last === '.' && text[length - 2] !== '.'
-  // Most summaries end in a long sentence, and this shows it without a pattern.
-  if (from > 0 && endsInOneDot && !text.includes('. ', from)) return length
-  const firstStart = from && (hasStopBeforeEnd(text, from) ? nextSentence(text, from) : -1)
+  const firstStart = from && nextSentence(text, from)
   for (let start = firstStart; start >= 0; start = nextSentence(text, start)) if (isStockEnding(text.slice(start))) return start
-  const words = !endsInOneDot && CLOSING_MARKS.includes(last) && MARKED_WORDS.exec(text.slice(-LONGEST_MARKED_WORDS))?.[1]
+  MARKED_WORDS.lastIndex = length
+  const words = MARKED_WORDS.exec(text)?.[1]
   return words && isReadMore(words) ? length - words.length : length
 }

@@ -131,11 +131,26 @@ describe('a caption', () => {
     `<p><img src="a.jpg"><br><em>Die Fähre am Morgen. (Foto: Ann Sample)</em></p><p>${STORY}</p>`,
     `<img src="a.jpg"><p>Фото: Анна Образцова</p><p>${STORY}</p>`,
     `<img src="a.jpg">${STORY} Photo: Ann Sample`,
+    ...['Ann Sample/Isle TV', 'Ann Sample', 'Getty Images', 'Reprodução/Redes sociais', 'Foto: Ann Sample', '© Isle TV'].flatMap(
+      (credit) => [
+        `<img src="a.jpg"><br>  The ferry at dawn \r\n${credit}\n${STORY}`,
+        `<img src="a.jpg"><br>The ferry at dawn<br>${credit}<br>${STORY}`,
+        `<p><img src="a.jpg"></p><p>The ferry at dawn</p><p>${credit}</p><p>${STORY}</p>`
+      ]
+    ),
+    `<img src="a.jpg">The ferry leaves at dawn.\nAnn Sample/AFP via Getty Images\n${STORY}`,
+    `<img src="a.jpg">Ann Sample/Isle TV\n${STORY}`,
+    `<img src="a.jpg"><p>Ann Sample/Isle TV</p><p>${STORY}</p>`,
     `[caption id="a" width="300"]The ferry at dawn[/caption] ${STORY}`,
     `<div class="post has-caption tag-credit">${STORY}</div>`,
     `<figure><figcaption>Slide 1</figcaption><p>${STORY}</p></figure>`
   ])
   keeps([`${STORY} Photo: a prize for the harbour's best`, `<img src="a.jpg">${STORY}`])
+
+  test.each([`${STORY}\nNew Fares\nThey rise.`, 'Sailings to\nPort Wren\nresume.', `${STORY}\nBoats run 24/7\nFares stay.`])(
+    'lines under a picture stay: %j',
+    (lines) => expect(summaryOf(`<img src="a.jpg">${lines}`)).toBe(lines.replaceAll('\n', ' '))
+  )
 })
 
 describe('the headline and byline', () => {
@@ -147,12 +162,15 @@ describe('the headline and byline', () => {
     `<p>Von ${other('Ann Sample')}</p>${STORY}`,
     `<b>${TITLE}</b> ${STORY}`,
     `${TITLE}\n${STORY}`,
-    `${TITLE} - ${STORY}`,
+    `${TITLE} | ${STORY}`,
     `${TITLE}. By Ann B. Sample. ${STORY}`
   ])
   leaves('', [TITLE, `${TITLE.toUpperCase()}.`, `${own('<img src="a.jpg">')} ${TITLE}`])
   keeps([
     `${TITLE} after ten years.`,
+    `${TITLE} — Valdoria's oldest harbour. ${STORY}`,
+    `${TITLE}: Friday at ten.`,
+    `<b>${TITLE}</b> – Valdoria's oldest harbour.`,
     `${TITLE} Friday, the council says.`,
     `<b>${TITLE}</b>, the council says.`,
     'By Monday, Port Wren will have a ferry',

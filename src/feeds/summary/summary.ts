@@ -1,11 +1,12 @@
 import type { Paragraph, ParagraphReader } from '../html/paragraphs'
 import { shorten } from '../html/plainText'
+import { isCredit, isCreditLine } from './credits'
 import { endBeforeDeadLinks } from './deadLinks'
 import { lengthOfFooterIn, startOfLinkedFooter, startOfPlainFooter } from './footer'
 import type { Headline } from './headline'
 import { startOfStory } from './opening'
 import { hasLetters, startsLowerCase, withStop } from './sentences'
-import { endBeforeStockEnding, isCredit } from './stockEndings'
+import { endBeforeStockEnding } from './stockEndings'
 
 const MAX_LENGTH = 300
 const MAX_PARAGRAPHS = 100
@@ -32,17 +33,28 @@ export function readSummary(content: string, headline: Headline, paragraph: Para
   paragraph.open(content, false)
   let summary = ''
   let caption = ''
-  for (let count = 0, room = MAX_LENGTH; count < MAX_PARAGRAPHS && room >= 0 && paragraph.next(room + LOOK_AHEAD); count++) {
+  /** The summary so far is one paragraph under a picture, which a credit would show to be a caption. */
+  let mayBeCaption = false
+  for (let count = 0; count < MAX_PARAGRAPHS && summary.length <= MAX_LENGTH; count++) {
+    const room = MAX_LENGTH - summary.length + LOOK_AHEAD
+    if (!paragraph.next(room)) break
+    if (mayBeCaption && paragraph.whole && isCreditLine(paragraph.text, summary)) {
+      caption ||= summary
+      summary = ''
+      mayBeCaption = false
+      continue
+    }
     const start = startOfStory(paragraph, headline)
-    if (!paragraph.whole) paragraph.readUpTo(start + room + LOOK_AHEAD + lengthOfFooterIn(paragraph.text, headline))
-    const { length } = paragraph
+    if (!paragraph.whole) paragraph.readUpTo(start + room + lengthOfFooterIn(paragraph.text, headline))
+    const { length, afterPicture, inFigure } = paragraph
     const end = paragraph.whole && start < length ? endOfStory(paragraph, headline, !summary) : length
-    const text = start > 0 || end < length ? paragraph.text.slice(start, end).trim() : paragraph.text
+    const text = paragraph.text.slice(start, end).trim()
     if (!hasLetters(text)) continue
-    // A caption is used only if there is no other text, as in a slide show.
-    if (paragraph.inFigure || (paragraph.afterPicture && end < length && isCredit(paragraph.text.slice(end)))) caption ||= text
+    const isCaption = inFigure || (afterPicture && (isCredit(paragraph.text.slice(end)) || isCreditLine(text, '')))
+    mayBeCaption = afterPicture && !isCaption && !summary && start === 0
+    if (isCaption) caption ||= text
     else summary = summary ? joined(summary, text, paragraph) : text
-    room = MAX_LENGTH - summary.length
   }
+  // A caption is used only if there is no other text, as in a slide show.
   return shorten(summary || caption, MAX_LENGTH)
 }
