@@ -6,12 +6,11 @@ import { canonicalLink, resolveLink } from './links/links'
 import { withoutOutlet, type Headline } from './summary/headline'
 import { readSummary } from './summary/summary'
 import { attributesOf, type Attributes, type TagSpan } from './xml/attributes'
-import { byField, type Child, type Fields } from './xml/children'
+import type { Child, Fields } from './xml/children'
 import { bareValue, CDATA_END, CDATA_START } from './xml/values'
 
 const MAX_TITLE_LENGTH = 300
 const MAX_CATEGORY_LENGTH = 100
-const MAX_CATEGORIES = 50
 
 /** The address that relative links start from inside an element with these attributes. */
 export function baseWithin(attributes: Attributes | null, outerBase: string): string {
@@ -30,7 +29,7 @@ function leadsToArticle(attributes: Attributes, anyType: boolean): boolean {
 }
 
 /** The first value that one of the children gives. */
-function firstOf<Value>(children: Child[] | undefined, read: (child: Child) => Value | null): Value | null {
+function firstOf<Value>(children: Child[] | null, read: (child: Child) => Value | null): Value | null {
   for (let index = 0; children && index < children.length; index++) {
     const value = read(children[index])
     if (value) return value
@@ -61,7 +60,7 @@ export class FieldReader {
       canonicalLink(attributesOf(this.text, itemTag)?.get('rdf:about') ?? '')
     if (!written || !link) return null
     const source = fields.source?.[0]
-    const outlet = source ? this.title(source.inner ? byField(source.inner).title : [source]) : ''
+    const outlet = source ? this.title(source.inner ? source.inner.title : [source]) : ''
     const title = withoutOutlet(written, outlet)
     const headline = { title, link, outlet, feedTitle: this.feedTitle }
     return {
@@ -73,7 +72,7 @@ export class FieldReader {
     }
   }
 
-  title(children: Child[] | undefined): string {
+  title(children: Child[] | null): string {
     const read = (child: Child): string => {
       const isLiteral = attributesOf(this.text, child)?.get('type') === 'text'
       return plainText(this.contentOf(child), MAX_TITLE_LENGTH, isLiteral, this.paragraphs)
@@ -100,7 +99,7 @@ export class FieldReader {
     return isAddress ? canonicalLink(bareValue(this.contentOf(child))) : null
   }
 
-  private summary(children: Child[] | undefined, headline: Headline): string | null {
+  private summary(children: Child[] | null, headline: Headline): string | null {
     return firstOf(children, (child) => readSummary(this.contentOf(child), headline, this.paragraphs))
   }
 
@@ -116,15 +115,12 @@ export class FieldReader {
     const attributes = attributesOf(this.text, media)
     const isRecording = /^(?:video|audio)/.test(attributes?.get('medium') ?? attributes?.get('type') ?? '')
     const isGroup = !attributes?.get('url')
-    return isRecording || isGroup ? this.mediaSummary(byField(media.inner), headline, isRecording) : null
+    return isRecording || isGroup ? this.mediaSummary(media.inner, headline, isRecording) : null
   }
 
   private categories(children: Child[]): string[] {
     const read = (content: string): string => plainText(content, MAX_CATEGORY_LENGTH, false, this.paragraphs)
-    return children
-      .slice(0, MAX_CATEGORIES)
-      .map((child) => read(this.contentOf(child)) || read(attributesOf(this.text, child)?.get('term') ?? ''))
-      .filter(Boolean)
+    return children.map((child) => read(this.contentOf(child)) || read(attributesOf(this.text, child)?.get('term') ?? '')).filter(Boolean)
   }
 
   /** Without the CDATA marks around it, so that the rest can pass as plain text. */

@@ -1,7 +1,7 @@
 import type { FeedItem } from '@/src/types'
 import type { Work } from '@/src/work'
 import { attributesOf, type TagSpan } from './xml/attributes'
-import { byField, Children } from './xml/children'
+import { Children } from './xml/children'
 import { baseWithin, FieldReader, languageOf } from './fields'
 import { TagScanner } from './xml/tags'
 import { bareValue } from './xml/values'
@@ -36,8 +36,9 @@ function findRoot(text: string, tag: TagScanner): string | null {
 class FeedBuilder {
   private readonly items: FeedItem[] = []
   private readonly header = new Children()
+  private readonly item = new Children()
   private readonly fields: FieldReader
-  private readonly rootKey: number
+  private readonly rootName: string
   /** The header, or the children of the item that is open. */
   private children: Children
   private itemTag: TagSpan | null = null
@@ -53,7 +54,7 @@ class FeedBuilder {
   ) {
     this.fields = new FieldReader(text, feedUrl, country)
     this.children = this.header
-    this.rootKey = tag.key
+    this.rootName = tag.name
     this.takeContainerTag()
   }
 
@@ -82,14 +83,14 @@ class FeedBuilder {
   }
 
   private readTitle(): string {
-    return this.fields.title(byField(this.header.list).title)
+    return this.fields.title(this.header.soFar().title)
   }
 
   private takeTag(): void {
-    const { meaning, key } = this.tag
+    const { meaning, name } = this.tag
     const field = meaning?.field
     if (field === 'item') this.takeItemTag()
-    else if (field === 'channel' || key === this.rootKey) this.takeContainerTag()
+    else if (field === 'channel' || name === this.rootName) this.takeContainerTag()
     else if (field === 'language' && !this.itemTag) this.takeLanguage()
     else this.children.add(this.tag)
   }
@@ -97,7 +98,7 @@ class FeedBuilder {
   private takeContainerTag(): void {
     const { tag } = this
     this.endItem()
-    if (tag.key === this.rootKey) this.isWhole = tag.kind !== 'open'
+    if (tag.name === this.rootName) this.isWhole = tag.kind !== 'open'
     // A feed has one root and one channel. Heeding more would let a document pile up prefixes without end.
     if (tag.kind === 'close' || this.containers++ >= ROOT_AND_CHANNEL) return
     const attributes = attributesOf(this.text, tag)
@@ -115,13 +116,13 @@ class FeedBuilder {
     this.endItem()
     if (this.tag.kind !== 'open') return
     if (this.itemCount++ === 0) this.fields.feedTitle = this.readTitle()
-    this.children = new Children()
+    this.children = this.item
     this.itemTag = { nameEnd: this.tag.nameEnd, tagEnd: this.tag.tagEnd }
   }
 
   private endItem(): void {
     this.children.stopAt(this.tag)
-    const item = this.itemTag && this.fields.item(byField(this.children.list), this.itemTag)
+    const item = this.itemTag && this.fields.item(this.children.take(), this.itemTag)
     if (item) this.items.push(item)
     this.children = this.header
     this.itemTag = null

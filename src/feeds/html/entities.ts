@@ -1,9 +1,7 @@
 import { decodeEntity } from 'html-entities'
-import { endOfMatch } from '../patterns'
 
 /** Many feeds escape their entities a second time. */
-const ENTITY = /&(?:amp;|#0?38;)?(?:#?\w{1,32};)?/y
-const AMPERSAND = /^&(?:amp;|#0?38;)?/
+const ENTITY = /&(?:amp;|#0?38;)?(#?\w{1,32};)?/y
 
 export interface Entity {
   /** As written. */
@@ -17,6 +15,7 @@ const LESS: Entity = { length: '&lt;'.length, text: '<' }
 /** Reads what starts with the "&" at this place. */
 export function entityAt(content: string, at: number): Entity {
   if (content.startsWith('&lt;', at)) return LESS
-  const written = content.slice(at, endOfMatch(ENTITY, content, at))
-  return { length: written.length, text: decodeEntity(written.replace(AMPERSAND, '&')) }
+  ENTITY.lastIndex = at
+  const match = ENTITY.exec(content)!
+  return { length: match[0].length, text: match[1] ? decodeEntity('&' + match[1]) : '&' }
 }

@@ -1,5 +1,4 @@
 import { endOfMatch } from '../patterns'
-import { isAsciiLetter, keyOf, withLetter } from '../xml/nameKeys'
 
 // Feeds hold HTML as it is, escaped, and by mistake escaped twice.
 const ANY_ESCAPED_LESS = '&(?:amp;)?(?:[lL][tT]|#0?60|#[xX]3[cC]);'
@@ -29,8 +28,8 @@ interface HtmlElement {
   closingTag: 'required' | 'optional' | 'none'
 }
 
-const elements = (names: string, role: Role, traits: Partial<HtmlElement> = {}): [number, HtmlElement][] =>
-  names.split(' ').map((name) => [keyOf(name), { role, hidden: false, closingTag: 'required', ...traits }])
+const elements = (names: string, role: Role, traits: Partial<HtmlElement> = {}): [string, HtmlElement][] =>
+  names.split(' ').map((name) => [name, { role, hidden: false, closingTag: 'required', ...traits }])
 
 const ELEMENTS = new Map([
   ...elements('abbr b bdi bdo big cite code del em font i ins mark q s small span strong sub sup u', 'inline'),
@@ -48,6 +47,7 @@ const ELEMENTS = new Map([
 ])
 const UNKNOWN: HtmlElement = { role: 'space', hidden: false, closingTag: 'required' }
 
+const isAsciiLetter = (code: number): boolean => (code >= 97 && code <= 122) || (code >= 65 && code <= 90)
 /** A digit, ":" or "-". */
 const mayFollowFirstLetter = (code: number): boolean => (code >= 48 && code <= 58) || code === 45
 
@@ -58,7 +58,7 @@ export class MarkupReader {
   /** Where the tag ends, or a hidden element as a whole. */
   end = 0
   private html = ''
-  private key = 0
+  private name = ''
   private nameEnd = 0
   private hasAttributes = false
   /** Whether the text has a closing tag, for each length of "<", "&lt;" and the like. */
@@ -78,7 +78,7 @@ export class MarkupReader {
     this.closing = first === '/'
     const opening = !this.closing && first !== '!' && first !== '?'
     if (!this.readTag(opening ? afterLess : afterLess + 1)) return false
-    const element = ELEMENTS.get(this.key) ?? UNKNOWN
+    const element = ELEMENTS.get(this.name) ?? UNKNOWN
     this.role = element.role
     if (!opening || element.closingTag === 'none' || (!this.hasAttributes && element.closingTag === 'optional')) return true
     const attributes = this.hasAttributes ? html.slice(this.nameEnd, this.end) : ''
@@ -110,26 +110,24 @@ export class MarkupReader {
 
   private readName(start: number): boolean {
     const { html } = this
-    let key = 0
     let at = start
     for (const size = html.length; at < size; at++) {
       const code = html.charCodeAt(at)
       if (!isAsciiLetter(code) && (at === start || !mayFollowFirstLetter(code))) break
-      key = withLetter(key, code)
     }
-    this.key = key
+    this.name = html.slice(start, at).toLowerCase()
     this.nameEnd = at
     return at > start
   }
 
   /** Moves `end` past the closing tag of the element that was just opened, or to the end of a text that was cut inside it. */
   private skipElement(less: string, { closingTag }: HtmlElement): void {
-    const { html, key } = this
+    const { html, name } = this
     this.closing = true
     for (let depth = 1, at = html.indexOf(less, this.end); at >= 0; at = html.indexOf(less, at + 1)) {
       const closing = html.charAt(at + less.length) === '/'
       const nameStart = at + less.length + (closing ? 1 : 0)
-      if (!this.readName(nameStart) || this.key !== key) continue
+      if (!this.readName(nameStart) || this.name !== name) continue
       depth += closing || closingTag === 'optional' ? -1 : 1
       if (depth > 0) continue
       if (closing) this.readTag(nameStart)

@@ -29,4 +29,7 @@ function cleanPart(part: string): string {
 }
 
 /** Takes what follows a link's path. */
-export const withoutTracking = (ending: string): string => ending.replace(/#.*|\?[^#]*/g, cleanPart)
+export function withoutTracking(ending: string): string {
+  const fragment = ending.indexOf('#')
+  return fragment > 0 ? cleanPart(ending.slice(0, fragment)) + cleanPart(ending.slice(fragment)) : cleanPart(ending)
+}

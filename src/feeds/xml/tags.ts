@@ -1,20 +1,18 @@
+import { endOfMatch } from '../patterns'
 import type { Attributes } from './attributes'
-import { withLetter } from './nameKeys'
 import { CDATA_END, CDATA_START } from './values'
 import { USUAL_VOCABULARY, withPrefixes, type Meaning } from './vocabulary'
 
 const LONGEST_NAME = 64
-const SPACE = 32
-const SLASH = 47
-const LESS = 60
-const GREATER = 62
+const NAME = new RegExp(`[^\\0- /<=>]{0,${LONGEST_NAME}}`, 'y')
 const QUOTED_OR_END = /"[^"]*"|'[^']*'|>/g
 
 /** Steps from one "<" to the next. It only ever moves forward, so its time is in line with the document's length. */
 export class TagScanner {
   /** A leaf is a whole element with no element inside, as most are. */
   kind: 'open' | 'close' | 'leaf' | 'other' = 'other'
-  key = 0
+  /** In lower case. */
+  name = ''
   /** Undefined for an element that is not read. */
   meaning: Meaning | undefined
   /** Where the tag starts, where its name ends, where it ends and, in a leaf, where the content does. */
@@ -23,13 +21,14 @@ export class TagScanner {
   tagEnd = 0
   contentEnd = 0
   private readonly size: number
+  /** Where the next "<" and the next ">" are. */
   private following: number
   private greater = -1
   private vocabulary = USUAL_VOCABULARY
 
   constructor(private readonly text: string) {
     this.size = text.length
-    this.following = this.nextLess(0)
+    this.following = this.placeOf('<', 0)
   }
 
   /** False at the end of the document. */
@@ -39,11 +38,11 @@ export class TagScanner {
     this.start = start
     const first = text[start + 1]
     if (first === '!') return this.skipTo(this.afterSection(start))
+    if (this.greater < start) this.greater = this.placeOf('>', start)
     const closes = first === '/'
     const nameEnd = this.readName(closes ? start + 2 : start + 1)
-    const less = text.indexOf('<', nameEnd)
-    const following = (this.following = less < 0 ? size : less)
-    const isBare = text[nameEnd] === '>'
+    const isBare = nameEnd === this.greater
+    const following = (this.following = this.placeOf('<', isBare ? nameEnd + 1 : nameEnd))
     const last = isBare ? nameEnd : this.endOfAttributes(nameEnd)
     if (last >= following) return this.skipTo(following)
     this.tagEnd = this.contentEnd = last + 1
@@ -58,19 +57,19 @@ export class TagScanner {
     this.vocabulary = withPrefixes(this.vocabulary, attributes)
   }
 
+  /** Most tags are a known name and nothing else, so that is tried first. */
   private readName(start: number): number {
-    const { text, size } = this
-    const limit = start + LONGEST_NAME < size ? start + LONGEST_NAME : size
-    let key = 0
-    let end = start
-    for (; end < limit; end++) {
-      const code = text.charCodeAt(end)
-      if (code <= GREATER && (code <= SPACE || code >= LESS || code === SLASH)) break
-      key = withLetter(key, code)
-    }
-    this.key = key
-    this.meaning = this.vocabulary.get(key)
-    return (this.nameEnd = end)
+    const { text, greater } = this
+    if (greater - start > LONGEST_NAME || !this.takeName(start, greater)) this.takeName(start, endOfMatch(NAME, text, start))
+    return this.nameEnd
+  }
+
+  /** True if the vocabulary knows it. */
+  private takeName(start: number, end: number): boolean {
+    this.name = this.text.slice(start, end).toLowerCase()
+    this.nameEnd = end
+    this.meaning = this.vocabulary.get(this.name)
+    return this.meaning !== undefined
   }
 
   /** Passes over what is no tag. */
@@ -85,7 +84,7 @@ export class TagScanner {
     const { text } = this
     const closer = text.startsWith(CDATA_START, start) ? CDATA_END : text.startsWith('--', start + 2) ? '-->' : '!'
     const end = text.indexOf(closer, start)
-    return end < 0 ? this.size : this.nextLess(end + closer.length)
+    return end < 0 ? this.size : this.placeOf('<', end + closer.length)
   }
 
   /** The next tag is taken for this element's own if it closes a name of the same length and first letter. */
@@ -101,23 +100,18 @@ export class TagScanner {
     const last = at + 2 + nameLength
     if (mark !== '/' || last >= size || text[at + 2] !== first || text[last] !== '>') return false
     this.contentEnd = at
-    this.following = this.nextLess(last + 1)
+    this.following = this.placeOf('<', last + 1)
     return true
   }
 
-  private nextLess(from: number): number {
-    const { text, size } = this
-    if (from < size && text[from] === '<') return from
-    const index = text.indexOf('<', from)
-    return index < 0 ? size : index
+  /** The document's length if there is none. */
+  private placeOf(character: string, from: number): number {
+    const index = this.text[from] === character ? from : this.text.indexOf(character, from)
+    return index < 0 ? this.size : index
   }
 
   private endOfAttributes(from: number): number {
     const { text } = this
-    if (this.greater < from) {
-      const index = text.indexOf('>', from)
-      this.greater = index < 0 ? this.size : index
-    }
     const before = text[this.greater - 1]
     if (before === '"' || before === '/' || before === "'" || this.greater >= this.following) return this.greater
     // This ">" may be inside a quoted value.

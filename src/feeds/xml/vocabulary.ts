@@ -1,5 +1,4 @@
 import type { Attributes } from './attributes'
-import { keyOf } from './nameKeys'
 
 const PUBLISHED = ['pubdate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date', 'date', 'dcterms:created']
 const UPDATED = ['updated', 'atom:updated', 'modified', 'dcterms:modified']
@@ -40,8 +39,8 @@ export interface Meaning {
   rank: number
 }
 
-/** By tag key. */
-export type Vocabulary = ReadonlyMap<number, Meaning>
+/** By lower-case name. */
+export type Vocabulary = ReadonlyMap<string, Meaning>
 
 const KNOWN = Object.entries(NAMES).flatMap(([field, names]) =>
   names.map((name, index) => ({
@@ -51,16 +50,16 @@ const KNOWN = Object.entries(NAMES).flatMap(([field, names]) =>
   }))
 )
 
-export const USUAL_VOCABULARY: Vocabulary = new Map(KNOWN.map(({ name, meaning }) => [keyOf(name), meaning]))
+export const USUAL_VOCABULARY: Vocabulary = new Map(KNOWN.map(({ name, meaning }) => [name, meaning]))
 
 /** Adds the prefixes that an element's xmlns attributes declare. */
 export function withPrefixes(vocabulary: Vocabulary, attributes: Attributes): Vocabulary {
-  const added: [number, Meaning][] = []
+  const added: [string, Meaning][] = []
   attributes.forEach((value, attribute) => {
     const usual = attribute.startsWith('xmlns:') ? USUAL_PREFIXES.find(([namespace]) => namespace.test(value))?.[1] : undefined
     const declared = `${attribute.slice('xmlns:'.length)}:`
     if (usual === undefined || usual === declared) return
-    for (const { name, prefix, meaning } of KNOWN) if (prefix === usual) added.push([keyOf(declared + name.slice(usual.length)), meaning])
+    for (const { name, prefix, meaning } of KNOWN) if (prefix === usual) added.push([declared + name.slice(usual.length), meaning])
   })
   return added.length ? new Map([...vocabulary, ...added]) : vocabulary
 }
