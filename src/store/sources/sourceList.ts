@@ -1,7 +1,7 @@
 import { followAddressChanges } from '@/src/feeds/catalogue/addressChanges'
 import { deadFeedIds } from '@/src/feeds/catalogue/health'
 import { NEVER_FETCHED } from '@/src/feeds/http/status'
-import type { CatalogueEntry, Feed, FeedStatus, Home, Source, SourceChoices } from '@/src/types'
+import type { CatalogueEntry, Feed, Home, Source, SourceChoices } from '@/src/types'
 
 import type { AppState, AppStore, Services } from '../state'
 import { publisherOf } from './publishers'
