@@ -5,7 +5,7 @@ import type { Storage } from '@/src/storage/storage'
 import type { CatalogueEntry, Home, Preferences, SavedArticle, Time } from '@/src/types'
 import type { WorkRunner } from '@/src/work'
 
-import type { BoardState, PullNotice } from './board/boardState'
+import type { BoardState } from './board/boardState'
 import type { LatestNews } from './refresh/refreshState'
 import type { SourcesState } from './sources/sourcesState'
 
@@ -30,7 +30,6 @@ export interface Services {
 export type Notice =
   | { kind: 'saveFailed' | 'changeFailed' | 'readFailed' | 'sourceLimit' | 'linkFailed' }
   | { kind: 'removed'; count: number; undo: () => void }
-  | PullNotice
 
 export interface AppState extends LatestNews, BoardState, SourcesState {
   /** Storage has been read. */

@@ -9,31 +9,29 @@ import { app, useApp } from '@/src/store/instance'
 import type { Notice } from '@/src/store/state'
 
 interface Props {
-  /** The tab bar already keeps clear of the home bar, and Paper would add that inset again. */
+  /** The tab bar or the page already keeps clear of the home bar, and Paper would add that inset again. */
   aboveTabs?: boolean
   /** Which of the notices that belong to one screen are this one's. */
   own?: Notice['kind'][]
 }
 
-export const BOARD_NOTICES: Notice['kind'][] = ['pulled', 'pullFailed', 'nothingAsked']
 export const SOURCES_NOTICES: Notice['kind'][] = ['sourceLimit']
 
 const NOTICE_MS = 5000
-const PULL_NOTICE_MS = 2500
 
 const dismiss = (): void => app.store.setState({ notice: null })
 
 /** Only the screen in front mounts one, since a bar at the root would lie under the sheet and over the tabs. */
 export function NoticeBar({ aboveTabs = false, own = [] }: Props): ReactElement | null {
   const notice = useApp((state) => state.notice)
-  const isElsewhere = notice !== null && [...BOARD_NOTICES, ...SOURCES_NOTICES].includes(notice.kind) && !own.includes(notice.kind)
+  const isElsewhere = notice !== null && SOURCES_NOTICES.includes(notice.kind) && !own.includes(notice.kind)
 
   useAnnouncement(notice && !isElsewhere ? noticeText(notice) : null)
 
   // Paper's own timer would not start again for a notice that replaces another.
   useEffect(() => {
     if (!notice) return
-    const timer = setTimeout(dismiss, isElsewhere ? 0 : notice.kind === 'pulled' ? PULL_NOTICE_MS : NOTICE_MS)
+    const timer = setTimeout(dismiss, isElsewhere ? 0 : NOTICE_MS)
     return () => clearTimeout(timer)
   }, [notice, isElsewhere])
 
