@@ -3,7 +3,7 @@ const expoConfig = require('eslint-config-expo/flat')
 
 /** A layer may import only from those before it. */
 const PORTABLE_LAYERS = ['feeds', 'stories', 'layout', 'storage']
-const LAYERS = [...PORTABLE_LAYERS, 'store', 'locales', 'navigation', 'hooks', 'components', 'screens']
+const LAYERS = [...PORTABLE_LAYERS, 'store', 'locales', 'search', 'navigation', 'hooks', 'components', 'screens']
 const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-native*/*', 'zustand']
 
 const zones = [

@@ -15,7 +15,9 @@ export function SwitchRow({ title, on, onChange, children }: Props): ReactElemen
     <TouchableRipple role="switch" aria-checked={on} onPress={() => onChange(!on)}>
       <View style={styles.row}>
         <View style={styles.text}>
-          <Text variant="bodyLarge">{title}</Text>
+          <Text variant="bodyLarge" numberOfLines={2}>
+            {title}
+          </Text>
           {children}
         </View>
         <View aria-hidden style={styles.drawing}>
