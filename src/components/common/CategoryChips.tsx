@@ -1,5 +1,5 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react'
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native'
 
 import { t } from '@/src/locales/translate'
 import { CATEGORY_ICONS, useAppTheme } from '@/src/theme'
@@ -10,51 +10,66 @@ import { FilterChip } from './FilterChip'
 interface Props {
   chosen: CategoryFilter
   onChoose: (category: CategoryFilter) => void
-  onTouchStart?: (category: CategoryFilter) => void
 }
 
 const FILTERS: CategoryFilter[] = ['All', ...CATEGORIES]
 
-export function CategoryChips({ chosen, onChoose, onTouchStart }: Props): ReactElement {
+export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
   const { colors, hues } = useAppTheme()
-  const { width } = useWindowDimensions()
-  const [contentWidth, setContentWidth] = useState(0)
   const row = useRef<ScrollView>(null)
-  const inSight = useRef<CategoryFilter | null>('All')
+  const inSight = useRef({ x: 0, width: 0 })
+  const frames = useRef(new Map<CategoryFilter, LayoutRectangle>())
 
-  // A filter restored by a restart or by Clear filters must be in sight. The first, and one that was tapped, already are.
-  useEffect(() => {
-    if (chosen === inSight.current) return
-    inSight.current = null
-    row.current?.scrollTo({ x: ((contentWidth - width) * FILTERS.indexOf(chosen)) / CATEGORIES.length, animated: false })
-  }, [chosen, contentWidth, width])
+  /** A chip that the screen's edge cuts or hides goes to the middle. One that is whole stays under the finger. */
+  function reveal(category: CategoryFilter): void {
+    const chip = frames.current.get(category)
+    const { x, width } = inSight.current
+    if (!chip || width === 0) return
+    const isWhole = chip.x >= x && chip.x + chip.width <= x + width
+    if (!isWhole) row.current?.scrollTo({ x: Math.max(0, chip.x + (chip.width - width) / 2) })
+  }
+
+  // Clear filters chooses a chip too.
+  useEffect(() => reveal(chosen), [chosen])
+
+  function measureRow({ width }: LayoutRectangle): void {
+    inSight.current.width = width
+    reveal(chosen)
+  }
+
+  function measureChip(category: CategoryFilter, frame: LayoutRectangle): void {
+    frames.current.set(category, frame)
+    if (category === chosen) reveal(chosen)
+  }
 
   function choose(category: CategoryFilter): void {
-    inSight.current = category
+    reveal(category)
     onChoose(category)
   }
 
   return (
     <ScrollView
       ref={row}
-      onContentSizeChange={setContentWidth}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
+      scrollEventThrottle={16}
+      onScroll={({ nativeEvent }) => (inSight.current.x = nativeEvent.contentOffset.x)}
+      onLayout={({ nativeEvent }) => measureRow(nativeEvent.layout)}
       style={styles.row}
       contentContainerStyle={styles.chips}>
       {FILTERS.map((category) => (
-        <FilterChip
-          key={category}
-          role="radio"
-          label={t(`categories.${category}`)}
-          icon={category === 'All' ? undefined : CATEGORY_ICONS[category]}
-          colour={category === 'All' ? colors.primary : hues[category].bold}
-          chosen={category === chosen}
-          value={category}
-          onChoose={choose}
-          onTouchStart={onTouchStart}
-        />
+        <View key={category} onLayout={({ nativeEvent }) => measureChip(category, nativeEvent.layout)}>
+          <FilterChip
+            role="radio"
+            label={t(`categories.${category}`)}
+            icon={category === 'All' ? undefined : CATEGORY_ICONS[category]}
+            colour={category === 'All' ? colors.primary : hues[category].bold}
+            chosen={category === chosen}
+            value={category}
+            onChoose={choose}
+          />
+        </View>
       ))}
     </ScrollView>
   )

@@ -14,18 +14,16 @@ interface Props<Value> {
   /** Apart from `onChoose`, so that a row of chips redraws only those that change. */
   value: Value
   onChoose: (value: Value) => void
-  onTouchStart?: (value: Value) => void
 }
 
 /** Material's chip. Paper's is too low for a thumb, cannot say that it is checked, and is slow to draw. */
-export function FilterChip<Value>({ label, icon, colour, role, chosen, value, onChoose, onTouchStart }: Props<Value>): ReactElement {
+export function FilterChip<Value>({ label, icon, colour, role, chosen, value, onChoose }: Props<Value>): ReactElement {
   const { onPrimary, onSurfaceVariant, outline } = useAppTheme().colors
   return (
     <Pressable
       role={role}
       aria-checked={chosen}
       aria-label={label}
-      onTouchStart={() => onTouchStart?.(value)}
       onPress={() => onChoose(value)}
       style={({ pressed }) => [styles.target, pressed && styles.pressed]}>
       <View aria-hidden style={[styles.chip, chosen ? { backgroundColor: colour, borderColor: colour } : { borderColor: outline }]}>
