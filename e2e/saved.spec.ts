@@ -1,30 +1,8 @@
-import { createMemoryStore } from '@/src/storage/memory'
-import { openStorage } from '@/src/storage/storage'
-import { START } from '@/src/store/testing/feedFixtures'
+import { feed } from '@/src/store/testing/feedFixtures'
 
+import { FERRY } from './support/news'
+import { installWithSaved } from './support/saved'
 import { expect, test } from './support/test'
-
-async function installWithSaved(page, reader, count) {
-  const store = createMemoryStore()
-  const items = Array.from({ length: count }, (_, index) => ({
-    articleId: `a${index}`,
-    title: `Story ${index}.`,
-    summary: 'Boats sail again.',
-    link: `https://courier.example/${index}`,
-    sourceName: 'Courier',
-    category: index === 1 ? 'Tech' : 'World',
-    publishedAt: START,
-    savedAt: START - index
-  }))
-  await openStorage(store).saved.update(() => items)
-  const entries = await Promise.all((await store.getAllKeys()).map(async (key) => [key, await store.getItem(key)]))
-  await page.addInitScript(
-    (all) => location.hostname === '127.0.0.1' && all.forEach(([key, value]) => localStorage.setItem(key, value)),
-    entries
-  )
-  await reader.install([], '/saved')
-  await expect(page.getByText('Story 0.')).toBeVisible()
-}
 
 const titlesDownTheScreen = (page) =>
   page
@@ -93,4 +71,37 @@ test('of 5,000 items, only those near the screen are drawn', async ({ page, read
     await expect(page.getByText('Story 4999.')).toBeInViewport({ timeout: 500 })
   }).toPass()
   expect(await page.getByTestId('saved').count()).toBeLessThan(60)
+})
+
+const waysToHideTheTop = {
+  filter: (reader) => reader.choose('Tech'),
+  'scroll offset': (reader) => reader.drag({ x: 195, y: 700 }, { y: -400 })
+}
+for (const [name, hide] of Object.entries(waysToHideTheTop)) {
+  test(`a ${name} is kept between tabs, but does not hide a new save`, async ({ page, reader, network }) => {
+    network.publish('courier', FERRY)
+    await installWithSaved(page, reader, 30, [feed('courier')])
+    await hide(reader)
+    await reader.openTab('Settings')
+    await reader.openTab('Saved')
+    await expect(page.getByText('Story 0.')).not.toBeInViewport()
+    await reader.openTab('Board')
+    await reader.settle()
+    await reader.save(FERRY)
+    await reader.openTab('Saved')
+    await expect(page.getByTestId('saved').filter({ hasText: FERRY })).toBeInViewport({ ratio: 1 })
+  })
+}
+
+test('a chip that the screen’s edge cuts comes into sight when tapped, and a whole one stays put', async ({ page, reader }) => {
+  await installWithSaved(page, reader, 3)
+  const chip = (name) => page.getByRole('radio', { name }).filter({ visible: true })
+  const tech = await chip('Tech').boundingBox()
+  await reader.tap(chip('Tech'))
+  await reader.settle()
+  expect(await chip('Tech').boundingBox()).toEqual(tech)
+  await expect(chip('Sports')).not.toBeInViewport({ ratio: 1 })
+  await page.touchscreen.tap(385, tech.y + tech.height / 2)
+  await expect(chip('Sports')).toBeChecked()
+  await expect(chip('Sports')).toBeInViewport({ ratio: 1 })
 })

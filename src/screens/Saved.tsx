@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list'
-import { useState, type ReactElement } from 'react'
+import { useIsFocused } from 'expo-router'
+import { useEffect, useState, type ReactElement } from 'react'
 
 import { CategoryChips } from '@/src/components/common/CategoryChips'
 import { EmptyState } from '@/src/components/common/EmptyState'
@@ -10,7 +11,7 @@ import { t } from '@/src/locales/translate'
 import { app, useApp } from '@/src/store/instance'
 import type { CategoryFilter, SavedArticle } from '@/src/types'
 
-export function SavedScreen(): ReactElement {
+function SavedList(): ReactElement {
   const loaded = useApp((state) => state.loaded)
   const saved = useApp((state) => state.saved)
   const [category, setCategory] = useState<CategoryFilter>('All')
@@ -29,7 +30,7 @@ export function SavedScreen(): ReactElement {
     )
 
   return (
-    <Page title={t('tabs.saved')}>
+    <>
       {saved.length > 0 && <CategoryChips chosen={category} onChoose={setCategory} />}
       {shown.length > 0 ? (
         <FlashList
@@ -51,6 +52,25 @@ export function SavedScreen(): ReactElement {
           onClose={() => setOffered(null)}
         />
       )}
+    </>
+  )
+}
+
+export function SavedScreen(): ReactElement {
+  const focused = useIsFocused()
+  const [savesElsewhere, setSavesElsewhere] = useState(0)
+
+  useEffect(() => {
+    if (focused) return
+    return app.store.subscribe(({ saved }, before) => {
+      if (saved.length > before.saved.length) setSavesElsewhere((count) => count + 1)
+    })
+  }, [focused])
+
+  return (
+    <Page title={t('tabs.saved')}>
+      {/* A new save starts the list afresh, since an old filter or scroll offset would hide it. */}
+      <SavedList key={savesElsewhere} />
     </Page>
   )
 }
