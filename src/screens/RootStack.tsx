@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 
+import { DoubleTapGuard } from '@/src/components/common/DoubleTapGuard'
 import { useAppLifecycle } from '@/src/hooks/useAppLifecycle'
 import { useAppStart } from '@/src/hooks/useAppStart'
 import { useApp } from '@/src/store/instance'
@@ -12,11 +13,16 @@ import { AppThemeContext, useSystemThemes } from '@/src/theme'
 
 import { StoryScreen } from './Story'
 
-/** TalkBack has no modal views, so what lies under the sheet must be hidden from it. */
+/** Keeps VoiceOver and TalkBack from reading what lies under the sheet. */
 function HiddenUnderStory({ children }: { children: ReactNode }): ReactElement {
   const covered = useApp((state) => state.openStoryId !== null)
   return (
-    <View collapsable={false} importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'} style={styles.fill}>
+    <View
+      testID="under-story"
+      collapsable={false}
+      accessibilityElementsHidden={covered}
+      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
+      style={styles.fill}>
       {children}
     </View>
   )
@@ -30,17 +36,19 @@ export function RootStack(): ReactElement {
 
   return (
     <GestureHandlerRootView>
-      <AppThemeContext value={appTheme}>
-        <PaperProvider theme={theme}>
-          <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>
-            <StatusBar />
-            <HiddenUnderStory>
-              <Stack screenOptions={{ headerShown: false }} />
-            </HiddenUnderStory>
-            <StoryScreen />
-          </ThemeProvider>
-        </PaperProvider>
-      </AppThemeContext>
+      <DoubleTapGuard>
+        <AppThemeContext value={appTheme}>
+          <PaperProvider theme={theme}>
+            <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>
+              <StatusBar />
+              <HiddenUnderStory>
+                <Stack screenOptions={{ headerShown: false }} />
+              </HiddenUnderStory>
+              <StoryScreen />
+            </ThemeProvider>
+          </PaperProvider>
+        </AppThemeContext>
+      </DoubleTapGuard>
     </GestureHandlerRootView>
   )
 }

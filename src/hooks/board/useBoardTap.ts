@@ -5,6 +5,7 @@ import { scheduleOnRN } from 'react-native-worklets'
 import { bubbleAt, type Motion } from '@/src/layout/drift/motion'
 import { markerAt, markerKey } from '@/src/layout/markers'
 import { openStory } from '@/src/navigation/actions'
+import { claimTap } from '@/src/navigation/doubleTap'
 import { useApp } from '@/src/store/instance'
 
 const TAP_SLOP_PT = 10
@@ -24,6 +25,12 @@ export function useBoardTap({ motion, scrollY, pressedKey, scrollToStory }: Part
   const markers = useApp((state) => state.markers)
   const pressed = useSharedValue<{ storyId: string; isMarker: boolean } | null>(null)
 
+  function act(storyId: string, isMarker: boolean): void {
+    if (!claimTap()) return
+    if (isMarker) scrollToStory(storyId)
+    else openStory(storyId)
+  }
+
   return Gesture.Tap()
     .maxDistance(TAP_SLOP_PT)
     .maxDuration(LONGEST_TAP_MS)
@@ -41,7 +48,7 @@ export function useBoardTap({ motion, scrollY, pressedKey, scrollToStory }: Part
     })
     .onFinalize((_event, tapped) => {
       const target = pressed.get()
-      if (tapped && target) scheduleOnRN(target.isMarker ? scrollToStory : openStory, target.storyId)
+      if (tapped && target) scheduleOnRN(act, target.storyId, target.isMarker)
       pressed.set(null)
       pressedKey.set(null)
     })
