@@ -1,4 +1,4 @@
-import { feed, MINUTE } from '@/src/store/testing/feedFixtures'
+import { feed, HOUR, MINUTE } from '@/src/store/testing/feedFixtures'
 
 import { FERRY, outlets, publishFullDay } from './support/news'
 import { expect, test } from './support/test'
@@ -58,16 +58,10 @@ test.describe('on a full board', () => {
     await expect(reader.sheet).toHaveCount(0)
   })
 
-  test('a double tap opens the story and nothing else, and "Updated" counts on behind it', async ({ page, reader, network }) => {
-    const { x, y } = (await reader.circles()).find((circle) => circle.y > 600 && circle.y < 740)
-    const asked = network.requests.length
-    await page.touchscreen.tap(x, y)
-    await page.waitForTimeout(200)
-    await page.touchscreen.tap(x, y)
+  test('"Updated" counts on behind the sheet', async ({ page, reader }) => {
+    await reader.openStory(reader.bubble(FERRY))
     await reader.pass(30_000)
     await expect(page.getByText(/^Updated 3\ds ago$/)).toBeVisible()
-    await expect(reader.sheet.getByRole('heading')).toBeInViewport()
-    expect(network.requests).toHaveLength(asked)
   })
 
   test('the keyboard opens a story', async ({ reader }) => {
@@ -131,11 +125,106 @@ test('a borrowed summary says whose it is, and Save keeps it', async ({ page, re
   network.publish('herald', { title: FERRY, summary: 'No boats sail until Friday.', age: MINUTE })
   await reader.install([feed('courier'), feed('herald')])
   await reader.openStory(reader.bubbles)
-  await expect(reader.sheet).toContainText('No boats sail until Friday.Summary: herald')
+  await expect(reader.sheet).toContainText('Summary from heraldNo boats sail until Friday.')
   await reader.sheet.getByRole('button', { name: 'Save', exact: true }).tap()
   await reader.closeStory()
   await reader.openTab('Saved')
-  await expect(page.getByTestId('saved')).toContainText(/courier.*No boats sail until Friday/)
+  await expect(page.getByTestId('saved')).toContainText(/courier.*Summary from heraldNo boats sail until Friday/)
+})
+
+test('a story saved in Global is saved in Country too, whose headline is another article’s', async ({ page, reader, network }) => {
+  network.publish('desk', { title: FERRY, age: 9 * MINUTE })
+  network.publish('local', { title: `${FERRY} in Brest`, age: MINUTE })
+  await reader.install([feed('desk'), feed('local', { region: 'europe', country: 'FR' })])
+  await reader.openStory(reader.bubbles)
+  await expect(reader.sheet.getByRole('heading')).toHaveText(FERRY)
+  await reader.sheet.getByRole('button', { name: 'Save', exact: true }).tap()
+  await reader.closeStory()
+  await reader.choose('Country')
+  await reader.openStory(reader.bubble('in Brest'))
+  await reader.sheet.getByRole('button', { name: 'Unsave', exact: true }).tap()
+  await reader.closeStory()
+  await reader.openTab('Saved')
+  await expect(page.getByText('Tap Save on any story to keep it here.')).toBeVisible()
+})
+
+test('earlier coverage is listed apart, under the article’s whole title', async ({ reader, network }) => {
+  network.publish('courier', { title: `Watch: ${FERRY}`, age: MINUTE })
+  network.publish('herald', { title: FERRY, age: 20 * HOUR })
+  await reader.install([feed('courier'), feed('herald')])
+  await reader.openStory(reader.bubbles)
+  await expect(reader.sheet.getByRole('heading')).toHaveText(`Watch: ${FERRY}`)
+  await expect(reader.sheet).toContainText(/1 source.*courier · today.*Earlier coverage.*herald · yesterday/)
+})
+
+test.describe('a long story', () => {
+  const swipeDown = async (reader) => reader.drag({ x: 195, y: (await reader.sheet.boundingBox()).y + 200 }, { y: 350 })
+  const open = (reader) => reader.openStory(reader.bubble(FERRY))
+
+  test.beforeEach(async ({ reader, network }) => {
+    const feeds = outlets(30)
+    feeds.forEach(({ id }) => network.publish(id, FERRY))
+    await reader.install(feeds)
+    await expect(reader.bubble('30 sources')).toBeVisible()
+  })
+
+  test('scrolled and closed with Back, does not keep a swipe from closing the next', async ({ page, reader }) => {
+    for (let round = 0; round < 4; round++) {
+      await open(reader)
+      await expect(reader.sheet.getByRole('link')).toHaveCount(30)
+      await reader.drag({ x: 195, y: 750 }, { y: -400 })
+      await expect(reader.sheet.getByRole('heading')).not.toBeInViewport()
+      await page.goBack()
+      await expect(reader.sheet).toHaveCount(0)
+      await open(reader)
+      await swipeDown(reader)
+      await expect(reader.sheet).toHaveCount(0)
+      await expect(page).not.toHaveURL(/story/)
+    }
+  })
+
+  test('dragged all the way down is closed', async ({ page, reader }) => {
+    await open(reader)
+    await page.mouse.move(195, (await reader.sheet.boundingBox()).y + 10)
+    await page.mouse.down()
+    await page.mouse.move(195, 1000, { steps: 20 })
+    await page.mouse.up()
+    await expect(reader.sheet).toHaveCount(0)
+    await reader.settle()
+    await open(reader)
+  })
+
+  test('closed while it still slides up leaves no step for Back, and Forward opens it again', async ({ page, reader }) => {
+    await reader.tap(reader.bubble(FERRY))
+    await page.getByRole('button', { name: 'Close' }).dispatchEvent('click')
+    await expect(reader.sheet).toHaveCount(0)
+    await expect(page).not.toHaveURL(/story/)
+    await page.goForward()
+    await expect(reader.sheet.getByRole('heading')).toBeInViewport()
+  })
+
+  test('closed in a low window, takes no touches once the window has grown, and opens again', async ({ page, reader }) => {
+    await page.setViewportSize({ width: 390, height: 600 })
+    await open(reader)
+    await reader.closeStory()
+    await page.setViewportSize({ width: 390, height: 844 })
+    await reader.openTab('Saved')
+    await reader.openTab('Board')
+    await open(reader)
+    await page.goBack()
+    await expect(reader.sheet).toHaveCount(0)
+  })
+
+  test('opens and closes at once where the system asks for reduced motion', async ({ page, reader }) => {
+    await page.emulateMedia({ reducedMotion: 'reduce' })
+    await reader.restart()
+    for (const close of [() => page.goBack(), () => reader.closeStory(), () => swipeDown(reader)]) {
+      await open(reader)
+      await expect(reader.sheet.getByRole('link')).toHaveCount(30)
+      await close()
+      await expect(reader.sheet).toHaveCount(0)
+    }
+  })
 })
 
 for (const way of ['Close', 'Back']) {

@@ -1,3 +1,4 @@
+import type { Summary } from '@/src/stories/ranking/summary'
 import { hasOwnTime } from '@/src/stories/retention'
 import type { Article, SourcedArticle, Time } from '@/src/types'
 
@@ -10,6 +11,10 @@ export function articleTimeText(article: Article, now: Time): string {
   const time = dayAndTime(article.publishedAt, now)
   return hasOwnTime(article) ? time : t('story.seen', { time })
 }
+
+/** The name that a summary stands under, if it is borrowed from another article than the headline's. */
+export const summarySourceName = (summary: Summary | null, lead: SourcedArticle): string | undefined =>
+  summary?.from.article.id === lead.article.id ? undefined : summary?.from.feed.name
 
 /** When a story was first reported and last. Empty unless its articles give two times. Expects oldest first. */
 export function timeSpanText(articles: SourcedArticle[], now: Time): string {

@@ -12,9 +12,11 @@ export const openPlacePicker = (kind: PlaceKind): void => router.navigate(`/plac
 
 export const showStoryRoute = (id: string): void => router.push(`/story/${encodeURIComponent(id)}`)
 
-/** The sheet follows the store at once, and the route follows the sheet. */
+/** The only writer of `openStoryId`. The sheet follows the store at once, and the route follows the sheet. */
+export const setOpenStory = (openStoryId: string | null): void => app.board.setOpenStory(openStoryId)
+
 export function openStory(id: string): void {
-  if (app.store.getState().openStoryId === null) app.board.setOpenStory(id)
+  if (app.store.getState().openStoryId === null) setOpenStory(id)
 }
 
 export function openArticle(link: string): void {

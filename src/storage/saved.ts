@@ -12,7 +12,9 @@ type SavedRow = [
   sourceName: string,
   category: Category,
   publishedAt: Time,
-  savedAt: Time
+  savedAt: Time,
+  summarySourceName?: string | null,
+  articleOnly?: boolean
 ]
 
 /** The highest rank is the top of the list. `savedAt` cannot give the order, because the clock can be set back. */
@@ -33,7 +35,8 @@ export const SAVED: Table<RankedArticle, SavedRow> = {
     isText(row[5]) &&
     isCategory(row[6]) &&
     isNumber(row[7]) &&
-    isNumber(row[8]),
+    isNumber(row[8]) &&
+    isText(row[9] ?? ''),
   toRow: ({ rank, article }) => [
     article.articleId,
     rank,
@@ -43,11 +46,24 @@ export const SAVED: Table<RankedArticle, SavedRow> = {
     article.sourceName,
     article.category,
     article.publishedAt,
-    article.savedAt
+    article.savedAt,
+    article.summarySourceName ?? null,
+    article.articleOnly ?? false
   ],
-  fromRow: ([articleId, rank, title, summary, link, sourceName, category, publishedAt, savedAt]) => ({
+  fromRow: ([articleId, rank, title, summary, link, sourceName, category, publishedAt, savedAt, summarySourceName, articleOnly]) => ({
     rank,
-    article: { articleId, title, summary, link, sourceName, category, publishedAt, savedAt }
+    article: {
+      articleId,
+      title,
+      summary,
+      link,
+      sourceName,
+      category,
+      publishedAt,
+      savedAt,
+      summarySourceName: summarySourceName ?? undefined,
+      articleOnly: articleOnly || undefined
+    }
   })
 }
 

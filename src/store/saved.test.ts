@@ -3,7 +3,7 @@ import { feed, headline, START, urlOf } from './testing/feedFixtures'
 
 stepTimeByHand()
 
-const save = (phone, id) =>
+const save = (phone, id, fields = {}) =>
   phone.app.saved.save({
     articleId: id,
     title: id,
@@ -11,7 +11,8 @@ const save = (phone, id) =>
     link: `https://a.example/${id}`,
     publishedAt: START,
     sourceName: 'Courier',
-    category: 'World'
+    category: 'World',
+    ...fields
   })
 const savedIds = (phone) => phone.state().saved.map(({ articleId }) => articleId)
 
@@ -28,6 +29,15 @@ test('is newest first, and saving twice does nothing', async () => {
   await save(phone, 'x')
   expect(savedIds(phone)).toEqual(['y', 'x'])
   expect(phone.state().saved[1].savedAt).toBe(savedAt)
+})
+
+test('a restart keeps whose summary it is, and whether it was saved from a row', async () => {
+  const phone = await phoneWithSaved('plain')
+  await save(phone, 'borrowed', { summarySourceName: 'Herald' })
+  await save(phone, 'row', { articleOnly: true })
+  const { saved } = (await phone.start()).state()
+  expect(saved.map(({ summarySourceName }) => summarySourceName)).toEqual([undefined, 'Herald', undefined])
+  expect(saved.map(({ articleOnly }) => articleOnly)).toEqual([true, undefined, undefined])
 })
 
 test('Undo puts the item back where it was, also after another save', async () => {

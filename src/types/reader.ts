@@ -6,11 +6,15 @@ export interface SavedArticle {
   articleId: string
   title: string
   summary: string
+  /** Set if the summary is borrowed from another article. */
+  summarySourceName?: string
   link: string
   sourceName: string
   category: Category
   publishedAt: Time
   savedAt: Time
+  /** Saved from a source's row, so it does not make its story a saved one. */
+  articleOnly?: true
 }
 
 export interface Home {

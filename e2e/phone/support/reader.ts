@@ -26,6 +26,18 @@ function listenersOf(target) {
   return (name) => [...listeners].reverse().flatMap((one) => (one.name === name ? [one.listener] : []))
 }
 
+export function failOnConsoleMessages() {
+  beforeAll(() => {
+    jest.spyOn(console, 'error')
+    jest.spyOn(console, 'warn').mockImplementation(() => {})
+  })
+  afterEach(() => {
+    // The test renderer gives views no native handles.
+    const warnings = console.warn.mock.calls.filter(([message]) => !String(message).includes('scrollable node handle'))
+    expect([...console.error.mock.calls, ...warnings]).toEqual([])
+  })
+}
+
 /** Starts the app through its own routes, on a stand-in network. What a reader does and sees follows. */
 export async function launch(itemsByUrl) {
   jest.useFakeTimers({ now: START })
@@ -57,6 +69,12 @@ export async function launch(itemsByUrl) {
   fireEvent(screen.getByTestId('bottom-navigation-bar'), 'layout', layout(80))
 
   const gesture = (testId, callback, ...args) => act(() => onUiRuntime(getByGestureTestId(testId).handlers[callback])(...args))
+  /** Shows the guard a finger that comes down, always on the same spot. False if the guard keeps it from the views inside. */
+  function touch() {
+    const event = { nativeEvent: { pageX: 195, pageY: 400, timestamp: Date.now() }, stopPropagation: jest.fn() }
+    screen.getByTestId('double-tap-guard').props.onStartShouldSetResponderCapture(event)
+    return event.stopPropagation.mock.calls.length === 0
+  }
   const reader = {
     network,
     path: () => router.getPathname(),
@@ -70,12 +88,14 @@ export async function launch(itemsByUrl) {
       fireEvent.press(screen.getByRole(role, { name }))
       await wait()
     },
+    tap: (element) => touch() && fireEvent.press(element),
     async openTab(name) {
       fireEvent.press(screen.getByLabelText(name))
       await wait()
     },
     async tapBubble(headline) {
       const { left, top, width } = reader.styleOf(reader.bubble(headline))
+      touch()
       await gesture('canvas-tap', 'onBegin', { x: left + width / 2, y: top + width / 2 })
       await gesture('canvas-tap', 'onFinalize', {}, true)
       await wait(0)
@@ -91,7 +111,10 @@ export async function launch(itemsByUrl) {
       return act(async () => appState('change').forEach((listener) => listener(state)))
     },
     pressBack: () => act(async () => back('hardwareBackPress').some((listener) => listener())),
-    setScreenReader: (on) => act(async () => accessibility('screenReaderChanged').forEach((listener) => listener(on))),
+    setScreenReader(on) {
+      AccessibilityInfo.isScreenReaderEnabled.mockResolvedValue(on)
+      return act(async () => accessibility('screenReaderChanged').forEach((listener) => listener(on)))
+    },
     setConnected: (isConnected) => act(async () => addNetworkStateListener.mock.calls.at(-1)[0]({ isConnected }))
   }
   return reader

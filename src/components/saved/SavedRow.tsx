@@ -10,6 +10,8 @@ import { app } from '@/src/store/instance'
 import { useAppTheme } from '@/src/theme'
 import type { SavedArticle } from '@/src/types'
 
+import { SummaryText } from '../common/SummaryText'
+
 const SWIPE_TO_REMOVE_PT = 100
 
 export function SavedRow({ item, onLongPress }: { item: SavedArticle; onLongPress: (item: SavedArticle) => void }): ReactElement {
@@ -45,11 +47,7 @@ export function SavedRow({ item, onLongPress }: { item: SavedArticle; onLongPres
           <Text variant="bodySmall" style={{ color: colors.primary }}>
             {item.sourceName} · {t('saved.on', { date: calendarDate(item.savedAt) })}
           </Text>
-          {item.summary ? (
-            <Text variant="bodyMedium" style={{ color: colors.onSurfaceVariant }}>
-              {item.summary}
-            </Text>
-          ) : null}
+          {item.summary !== '' && <SummaryText text={item.summary} sourceName={item.summarySourceName} />}
         </Pressable>
       </Swipeable>
     </View>

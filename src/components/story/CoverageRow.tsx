@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { IconButton, Text, TouchableRipple } from 'react-native-paper'
 
-import { useBookmark } from '@/src/hooks/useBookmark'
+import { useArticleBookmark } from '@/src/hooks/useBookmark'
 import { t } from '@/src/locales/translate'
 import { openArticle } from '@/src/navigation/actions'
 import { TOUCH_SIZE } from '@/src/theme'
@@ -12,7 +12,7 @@ import { Byline } from './Byline'
 
 export function CoverageRow({ row, category }: { row: SourcedArticle; category: Category }): ReactElement {
   const { article, feed } = row
-  const { isSaved, toggle } = useBookmark(row, article.summary, category)
+  const { isSaved, toggle } = useArticleBookmark(row, category)
   return (
     <View style={styles.row}>
       <TouchableRipple role="link" style={styles.link} onPress={() => openArticle(article.link)}>

@@ -1,59 +1,45 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react'
-import { StyleSheet } from 'react-native'
-import { Divider, Text } from 'react-native-paper'
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import type { ReactElement } from 'react'
+import { Divider } from 'react-native-paper'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { t } from '@/src/locales/translate'
+import { useApp } from '@/src/store/instance'
 import { detailsOf } from '@/src/stories/ranking/details'
-import type { Ranker } from '@/src/stories/ranking/ranking'
-import type { ScopeView } from '@/src/stories/ranking/scope'
-import type { Cluster, SourcedArticle } from '@/src/types'
 
-import { CoverageRow } from './CoverageRow'
+import { EmptyState } from '../common/EmptyState'
+import { CoverageList } from './CoverageList'
 import { StoryHead } from './StoryHead'
 
-/** The slide starts first, and shows too little of the sheet at that point for the head to be missed. */
-const FRAMES_BEFORE_HEAD = 3
-const ROWS_PER_FRAME = 2
+/** About as many as the tall sheet shows. Each drawing pauses a slide, so the others wait until it has ended. */
+const FIRST_ROWS = 6
 
 interface Props {
-  cluster: Cluster
-  view: ScopeView
-  ranker: Ranker
+  id: string
+  allRows: boolean
   onClose: () => void
 }
 
-/** Worked out and drawn piece by piece while the sheet slides. */
-export function StoryContent({ cluster, view, ranker, onClose }: Props): ReactElement | null {
-  const [frames, setFrames] = useState(0)
-  const hasHead = frames >= FRAMES_BEFORE_HEAD
-  const details = useMemo(() => (hasHead ? detailsOf(cluster, view, ranker) : null), [hasHead, cluster, view, ranker])
-  const { own = [], others = [] } = details?.coverage ?? {}
-  const rowCount = (frames - FRAMES_BEFORE_HEAD) * ROWS_PER_FRAME
-  const isWhole = rowCount >= own.length + others.length
+/** It shows the news that the board was ranked from, so it keeps still with the board. */
+export function StoryContent({ id, allRows, onClose }: Props): ReactElement | null {
+  const { bottom } = useSafeAreaInsets()
+  const view = useApp((state) => state.board?.view)
+  const rankedFrom = useApp((state) => state.board?.rankedFrom)
+  if (!view || !rankedFrom) return null
 
-  useEffect(() => {
-    if (isWhole) return
-    const frame = requestAnimationFrame(() => setFrames(frames + 1))
-    return () => cancelAnimationFrame(frame)
-  }, [frames, isWhole])
-
-  if (!details) return null
-  const drawRow = (row: SourcedArticle): ReactElement => <CoverageRow key={row.article.id} row={row} category={details.story.category} />
+  const cluster = rankedFrom.news.clusters.get(id)
+  const details = cluster && detailsOf(cluster, view, rankedFrom.ranker)
   return (
-    <>
-      <StoryHead details={details} onClose={onClose} />
-      <Divider />
-      {own.slice(0, rowCount).map(drawRow)}
-      {rowCount > own.length && others.length > 0 && (
-        <Text variant="titleSmall" style={styles.label}>
-          {t('story.elsewhere')}
-        </Text>
+    <BottomSheetScrollView contentContainerStyle={{ paddingBottom: bottom + 16 }}>
+      {details ? (
+        <>
+          <StoryHead details={details} onClose={onClose} />
+          <Divider />
+          <CoverageList coverage={details.coverage} category={details.story.category} limit={allRows ? Infinity : FIRST_ROWS} />
+        </>
+      ) : (
+        <EmptyState icon="timer-sand-complete" message={t('story.gone')} steps={[{ label: t('story.toBoard'), onPress: onClose }]} />
       )}
-      {others.slice(0, Math.max(0, rowCount - own.length)).map(drawRow)}
-    </>
+    </BottomSheetScrollView>
   )
 }
-
-const styles = StyleSheet.create({
-  label: { paddingHorizontal: 20, paddingTop: 16, paddingBottom: 4 }
-})

@@ -1,15 +1,17 @@
-import type { ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { useEffect, useRef, type ReactElement } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
 import { Button, Icon, IconButton, Text, TouchableRipple } from 'react-native-paper'
 
-import { useBookmark } from '@/src/hooks/useBookmark'
-import { timeSpanText } from '@/src/locales/storyText'
+import { useStoryBookmark } from '@/src/hooks/useBookmark'
+import { useScreenReader } from '@/src/hooks/useScreenReader'
+import { summarySourceName, timeSpanText } from '@/src/locales/storyText'
 import { sourcesText, t } from '@/src/locales/translate'
 import { openArticle } from '@/src/navigation/actions'
 import { app } from '@/src/store/instance'
 import type { StoryDetails } from '@/src/stories/ranking/details'
 import { CATEGORY_ICONS, TOUCH_SIZE, useAppTheme } from '@/src/theme'
 
+import { SummaryText } from '../common/SummaryText'
 import { Byline } from './Byline'
 
 export function StoryHead({ details, onClose }: { details: StoryDetails; onClose: () => void }): ReactElement {
@@ -17,9 +19,15 @@ export function StoryHead({ details, onClose }: { details: StoryDetails; onClose
   const { category } = story
   const { colors, tones } = useAppTheme()
   const { fill, ink } = tones[category].recent
-  const { isSaved, toggle } = useBookmark(lead, summary?.text ?? '', category)
+  const { isSaved, toggle } = useStoryBookmark(details)
   const timeSpan = timeSpanText(articles, app.now())
-  const quiet = { color: colors.onSurfaceVariant }
+  const screenReader = useScreenReader()
+  const headline = useRef<View>(null)
+
+  // VoiceOver sends its escape gesture to the view that it is on, which must therefore be in the sheet.
+  useEffect(() => {
+    if (screenReader && headline.current) AccessibilityInfo.sendAccessibilityEvent(headline.current, 'focus')
+  }, [screenReader])
 
   return (
     <View style={styles.head}>
@@ -32,9 +40,9 @@ export function StoryHead({ details, onClose }: { details: StoryDetails; onClose
         </View>
         <IconButton icon="close" accessibilityLabel={t('common.close')} style={styles.close} onPress={onClose} />
       </View>
-      <Text role="heading" variant="titleLarge">
-        {story.headline}
-      </Text>
+      <View ref={headline} accessible role="heading">
+        <Text variant="titleLarge">{lead.article.title}</Text>
+      </View>
       {/* Its publisher's row may hold a newer article. */}
       <TouchableRipple role="button" style={styles.lead} onPress={() => openArticle(lead.article.link)}>
         <View style={styles.leadLine}>
@@ -42,16 +50,7 @@ export function StoryHead({ details, onClose }: { details: StoryDetails; onClose
           <Icon source="open-in-new" size={16} color={colors.primary} />
         </View>
       </TouchableRipple>
-      {summary && (
-        <View>
-          <Text variant="bodyMedium">{summary.text}</Text>
-          {summary.from.article !== lead.article && (
-            <Text variant="bodySmall" style={quiet}>
-              {t('story.summaryBy')} {summary.from.feed.name}
-            </Text>
-          )}
-        </View>
-      )}
+      {summary && <SummaryText text={summary.text} sourceName={summarySourceName(summary, lead)} />}
       <View style={styles.spread}>
         <Text variant="titleMedium">{sourcesText(story)}</Text>
         <Button
@@ -64,7 +63,7 @@ export function StoryHead({ details, onClose }: { details: StoryDetails; onClose
         </Button>
       </View>
       {timeSpan !== '' && (
-        <Text variant="bodySmall" style={quiet}>
+        <Text variant="bodySmall" style={{ color: colors.onSurfaceVariant }}>
           {timeSpan}
         </Text>
       )}
