@@ -50,7 +50,7 @@ export interface Paragraph {
   links: Link[]
   /** Where the first tag or new line falls, or 0. */
   firstBreak: number
-  /** Where the source's lines end, in a paragraph that follows a picture. */
+  /** Where the source's lines end. */
   lineEnds: number[]
   /** Where the last inline element other than a link opens, or -1. */
   lastElement: number
@@ -171,7 +171,7 @@ export class ParagraphReader implements Paragraph {
 
   private takeLineEnd(place: number): void {
     this.firstBreak ||= place
-    if (this.afterPicture) this.lineEnds.push(place)
+    this.lineEnds.push(place)
   }
 
   /** Notes the tag that starts at `start` in the content and falls at `place` in the text. True if it ends the paragraph. */

@@ -37,6 +37,7 @@ export function afterTitle(text: string, title: string): string | null {
   if (!text.startsWith(title)) return null
   const rest = text.slice(title.length)
   if (BAR.test(rest)) return rest.replace(BAR, '')
+  if (rest.startsWith('…')) return null
   const next = nextSentence(text, title.length - 1)
   return next >= 0 && next <= title.length + '. '.length ? text.slice(next) : null
 }

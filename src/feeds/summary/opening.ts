@@ -1,6 +1,6 @@
 // What publishers put before the story: the headline again, a byline, a date or a caption.
 import type { Paragraph } from '../html/paragraphs'
-import { isCreditLine } from './credits'
+import { endOfCaptionLines } from './credits'
 import { afterTitle, isTitle, type Headline } from './headline'
 import { isNames } from './names'
 import { BYLINE } from './phrases'
@@ -10,8 +10,14 @@ const LONGEST_DATE_LINE = 120
 const CAPTION_START = '[caption'
 const CAPTION_END = '[/caption]'
 const SEPARATOR = /^[\s.:|–—-]*/
-const DASH_OR_COLON = /^ ?[:–—-]/
-const GOES_ON = /^(?:[,;]|['’]s\b)/
+const DASH_OR_COLON = /^[:–—-]/
+const GOES_ON = /^(?:[,;]|['’]s\b|["'“‘][a-z])/
+const MAY_GO_ON = /^[(\d]/
+
+const goesOn = (text: string): boolean => startsLowerCase(text) || GOES_ON.test(text)
+
+/** Whether text that follows the title goes on with its sentence, so that the title must stay. */
+export const goesOnFromTitle = (text: string): boolean => DASH_OR_COLON.test(text) || goesOn(text)
 
 /** A byline names at least two words, which tells it from "By Monday". */
 function withoutByline(text: string): string {
@@ -30,24 +36,16 @@ function isDateLine({ text, timeStart, timeEnd }: Paragraph, from: number): bool
 
 /** The text after a headline or byline that has an element or a line to itself, unless a sentence goes on from it. */
 function afterFirstBreak(paragraph: Paragraph, headline: Headline): string | null {
-  const { text, firstBreak } = paragraph
+  const { text, firstBreak, lineEnds } = paragraph
   const opening = text.slice(0, firstBreak)
   const opensWithTitle = isTitle(opening, headline)
   if (!opensWithTitle && withoutByline(opening)) return null
   if (isDateLine(paragraph, firstBreak)) return ''
-  if (opensWithTitle && DASH_OR_COLON.test(text.slice(firstBreak))) return null
-  const rest = text.slice(firstBreak).replace(SEPARATOR, '')
-  return startsLowerCase(rest) || GOES_ON.test(rest) ? null : rest
-}
-
-/** Under a picture, plain text may have a line for the caption and one for the credit. Where they end, or 0. */
-function endOfCaptionLines({ text, lineEnds }: Paragraph): number {
-  const [firstEnd, secondEnd = text.length] = lineEnds
-  const first = text.slice(0, firstEnd)
-  if (startsLowerCase(text.slice(firstEnd).trimStart())) return 0
-  if (isCreditLine(first, '')) return firstEnd
-  const storyGoesOn = startsLowerCase(text.slice(secondEnd).trimStart())
-  return !storyGoesOn && isCreditLine(text.slice(firstEnd, secondEnd).trim(), first) ? secondEnd : 0
+  const after = text.slice(firstBreak).trimStart()
+  const isSameLine = lineEnds[0] !== firstBreak
+  if (opensWithTitle && (goesOnFromTitle(after) || (isSameLine && MAY_GO_ON.test(after)))) return null
+  const rest = after.replace(SEPARATOR, '')
+  return goesOn(rest) ? null : rest
 }
 
 /** Where the story starts in a paragraph. Its length if it holds none. */
@@ -56,7 +54,7 @@ export function startOfStory(paragraph: Paragraph, headline: Headline): number {
   if (isTitle(text, headline) || isDateLine(paragraph, 0)) return text.length
   // WordPress leaves its own mark for a caption in some excerpts.
   if (text.startsWith(CAPTION_START) && text.includes(CAPTION_END)) return text.indexOf(CAPTION_END) + CAPTION_END.length
-  const captionEnd = paragraph.afterPicture && paragraph.lineEnds.length > 0 ? endOfCaptionLines(paragraph) : 0
+  const captionEnd = paragraph.lineEnds.length > 0 ? endOfCaptionLines(paragraph) : 0
   if (captionEnd > 0) return captionEnd
   const rest =
     (firstBreak > 0 && firstBreak < text.length ? afterFirstBreak(paragraph, headline) : null) ?? afterTitle(text, headline.title)

@@ -40,17 +40,17 @@ export const FOOTER_AFTER_TITLE = /^ ?(?:yazısı ilk önce|bejegyzés először
 export const COPYRIGHT_NOTICE = /^(?:[©ⓒ]|Copyright (?:[©ⓒ]|\(c\)|\d{4})|This (?:article|story) (?:originally|first) appeared )/
 
 const PICTURE = anyOf(`
-  (?:file )?(?:photo|image|picture)(?:s|graph| credit)? | (?:crédit )?photo | credit | (?:archiv|symbol)?(?:foto|bild) | fot[oó](?:s|ğraf|grafía)? | imagen | imagem
+  (?:file )?(?:photo|image|picture)(?:s|graph| credit)? | (?:crédit )?photo | credit | crédito | illustration | (?:archiv|symbol)?(?:foto|bild) | fot[oó](?:s|ğraf|grafía)? | imagen | imagem
   kuva | mynd | zdjęcie | (?:фото|снимка) | φωτο(?:γραφία)? | ảnh | (?:ال)?صورة | عکس | फोटो | ছবি | ภาพ | 写真 | 图片? | 圖片? | 사진`)
 
 /** "Photo: Ann Sample" or "(Foto: Agency)". The group is the name. */
-export const PICTURE_CREDIT = new RegExp(`^[[(（]?(?:${PICTURE} ?[:：/=]|photo by |fot\\.) ?(.+)$`, 'i')
+export const PICTURE_CREDIT = new RegExp(`^[[(（]?(?:${PICTURE} ?[:：/=]|(?:photo )?courtesy (?:of )?|photo by |fot\\.) ?(.+)$`, 'i')
 
 /** Agencies, and what a credit says of a picture that none took. */
 export const PICTURE_SOURCE = new RegExp(
-  `^©|(?:^|/ ?|via )${anyOf(`
-    Getty Images | Reuters | REUTERS | AFP | AP(?: Photo)? | EPA | EFE | dpa | ANSA | PAP | Imago | IMAGO | Shutterstock | iStock | Unsplash | Pixabay
-    Handout | Supplied | Reprodução | Divulgação | Arquivo [Pp]essoal | Archivo | Cortesía | Gentileza`)}(?:$| ?/)`
+  `^©|(?:^[[(]?|[/|,] ?|via )${anyOf(`
+    Getty Images | Reuters | REUTERS | AFP | AP(?: Photo)? | PA(?: Media)? | EPA | EFE | dpa | ANSA | PAP | Imago | IMAGO | Shutterstock | iStock | Unsplash
+    Pixabay | Freepik | Handout | Supplied | Reprodução | Divulgação | Arquivo [Pp]essoal | Redes [Ss]ocia(?:is|les) | Archivo | Cortesía | Gentileza`)}(?:[\\])]?$| ?/)`
 )
 
 const BY = anyOf(`

@@ -7,7 +7,7 @@ const NO_LETTERS = new RegExp(`^[${PUNCTUATION}]*$`)
 const SENTENCE_END = /[.!?…؟।۔።။。！？](?:(?<![。！？])["'”“’»)\]]? |(?<=[。！？…])[」』）\]]? ?)/g
 /** An initial, a rank or a month, whose full stop ends no sentence. */
 const ABBREVIATION =
-  /(?:^|[ .(])(?:[A-ZА-Я]|Mrs?|Ms|Mme|MM|Dra?|Prof|Sra?|St|Mt|Jr|Gov|Sen|Rep|Gen|Col|Lt|Sgt|Capt|Rev|No|Nr|vs?|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)$/
+  /(?:^|[ .(])(?:[A-ZА-Я]|Mrs?|Ms|Mme|MM|Dra?|Prof|Sra?|St|Mt|Jr|Gov|Sen|Rep|Gen|Col|Lt|Sgt|Capt|Rev|Inc|Corp|Co|Ltd|No|Nr|vs?|Jan|Feb|Aug|Sept?|Oct|Nov|Dec)$/
 const LONGEST_ABBREVIATION = 6
 const ELLIPSIS_AT_END = /(?:…|\.\.)[\])]?$/
 const FULL_STOPS = '.。．।۔።။'

@@ -1,5 +1,5 @@
 // Endings that are known by their words: "Read more", a picture's credit and a copyright notice.
-import { isCredit } from './credits'
+import { isLabelledCredit } from './credits'
 import { isNames } from './names'
 import { COPYRIGHT_NOTICE, READ_MORE } from './phrases'
 import { nextSentence, startsLowerCase } from './sentences'
@@ -14,7 +14,7 @@ export function isReadMore(text: string): boolean {
 }
 
 const isStockEnding = (text: string): boolean =>
-  !startsLowerCase(text) && (isReadMore(text) || isCredit(text) || COPYRIGHT_NOTICE.test(text))
+  !startsLowerCase(text) && (isReadMore(text) || isLabelledCredit(text) || COPYRIGHT_NOTICE.test(text))
 
 /** Where the text ends without them. They must be a sentence of their own, or stand out by a capital and a closing mark. */
 export function endBeforeStockEnding(text: string): number {

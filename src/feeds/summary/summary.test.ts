@@ -139,6 +139,15 @@ describe('a caption', () => {
       ]
     ),
     `<img src="a.jpg">The ferry leaves at dawn.\nAnn Sample/AFP via Getty Images\n${STORY}`,
+    ...['(Reuters)', 'Ann Sample | AFP | Getty Images', 'picture desk/dpa', 'Courtesy of Ann Sample'].map(
+      (credit) => `<img src="a.jpg">The ferry leaves at dawn.\n${credit}\n${STORY}`
+    ),
+    ...[' (Ann Sample/Isle TV)', ' © Ann Sample', ' — Foto: Ann Sample', '. Ann Sample/Getty Images'].map(
+      (credit) => `<img src="a.jpg"><p>The old ferry leaves the harbour at dawn${credit}</p><p>${STORY}</p>`
+    ),
+    `<img src="a.jpg">Watch the first crossing\nThe ferry at dawn\nAnn Sample/Isle TV\n${STORY}`,
+    `The ferry at dawn\nAnn Sample/Isle TV\n${STORY}`,
+    `<p>${STORY}</p><img src="a.jpg"><p>The ferry at dawn</p><p>Ann Sample/Isle TV</p>`,
     `<img src="a.jpg">Ann Sample/Isle TV\n${STORY}`,
     `<img src="a.jpg"><p>Ann Sample/Isle TV</p><p>${STORY}</p>`,
     `[caption id="a" width="300"]The ferry at dawn[/caption] ${STORY}`,
@@ -147,10 +156,12 @@ describe('a caption', () => {
   ])
   keeps([`${STORY} Photo: a prize for the harbour's best`, `<img src="a.jpg">${STORY}`])
 
-  test.each([`${STORY}\nNew Fares\nThey rise.`, 'Sailings to\nPort Wren\nresume.', `${STORY}\nBoats run 24/7\nFares stay.`])(
-    'lines under a picture stay: %j',
-    (lines) => expect(summaryOf(`<img src="a.jpg">${lines}`)).toBe(lines.replaceAll('\n', ' '))
-  )
+  test.each([
+    `${STORY}\nReuters`,
+    `${STORY}\nNew Fares\nThey rise.`,
+    'Sailings to\nPort Wren\nresume.',
+    `${STORY}\nBoats run 24/7\nFares stay.`
+  ])('lines under a picture stay: %j', (lines) => expect(summaryOf(`<img src="a.jpg">${lines}`)).toBe(lines.replaceAll('\n', ' ')))
 })
 
 describe('the headline and byline', () => {
@@ -165,6 +176,9 @@ describe('the headline and byline', () => {
     `${TITLE} | ${STORY}`,
     `${TITLE}. By Ann B. Sample. ${STORY}`
   ])
+  for (const rest of ['(and its island).', '24 hours early.', '"too late", crews say.'])
+    leaves(`${TITLE} ${rest}`, [`<b>${TITLE}</b> ${rest}`])
+  for (const rest of ['after ten years.', "— Valdoria's oldest harbour."]) leaves(`${TITLE} ${rest}`, [`${TITLE}<br>${rest}`])
   leaves('', [TITLE, `${TITLE.toUpperCase()}.`, `${own('<img src="a.jpg">')} ${TITLE}`])
   keeps([
     `${TITLE} after ten years.`,

@@ -1,10 +1,10 @@
 import type { Paragraph, ParagraphReader } from '../html/paragraphs'
 import { shorten } from '../html/plainText'
-import { isCredit, isCreditLine } from './credits'
+import { endsInCredit, isCreditUnder, isLabelledCredit } from './credits'
 import { endBeforeDeadLinks } from './deadLinks'
 import { lengthOfFooterIn, startOfLinkedFooter, startOfPlainFooter } from './footer'
-import type { Headline } from './headline'
-import { startOfStory } from './opening'
+import { isTitle, type Headline } from './headline'
+import { goesOnFromTitle, startOfStory } from './opening'
 import { hasLetters, startsLowerCase, withStop } from './sentences'
 import { endBeforeStockEnding } from './stockEndings'
 
@@ -33,25 +33,30 @@ export function readSummary(content: string, headline: Headline, paragraph: Para
   paragraph.open(content, false)
   let summary = ''
   let caption = ''
-  /** The summary so far is one paragraph under a picture, which a credit would show to be a caption. */
-  let mayBeCaption = false
+  /** The paragraph before, if it was only the title. */
+  let title = ''
+  /** The paragraph before, if it followed a picture, and the summary without it. A credit would show it to be a caption. */
+  let underPicture: { text: string; summaryBefore: string } | null = null
   for (let count = 0; count < MAX_PARAGRAPHS && summary.length <= MAX_LENGTH; count++) {
     const room = MAX_LENGTH - summary.length + LOOK_AHEAD
     if (!paragraph.next(room)) break
-    if (mayBeCaption && paragraph.whole && isCreditLine(paragraph.text, summary)) {
-      caption ||= summary
-      summary = ''
-      mayBeCaption = false
+    if (underPicture && paragraph.whole && isCreditUnder(underPicture.text, paragraph.text)) {
+      caption ||= underPicture.text
+      summary = underPicture.summaryBefore
+      underPicture = null
       continue
     }
     const start = startOfStory(paragraph, headline)
     if (!paragraph.whole) paragraph.readUpTo(start + room + lengthOfFooterIn(paragraph.text, headline))
-    const { length, afterPicture, inFigure } = paragraph
-    const end = paragraph.whole && start < length ? endOfStory(paragraph, headline, !summary) : length
-    const text = paragraph.text.slice(start, end).trim()
+    const { length, whole, afterPicture, inFigure } = paragraph
+    const end = whole && start < length ? endOfStory(paragraph, headline, !summary) : length
+    let text = paragraph.text.slice(start, end).trim()
+    if (title && paragraph.afterLineBreak && goesOnFromTitle(text)) text = `${title} ${text}`
+    title = !text && isTitle(paragraph.text, headline) ? paragraph.text : ''
     if (!hasLetters(text)) continue
-    const isCaption = inFigure || (afterPicture && (isCredit(paragraph.text.slice(end)) || isCreditLine(text, '')))
-    mayBeCaption = afterPicture && !isCaption && !summary && start === 0
+    const isCaption =
+      inFigure || (afterPicture && whole && (end < length ? isLabelledCredit(paragraph.text.slice(end)) : endsInCredit(text)))
+    underPicture = afterPicture && !isCaption && start === 0 ? { text, summaryBefore: summary } : null
     if (isCaption) caption ||= text
     else summary = summary ? joined(summary, text, paragraph) : text
   }
