@@ -29,13 +29,6 @@ const DATE_WORDS: Record<string, string | undefined> = {
   ru: 'января февраля марта апреля мая июня июля августа сентября октября ноября декабря'
 }
 
-const SEPARATOR = / - |[–—―|｜]/
-const LAST_SEGMENT = /(?: [-–—] |[|｜―])([^|｜–—―]{2,40})$/
-const LAST_BRACKETS = /(?:[(（][^()（）]{1,30}[)）] ?){1,2}$/
-/** Japanese and Chinese outlets name a series or a format in this way. */
-const FIRST_BRACKETS = /^【[^】]{1,12}】/
-const MOST_WORDS_IN_OUTLET = 5
-
 /** Words that count in a title's overlap, but are no evidence that two stories are one. */
 export function fillerOf(language: string): string[] {
   return `${LABELS} ${language === 'en' ? ENGLISH_FILLER : ''} ${DATE_WORDS[language] ?? ''}`.trim().split(/\s+/)
@@ -45,15 +38,3 @@ export function fillerOf(language: string): string[] {
 export function everydayWordsOf(language: string): string[] {
   return language === 'en' ? ENGLISH_EVERYDAY.split(/\s+/) : []
 }
-
-/** "Harbour reopens (video) | The Example Post" without the outlet, columnist, credit or date at its end. */
-function withoutSuffix(title: string): string {
-  // Both patterns are slow to fail, and most titles have neither.
-  const match = SEPARATOR.test(title) && LAST_SEGMENT.exec(title)
-  const isSuffix = match && match[1].trim().split(' ').length <= MOST_WORDS_IN_OUTLET && match.index > match[1].length / 2
-  if (isSuffix) return withoutSuffix(title.slice(0, match.index))
-  return ')） '.includes(title.slice(-1)) ? title.replace(LAST_BRACKETS, '') : title
-}
-
-/** The part of a title that tells the news. */
-export const withoutAffixes = (title: string): string => withoutSuffix(title[0] === '【' ? title.replace(FIRST_BRACKETS, '') : title)

@@ -20,8 +20,9 @@ const QUESTION = /[?？؟]/
 const EXPLAINER_START =
   /^(?:why|how|what|who|where|when|inside|meet|see|photos|here|these|this|the (?:\w+ )?(?:case|ways|best|story|truth)|\d+ (?:things|ways|reasons|takeaways)|i|my|we|pourquoi|comment|por qué|cómo|qué|warum|wie|was|perché|come|por que|como|dlaczego|jak|oto)[ ’']/i
 const EXPLAINER_WORDS = /\b(?:to know|we know|takeaways|explained|interview|hands-on|here['’]s|should|must)\b/i
-/** A preview is overtaken by the event that it awaits. */
-const PREVIEW = /\b(?:(?:set|expected|due|poised) to|to appear|what to expect|preview)\b/i
+/** A preview or an attempt is overtaken by its outcome. */
+const PREVIEW =
+  /\b(?:(?:set|expected|due|poised|attempts|tries|seeks|moves|(?<!(?:for|of|after|while|dies) )(?:attempting|trying|seeking)) to|to appear|what to expect|preview)\b/i
 /** A columnist's name in capitals, or a quotation ahead of the news. */
 const VOICE_FIRST = /^(?:[A-Z.]{2,} ){1,3}[A-Z]{2,}:|^["'‘“„«]/
 
@@ -36,6 +37,3 @@ function styleOfWording(text: string): number {
 /** From 1 for a plain report down to a small share for opinion, questions, galleries and live pages. */
 export const reportStyleOf = (title: Title, link: string): number =>
   Math.min(styleOfWording(title.text), ...labelsOf(title, link).map((kind) => STYLE_BY_LABEL[kind]))
-
-/** A page whose title follows the news, so that it may come to be about something else. */
-export const isLivePage = (title: Title, link: string): boolean => labelsOf(title, link).includes('live')
