@@ -38,7 +38,7 @@ export function BubbleBoard({ board, viewport, onScreen }: Props): ReactElement 
   const reduceMotion = useReduceMotion()
   const screenReader = useScreenReader()
   const markers = useApp((state) => state.markers)
-  const { scroller, scrollY, onScroll } = useBoardScroll(scroll)
+  const { scroller, scrollY, onScroll } = useBoardScroll(scroll, onScreen)
   const pressedKey = useSharedValue<string | null>(null)
 
   function scrollToStory(id: string): void {

@@ -21,7 +21,10 @@ interface Props extends Pick<DrawnBubble, 'story' | 'ageMinutes'> {
 const SPARE_WIDTH = 16
 const TAG_PADDING = 5
 
-/** A bubble's headline, with its badge under it and its icon and mark over it. The box does not follow the bubble's glide, or the texts would be measured again on every frame. */
+/**
+ * A bubble's headline, with its badge under it and its icon and mark over it.
+ * Its box has a size of its own. If it followed the bubble's glide, the texts would be measured again on every frame.
+ */
 export function BubbleLabel({ story, ageMinutes, radius, fontScale, tone }: Props): ReactElement {
   const { category, mark } = story
   const { ink } = tone

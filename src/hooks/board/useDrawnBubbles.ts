@@ -12,15 +12,17 @@ const BUBBLES_PER_STEP = 3
 
 export interface DrawQueue {
   board: Board
-  /** Counts the boards, and makes the keys of new bubbles unique. */
+  /** Counts the layouts. The drift starts again with each, and it makes the keys of new bubbles unique. */
   serial: number
   /** `keys[i]` is the key of the bubble that draws `board.stories[i]`. */
   keys: string[]
   drawn: DrawnBubbles
   target: DrawnBubbles
+  /** `drawn` has reached `target`. */
   isDone: boolean
   /** The board follows another of the same view, so its bubbles glide and fade. */
   isRefresh: boolean
+  /** `target` is the board at rest, with no glide or fade in it. */
   isSettled: boolean
 }
 
@@ -28,7 +30,7 @@ const sightOf = (height: number): Sight => ({ top: app.board.scrollY(), height }
 
 function queueFor(board: Board, before: DrawQueue | null, height: number): DrawQueue {
   const sight = sightOf(height)
-  const serial = (before?.serial ?? 0) + 1
+  const serial = before?.board.layout === board.layout ? before.serial : (before?.serial ?? 0) + 1
   const drawn = before?.drawn ?? new Map()
   const { circles, width } = board.layout
   const isRefresh = before?.board.viewKey === board.viewKey && before.board.layout.width === width
@@ -36,6 +38,19 @@ function queueFor(board: Board, before: DrawQueue | null, height: number): DrawQ
   const settled = settledBubbles(board, keys, app.now())
   const target = isRefresh ? changingBubbles(drawn, settled) : settled
   return { board, serial, keys, target, ...drawTowards(drawn, target, sight, 0), isRefresh, isSettled: !isRefresh }
+}
+
+/** Waits two frames, so that one step is on screen before the next begins. Returns what cancels it. */
+function afterTwoFrames(step: () => void): () => void {
+  let frame = requestAnimationFrame(() => (frame = requestAnimationFrame(step)))
+  return () => cancelAnimationFrame(frame)
+}
+
+/** The board is drawn at rest when a refresh has played, and again whenever the ages on it have changed. */
+function msUntilSettling({ board, keys, drawn, isSettled }: DrawQueue): number {
+  if (!isSettled) return REFRESH_MS
+  const hasOldAges = [...settledBubbles(board, keys, app.now())].some(([key, { ageMinutes }]) => drawn.get(key)?.ageMinutes !== ageMinutes)
+  return hasOldAges ? 0 : millisecondsInMinute
 }
 
 /** The bubbles to draw. What is in sight changes at once and the rest a few at a time. Ages count on while the board is `active`. */
@@ -49,18 +64,9 @@ export function useDrawnBubbles(board: Board, viewportHeight: number, active: bo
       const step = drawTowards(queue.drawn, target, sightOf(viewportHeight), BUBBLES_PER_STEP)
       setQueue((latest) => (latest === queue ? { ...queue, ...step, target, isSettled } : latest))
     }
-    if (!queue.isDone) {
-      // Every other frame, so that each step is on screen before the next begins.
-      let nextFrame = 0
-      const frame = requestAnimationFrame(() => (nextFrame = requestAnimationFrame(() => drawNext(queue.target, queue.isSettled))))
-      return () => [frame, nextFrame].forEach(cancelAnimationFrame)
-    }
+    if (!queue.isDone) return afterTwoFrames(() => drawNext(queue.target, queue.isSettled))
     if (queue.isSettled && !active) return
-    const settle = (): void => drawNext(settledBubbles(queue.board, queue.keys, app.now()), true)
-    const isOverdue = [...settledBubbles(queue.board, queue.keys, app.now())].some(
-      ([key, { ageMinutes }]) => queue.drawn.get(key)?.ageMinutes !== ageMinutes
-    )
-    const timer = setTimeout(settle, !queue.isSettled ? REFRESH_MS : isOverdue ? 0 : millisecondsInMinute)
+    const timer = setTimeout(() => drawNext(settledBubbles(queue.board, queue.keys, app.now()), true), msUntilSettling(queue))
     return () => clearTimeout(timer)
   }, [queue, viewportHeight, active])
 

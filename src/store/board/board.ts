@@ -68,10 +68,12 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
     },
     setOpenStory(openStoryId) {
       store.setState({ openStoryId })
-      if (openStoryId === null) return
+      const { board } = store.getState()
+      const story = board?.stories.find(({ id }) => id === openStoryId)
+      if (!board || !story) return
       visit.noteTouch()
-      visit.noteOpened(openStoryId)
-      updater.update()
+      visit.noteOpened(story, board.newsAt)
+      updater.updateMarks()
     },
     scrolled(scrollY) {
       if (!store.getState().board) return

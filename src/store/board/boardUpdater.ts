@@ -7,7 +7,7 @@ import { finish, inOneStep, type Work } from '@/src/work'
 import { isHeld, type AppState, type AppStore, type Board, type EmptyReason, type Services } from '../state'
 import { placeStories, rankingTime, rankNearViews, rankView, type Placement } from './deriveBoard'
 import { emptyReason } from './emptyReason'
-import { followNews, markOf } from './marks'
+import { followNews, withMarks } from './marks'
 import { viewKeyOf } from './views'
 import type { Visit } from './visit'
 
@@ -17,6 +17,8 @@ export interface BoardUpdater {
   setStoredBoard(record: BoardRecord | null): void
   /** Another view or width is shown at once. New results are worked out in slices, and wait out a hold. */
   update(): void
+  /** Changes the marks and nothing else, so it need not wait out a hold. */
+  updateMarks(): void
   whenCurrent(): Promise<void>
 }
 
@@ -59,7 +61,7 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
       board: {
         viewKey,
         view,
-        stories: stories.map((story) => ({ ...story, mark: markOf(story, visit.marks) })),
+        stories: withMarks(stories, visit.marks),
         layout,
         scroll: keepsOffset ? before.scroll : { y: scrollY },
         minHeight: scrollY + viewport.height,
@@ -153,6 +155,10 @@ export function createBoardUpdater(store: AppStore, visit: Visit, { run, now, ra
       update()
     },
     update,
+    updateMarks() {
+      const { board } = store.getState()
+      if (board) store.setState({ board: { ...board, stories: withMarks(board.stories, visit.marks) } })
+    },
     whenCurrent: () => derivation
   }
 }

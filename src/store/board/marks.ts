@@ -1,4 +1,4 @@
-import type { Mark, Marks, News, Story, Time } from '@/src/types'
+import type { Mark, MarkedStory, Marks, News, RankedStory, Story, Time } from '@/src/types'
 
 import { isLongAgo } from './absence'
 
@@ -27,3 +27,6 @@ export function markOf({ id, headlineFetchedAt }: Story, { opened, previousVisit
   if (opened.some(({ storyId, newsAt }) => storyId === id && headlineFetchedAt <= newsAt)) return 'opened'
   return previousVisitAt !== null && headlineFetchedAt > previousVisitAt ? 'new' : null
 }
+
+export const withMarks = (stories: RankedStory[], marks: Marks): MarkedStory[] =>
+  stories.map((story) => ({ ...story, mark: markOf(story, marks) }))

@@ -1,6 +1,6 @@
 import type { Viewport } from '@/src/layout/geometry'
 import type { Storage } from '@/src/storage/storage'
-import { NO_MARKS, type Marks, type Time, type ViewState } from '@/src/types'
+import { NO_MARKS, type Marks, type Story, type Time, type ViewState } from '@/src/types'
 
 import type { AppStore } from '../state'
 import { isLongAgo } from './absence'
@@ -63,11 +63,8 @@ export class Visit {
     this.catchUp?.noteTouch()
   }
 
-  noteOpened(id: string): void {
-    const { board } = this.store.getState()
-    const story = board?.stories.find((one) => one.id === id)
-    if (!board || !story) return
-    this.marks = withOpened(this.marks, story, board.newsAt)
+  noteOpened(story: Story, newsAt: Time): void {
+    this.marks = withOpened(this.marks, story, newsAt)
     void this.storage.marks.write(this.marks)
   }
 
