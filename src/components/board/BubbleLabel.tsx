@@ -5,7 +5,7 @@ import { StyleSheet, Text, View } from 'react-native'
 import type { DrawnBubble } from '@/src/hooks/board/drawnBubbles'
 import { fitBadge } from '@/src/layout/label/badge'
 import { fitLabel } from '@/src/layout/label/label'
-import { textWidth } from '@/src/layout/label/textWidth'
+import { fitTopLine, TAG_PADDING, TOP_LINE_GAP } from '@/src/layout/label/topLine'
 import { badgeWordings } from '@/src/locales/badgeText'
 import { t } from '@/src/locales/translate'
 import type { BubbleTone } from '@/src/palette'
@@ -19,7 +19,6 @@ interface Props extends Pick<DrawnBubble, 'story' | 'ageMinutes'> {
 
 /** So that a line that was measured a little short is never wrapped again. */
 const SPARE_WIDTH = 16
-const TAG_PADDING = 5
 
 /**
  * A bubble's headline, with its badge under it and its icon and mark over it.
@@ -31,28 +30,31 @@ export function BubbleLabel({ story, ageMinutes, radius, fontScale, tone }: Prop
   const label = fitLabel(story.headline, radius, fontScale)
   const { lines, fontSize, lineHeight, direction } = label
   const badge = fitBadge(badgeWordings(story, ageMinutes), label, radius, fontScale)
-  const aside = lines.length === 0 ? -badge.lineHeight / 2 : (lines.length * lineHeight) / 2 + badge.gap
-  const markWidth = mark === 'new' ? textWidth(t('board.marks.new')) * badge.fontSize + 2 * TAG_PADDING : mark ? badge.lineHeight : 0
-  // The mark always shows, and the icon where there is room beside it.
-  const hasIcon = category !== 'World' && lines.length > 0 && badge.lineHeight + markWidth <= badge.room
-  const iconProps = { size: badge.lineHeight, color: ink, allowFontScaling: false }
+  const tagText = t('board.marks.new')
+  const { sign, hasRoomForIcon, iconSize } = fitTopLine(mark, tagText, badge, radius)
+  const hasIcon = hasRoomForIcon && category !== 'World'
+  const iconProps = { size: iconSize, color: ink, allowFontScaling: false }
   const badgeType = { fontSize: badge.fontSize, lineHeight: badge.lineHeight }
 
   return (
-    <View style={[styles.box, { width: 2 * radius + SPARE_WIDTH, height: 2 * radius }]}>
-      <Text allowFontScaling={false} style={[styles.text, { color: ink, fontSize, lineHeight, writingDirection: direction }]}>
+    <View testID="label" style={[styles.box, { width: 2 * radius + SPARE_WIDTH, height: 2 * radius }]}>
+      <Text
+        testID="headline"
+        allowFontScaling={false}
+        style={[styles.text, { color: ink, fontSize, lineHeight, writingDirection: direction }]}>
         {lines.join('\n')}
       </Text>
-      <Text allowFontScaling={false} style={[styles.text, styles.badge, badgeType, { color: ink, marginTop: aside }]}>
+      <Text allowFontScaling={false} style={[styles.text, styles.badge, badgeType, { color: ink, marginTop: badge.offset }]}>
         {badge.text}
       </Text>
-      {(hasIcon || mark) && (
-        <View style={[styles.above, { marginBottom: lines.length === 0 ? -aside : aside }]}>
+      {(hasIcon || sign) && (
+        <View style={[styles.above, { marginBottom: Math.abs(badge.offset) }]}>
           {hasIcon && <MaterialCommunityIcons name={CATEGORY_ICONS[category]} {...iconProps} />}
-          {mark === 'opened' && <MaterialCommunityIcons name="check-bold" {...iconProps} />}
-          {mark === 'new' && (
+          {sign === 'dot' && <MaterialCommunityIcons name="record" {...iconProps} color={tone.tag} />}
+          {sign === 'tick' && <MaterialCommunityIcons name="check-bold" {...iconProps} />}
+          {sign === 'tag' && (
             <Text allowFontScaling={false} style={[styles.tag, badgeType, { color: tone.onTag, backgroundColor: tone.tag }]}>
-              {t('board.marks.new')}
+              {tagText}
             </Text>
           )}
         </View>
@@ -65,6 +67,6 @@ const styles = StyleSheet.create({
   box: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
   text: { alignSelf: 'stretch', fontFamily: BUBBLE_FONT, textAlign: 'center', includeFontPadding: false },
   badge: { position: 'absolute', top: '50%', left: 0, right: 0 },
-  above: { position: 'absolute', bottom: '50%', flexDirection: 'row', alignItems: 'center', gap: 3 },
+  above: { position: 'absolute', bottom: '50%', flexDirection: 'row', alignItems: 'center', gap: TOP_LINE_GAP },
   tag: { fontFamily: BUBBLE_FONT, includeFontPadding: false, paddingHorizontal: TAG_PADDING, borderRadius: 999, overflow: 'hidden' }
 })

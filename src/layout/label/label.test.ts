@@ -87,7 +87,7 @@ test('any label is readable and inside its circle', () => {
           const edge = Math.abs(index - (lines.length - 1) / 2) * lineHeight + fontSize * 0.4
           expect(Math.hypot((textWidth(line) * fontSize) / 2, edge)).toBeLessThan(radius)
         })
-        const badgeFoot = lines.length > 0 ? (lines.length * lineHeight) / 2 + badge.gap + badge.fontSize : badge.fontSize / 2
+        const badgeFoot = lines.length > 0 ? badge.offset + badge.fontSize : badge.fontSize / 2
         if (badge.text) expect(Math.hypot((textWidth(badge.text) * badge.fontSize) / 2, badgeFoot)).toBeLessThan(radius)
       }
     ),

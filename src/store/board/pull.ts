@@ -14,15 +14,15 @@ interface Parts {
   now(): Time
 }
 
-/** The ids of the stories that have a new article in this scope: those that are new to the board, and those that were on it. */
+/** The ids of the stories that have a new article in this scope: those that came to the board with a new headline, and the others. */
 function broughtBy(stories: RankedStory[], before: AppState, after: AppState, ranker: Ranker): { added: string[]; updated: string[] } {
-  const hasNewArticle = (id: string): boolean =>
-    ranker
-      .articlesInScope(after.news.clusters.get(id)!, after.preferences)!
-      .own.some(({ article }) => !before.news.articles.has(article.id))
-  const wasShown = (id: string): boolean => before.board?.stories.some((story) => story.id === id) ?? false
-  const changed = stories.map(({ id }) => id).filter(hasNewArticle)
-  return { added: changed.filter((id) => !wasShown(id)), updated: changed.filter(wasShown) }
+  const isNewArticle = (id: string): boolean => !before.news.articles.has(id)
+  const hasNewArticle = ({ id }: RankedStory): boolean =>
+    ranker.articlesInScope(after.news.clusters.get(id)!, after.preferences)!.own.some(({ article }) => isNewArticle(article.id))
+  const shownIds = new Set(before.board?.stories.map(({ id }) => id))
+  const changed = stories.filter(hasNewArticle)
+  const added = changed.filter(({ id, leadArticleId }) => !shownIds.has(id) && isNewArticle(leadArticleId)).map(({ id }) => id)
+  return { added, updated: changed.map(({ id }) => id).filter((id) => !added.includes(id)) }
 }
 
 function whyNothingCame(state: AppState, requests: number): PullNotice {
