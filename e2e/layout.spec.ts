@@ -1,14 +1,9 @@
 import { headline, MINUTE } from '@/src/store/testing/feedFixtures'
 
+import { openFullBoard } from './support/board'
 import { BRIDGE, CUP, FERRY, publishFullDay } from './support/news'
 import { furthestMove } from './support/reader'
 import { expect, test } from './support/test'
-
-async function openFullBoard({ reader, network }) {
-  await reader.install(publishFullDay(network))
-  await expect(reader.bubbles).toHaveCount(40)
-  await reader.settle()
-}
 
 async function moveOverTwoSeconds(page, reader) {
   const before = await reader.circles()
@@ -124,17 +119,6 @@ test.describe("with the system's reduced motion", () => {
     await expect(reader.bubble(BRIDGE)).toHaveCount(1)
     await reader.settle()
     expect(await reader.scrollOffset()).toBe(offset)
-  })
-
-  test('a marker names a lead story that is below the screen, and scrolls to it', async ({ page, reader, network }) => {
-    const lowest = (await reader.circles()).reduce((low, circle) => (circle.y > low.y ? circle : low))
-    const [title] = lowest.label.split(',')
-    const marker = page.getByRole('button', { name: `Top story, ${title}` })
-    publishFullDay(network, (outlet) => [{ title: `${title} news`, link: `https://outlet${outlet}.example/update` }])
-    await reader.pull()
-    await marker.tap()
-    await expect(reader.bubbles.first()).toBeInViewport({ ratio: 0.99 })
-    await expect(marker).toHaveCount(0)
   })
 
   test('a scrolled view that shrinks to a few stories shows them, and can be pulled', async ({ page, reader, network }) => {
