@@ -4,7 +4,7 @@ import { regionOf } from '@/src/feeds/catalogue/countries'
 import type { FeedOutcome, ReadFeed } from '@/src/feeds/http/reader'
 import { cleanAddress, isSameFeed } from '@/src/feeds/links/address'
 import { hostOf } from '@/src/feeds/links/site'
-import type { ParsedFeed } from '@/src/feeds/xml/parser'
+import type { ParsedFeed } from '@/src/feeds/parser'
 import type { Feed, FeedFault } from '@/src/types'
 
 import { scopeStatus } from '../refresh/scopeStatus'
