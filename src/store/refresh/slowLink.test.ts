@@ -91,6 +91,14 @@ test('a feed too large for the link shows its error, is not asked over and over,
   expect([phone.feedsRead(), phone.source('f0')]).toMatchObject([44, { lastError: { reason: 'unreachable' }, consecutiveFailures: 0 }])
 })
 
+test('on a fast link, 45 feeds take eight waves of requests, however slow their hosts are to start', async () => {
+  const phone = await phoneAt(Infinity)
+  phone.client.delayOf = () => 7000
+  phone.setForeground(true)
+  await wait(8 * 7000 + 500)
+  expect(phone.feedsRead()).toBe(45)
+})
+
 test('a link that gets fast again is used at once', async () => {
   const phone = await phoneAt(100)
   phone.client.delayOf = () => 500
