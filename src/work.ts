@@ -3,7 +3,7 @@ export type Work<Result> = Generator<void, Result, void>
 
 export type WorkRunner = <Result>(work: Work<Result>) => Promise<Result>
 
-const SLICE_MS = 12
+export const SLICE_MS = 12
 
 export function* inOneStep<Result>(task: () => Result): Work<Result> {
   return task()
