@@ -5,13 +5,11 @@ import { isName, type Profile } from './profiles'
 // These values were fitted together. docs/grouping.md says on what.
 const SUMMARY_SCALE = 0.7
 /** Slices overlap, so one shared word shows up as several. */
-const SLICE_SCALE = 0.72
+const SLICE_SCALE = 0.7
 const NAME_CONFLICT_COST = 0.55
-const NO_SHARED_NAME_SCALE = 0.65
-const BIGGER_SIZE_POWER = 0.05
+const NO_SHARED_NAME_SCALE = 0.8
 const SMALLER_SIZE_POWER = -0.19
-const TIME_CONSTANT_HOURS = 105
-
+const TIME_CONSTANT_HOURS = 30
 const LEAST_SHARED_TERMS = 2
 
 /** Whether the first term that two lone articles share is followed by the same one in both, as in "Supreme Court". */
@@ -23,12 +21,11 @@ function shareAPhrase(group: Group, other: Group): boolean {
   return own[own.indexOf(theirs[start]) + 1] === theirs[start + 1]
 }
 
-/** A stray article is likelier to belong to a big group, but two big groups on one topic have many words in common by chance. */
+/** Two big groups on one topic have many words in common by chance, and reports that are hours apart are often two events. */
 function plausibility(a: Group, b: Group): number {
-  const bigger = Math.max(a.articles.length, b.articles.length)
   const smaller = Math.min(a.articles.length, b.articles.length)
   const hoursApart = Math.abs(a.meanAt - b.meanAt) / millisecondsInHour
-  return bigger ** BIGGER_SIZE_POWER * smaller ** SMALLER_SIZE_POWER * Math.exp(-hoursApart / TIME_CONSTANT_HOURS)
+  return smaller ** SMALLER_SIZE_POWER * Math.exp(-hoursApart / TIME_CONSTANT_HOURS)
 }
 
 /** The cosine of two groups' terms, corrected for what else is known of them. */
