@@ -7,7 +7,7 @@ test.each(DATE_CASES.map(([written, utc, language = null]) => [written, utc, lan
 })
 
 const LOCALES =
-  `am ar ar-DZ ar-MA ar-SY bg bn bs cs da de de-AT el en es et fa fi fr he hi hr hu id is it ka lt lv mk ms mt my nl no pl pt ro
+  `am ar ar-DZ ar-MA ar-SY bg bn bs cs da de de-AT el en es et fa fi fr he hi hr hu id is it ka kk lt lv mk ms mt my ne nl no pl pt ro
   ru sk sl sq sr sr-Latn sv sw th tr uk ur vi`.split(/\s+/)
 
 test.each(LOCALES)('reads every month and weekday name in %s', (locale) => {
@@ -22,6 +22,11 @@ test.each(LOCALES)('reads every month and weekday name in %s', (locale) => {
   }
 })
 
+// Intl gives Sinhala's lunar months, which news sites do not use.
+test('reads a Sinhala month name', () => {
+  expect(parseDate('17 පෙබරවාරි 2026 09:30:00 +0000')).toBe(Date.UTC(2026, 1, 17, 9, 30))
+})
+
 test.each([
   ['IST', 'IL', 'en', '10:00'],
   ['IST', 'IE', 'en', '11:00'],
@@ -34,6 +39,8 @@ test.each([
   ['BST', 'BD', 'en', '06:00'],
   ['PST', 'PH', 'en', '04:00'],
   ['AST', 'SA', 'en', '09:00'],
+  ['GST', 'GU', 'en', '02:00'],
+  ['GST', 'AE', 'en', '08:00'],
   ['GMT', 'IL', 'he', '12:00']
 ])('noon %s in a feed from %s in %s is %s UTC', (zone, country, language, clock) => {
   for (const written of [`Thu, 09 Apr 2026 12:00:00 ${zone}`, `April 9, 2026 12:00 pm ${zone}`]) {

@@ -21,9 +21,9 @@ const NAMES_BY_HOURS: [number, string][] = [
   [2, 'CEST MEST MESZ EET SAST CAT'],
   [3, 'EEST MSK EAT IDT TRT'],
   [3.5, 'IRST'],
-  [4, 'GST MSD AZT'],
+  [4, 'GST MSD AZT GET MUT'],
   [4.5, 'AFT'],
-  [5, 'PKT UZT'],
+  [5, 'PKT UZT ALMT MVT'],
   [5.5, 'IST SLST'],
   [5.75, 'NPT'],
   [6, 'BDT'],
@@ -48,12 +48,14 @@ const LOCAL_HOURS: Record<string, Record<string, number | undefined> | undefined
   AST: { SA: 3, IQ: 3, KW: 3, QA: 3, BH: 3, YE: 3, JO: 3, ar: 3 },
   BST: { BD: 6, bn: 6 },
   PST: { PH: 8, tl: 8, PK: 5, ur: 5 },
-  EST: { AU: 10 },
+  GST: { GU: 10 },
+  EST: { AU: 10, EG: 2 },
   EDT: { AU: 11 },
   WST: { AU: 8, WS: 13 },
   MST: { MY: 8, ms: 8, MM: 6.5, my: 6.5 },
   NST: { NP: 5.75, ne: 5.75 },
   SST: { SG: 8, LK: 5.5 },
+  TST: { TW: 8, TH: 7, TR: 3 },
   AMT: { AM: 4, hy: 4, BR: -4 }
 }
 

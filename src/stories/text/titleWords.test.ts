@@ -1,3 +1,5 @@
+import { CATALOGUE } from '@/src/feeds/catalogue/catalogue'
+import { stopwordsOf } from './stopwords'
 import { TitleReader } from './titleWords'
 
 const titles = new TitleReader()
@@ -11,6 +13,8 @@ test.each([
   ['de', 'Neues Recht für die Straße', ['neues', 'recht', 'strasse']],
   ['ro', 'Acord în Iaşi şi Iași', ['acord', 'iasi']],
   ['vi', 'Giá cá và giá đô', ['giá', 'cá', 'đô']],
+  ['he', 'הגשר של העיר לא נפתח', ['הגשר', 'העיר', 'נפתח']],
+  ['si', 'ප්‍රවාහන සහ වරාය', ['ප්රවාහන', 'වරාය']],
   ['ja', '新空港でＡＩ実験', ['ai', '実験', '新空', '空港']]
 ])('the content words in %s of "%s"', (language, title, expected) => {
   expect(titles.wordsOf(title, language).sort()).toEqual(expected.sort())
@@ -33,4 +37,9 @@ test.each([
 ])('%s "%s" and %s "%s" have one stem', (language, word, otherLanguage, other) => {
   expect(titles.stemsOf(word, language)).toEqual(titles.stemsOf(other, otherLanguage))
   expect(titles.stemsOf(word, language)).toHaveLength(1)
+})
+
+test('every language of the catalogue has stopwords', () => {
+  const languages = [...new Set(CATALOGUE.map(({ language }) => language))]
+  expect(languages.filter((language) => stopwordsOf(language).length < 20)).toEqual([])
 })

@@ -2,6 +2,7 @@ import { Stemmer } from './stem'
 import { WordReader } from './wordReader'
 
 export const LEAST_JACCARD = 0.45
+/** A ranker may live for days, so a reader that knows this many words is replaced. */
 const MOST_KNOWN_WORDS = 5000
 
 /** Of two sets with `total` items between them. */
@@ -24,8 +25,7 @@ export class TitleReader {
   /** The content words, each once. */
   wordsOf(title: string, language: string): string[] {
     let reader = this.readers.get(language)
-    if (!reader) this.readers.set(language, (reader = new WordReader(language, (word) => word)))
-    if (reader.values.length > MOST_KNOWN_WORDS) reader.forgetWords()
+    if (!reader || reader.values.length > MOST_KNOWN_WORDS) this.readers.set(language, (reader = new WordReader(language, (word) => word)))
     reader.read(title)
     return reader.distinctWords(reader.values)
   }

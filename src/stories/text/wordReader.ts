@@ -1,4 +1,4 @@
-import { classify, codeOf, HAN, SEPARATOR, THAI_LIKE } from './characters'
+import { characterAt, CLASSIFIED, codeOf, HAN, SEPARATOR, THAI_LIKE } from './characters'
 import { fold } from './folding'
 import { HASH_FACTOR, hashOf } from './hash'
 import { inOneScript } from './scripts'
@@ -19,14 +19,18 @@ const [N, S, T] = [...'nst'].map(codeOf)
 const INNER_MARKS = /['’., ]/g
 const THOUSANDS = /^\d{3}(?!\d)/
 
-const endsSentence = (code: number): boolean => code === FULL_STOP || code === COLON || code === QUESTION_MARK || code === EXCLAMATION_MARK
+const asksForCapital = (code: number): boolean =>
+  code === FULL_STOP || code === COLON || code === QUESTION_MARK || code === EXCLAMATION_MARK
 const isApostrophe = (code: number): boolean => code === APOSTROPHE || code === CURLY_APOSTROPHE
 const isDigit = (character: number): boolean => character > 0 && character <= NINE
 
 /** Called once for each new word, which is folded. `script` is given for a slice of a script without spaces. */
 type DescribeWord<Value> = (word: string, script: number | null) => Value
 
-/** Finds the content words of one language in one pass over the text, and makes no string for a word that it has met before. */
+/**
+ * Finds the content words of one language in one pass over the text. It makes no string or object for a word that it has met
+ * before, which halves its time on Hermes.
+ */
 export class WordReader<Value> {
   /** The words of the last text, as places in `values` and `ids`. Only the first `count` hold. */
   readonly places: number[] = []
@@ -40,8 +44,6 @@ export class WordReader<Value> {
   readonly ids: number[] = []
 
   private readonly placesByHash = new Map<number, number>()
-  /** A cache of `classify`. */
-  private readonly characters = new Int32Array(0x10000)
   private readonly fold: (text: string) => string
   private readonly stopwords: Set<string>
 
@@ -49,20 +51,14 @@ export class WordReader<Value> {
     private readonly language: string,
     private readonly describe: DescribeWord<Value>
   ) {
-    this.characters[SPACE] = SEPARATOR
     // Vietnamese accents tell one short word from another.
     this.fold = language === 'vi' ? (text) => text.normalize().toLowerCase() : fold
     this.stopwords = new Set(this.fold(stopwordsOf(language).join('\n')).split('\n'))
   }
 
-  forgetWords(): void {
-    this.placesByHash.clear()
-    this.values.length = this.ids.length = 0
-  }
-
   read(written: string): void {
     const text = inOneScript(written, this.language)
-    const { characters, placesByHash, places, forms } = this
+    const { placesByHash, places, forms } = this
     const length = text.length
     let count = 0
     let opensSentence = true
@@ -70,12 +66,12 @@ export class WordReader<Value> {
 
     for (let at = 0; at < length; at++) {
       let code = text.charCodeAt(at)
-      let character = characters[code] || this.characterAt(text, at)
+      let character = CLASSIFIED[code] || characterAt(text, at)
       if (character < 0) {
-        if (character === SEPARATOR) opensSentence ||= endsSentence(code)
+        if (character === SEPARATOR) opensSentence ||= asksForCapital(code)
         else {
           const start = at
-          while (this.characterAt(text, at + 1) === character) at++
+          while (characterAt(text, at + 1) === character) at++
           count = this.addSlices(text.slice(start, at + 1), character, count)
         }
         continue
@@ -90,14 +86,14 @@ export class WordReader<Value> {
         while (character > 0) {
           hash = (hash * HASH_FACTOR + character) | 0
           code = ++at < length ? text.charCodeAt(at) : SPACE
-          character = characters[code]
+          character = CLASSIFIED[code]
         }
         if (code === SPACE && !isNumber) break
-        if (character === 0) character = this.characterAt(text, at)
+        if (character === 0) character = characterAt(text, at)
         else if (!this.isInnerMark(text, start, at)) break
         else {
           hasInnerMark = true
-          character = this.characterAt(text, ++at)
+          character = characterAt(text, ++at)
         }
       }
 
@@ -110,7 +106,7 @@ export class WordReader<Value> {
       else {
         places[count] = place
         // A word that stands alone at the start is a dateline, as in "Marlow: bridge reopens".
-        forms[count++] = !hasCapital ? IN_LOWER_CASE : opensSentence && !endsSentence(code) ? AS_OPENING : AS_NAME
+        forms[count++] = !hasCapital ? IN_LOWER_CASE : opensSentence && !asksForCapital(code) ? AS_OPENING : AS_NAME
       }
       opensSentence = false
       if (code !== SPACE) at += isApostrophe(code) && this.isLastLetter(text, at + 1, S) ? 1 : -1
@@ -139,26 +135,20 @@ export class WordReader<Value> {
     return place
   }
 
-  private characterAt(text: string, at: number): number {
-    if (at >= text.length) return SEPARATOR
-    const code = text.charCodeAt(at)
-    return (this.characters[code] ||= classify(code))
-  }
-
   private isLastLetter(text: string, at: number, code: number): boolean {
-    return this.characterAt(text, at) === code && this.characterAt(text, at + 1) < 0
+    return characterAt(text, at) === code && characterAt(text, at + 1) < 0
   }
 
   /** The marks inside "1,200", "9 000", "U.S." and "don't". */
   private isInnerMark(text: string, start: number, at: number): boolean {
     if (at >= text.length) return false
     const code = text.charCodeAt(at)
-    if (isApostrophe(code)) return this.characterAt(text, at - 1) === N && this.isLastLetter(text, at + 1, T)
+    if (isApostrophe(code)) return characterAt(text, at - 1) === N && this.isLastLetter(text, at + 1, T)
     if (code !== SPACE && code !== COMMA && code !== FULL_STOP) return false
-    const next = this.characterAt(text, at + 1)
+    const next = characterAt(text, at + 1)
     if (isDigit(next)) return isDigit(text.charCodeAt(at - 1)) && (code !== SPACE || THOUSANDS.test(text.slice(at + 1, at + 5)))
     const followsInitial = at - 1 === start || text.charCodeAt(at - 2) === FULL_STOP
-    return code === FULL_STOP && followsInitial && next > 0 && this.characterAt(text, at + 2) < 0
+    return code === FULL_STOP && followsInitial && next > 0 && characterAt(text, at + 2) < 0
   }
 
   /** Finding the words in such a run takes a dictionary, so overlapping slices of about a word's length stand in. Returns the new count. */
