@@ -1,6 +1,6 @@
 import { isAdvert } from './adverts'
 
-const GAZETTE = { name: 'Gazette World', publisher: 'gazette' }
+const GAZETTE = { name: 'Gazette World', publisher: 'custom-1', url: 'https://www.gazette.example/rss' }
 
 const item = (fields) => ({
   title: 'Ferry returns',

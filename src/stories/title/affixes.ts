@@ -5,7 +5,7 @@ import type { LabelPlace } from './labelTable'
 export interface Affix {
   place: LabelPlace
   isAtStart: boolean
-  /** The punctuation between it and the rest, if that is no bracket. */
+  /** The punctuation between it and the rest, if there is any but a bracket. */
   mark: string
   words: string
   /** The words with their punctuation. */
@@ -15,7 +15,11 @@ export interface Affix {
 
 const LONGEST_AFFIX = 44
 const FIRST_BRACKETS = /^(?:[[(（【［<]|\+{2,3})([^\])）】］>]{1,32}?)(?:[\])）】］>]|\+{2,3})[ :.–-]*/
-const LAST_BRACKETS = / ?[[(（【［]([^[(（【［]{1,32})[\])）】］]$/
+/** They may hold one more pair, as in "(Harbour TV (HTV))". */
+const LAST_BRACKETS = / ?[[(（【［]([^[(（【［\])）】］]{1,32}(?:[(（][^(（]{1,16}[)）])?)[\])）】］]$/
+/** Capitals or a name with a plus before a new sentence, as in "VIDEO Ferry returns", or an emoji. */
+const UNMARKED_START =
+  /^(?:(?:[A-ZÀ-ÞĚŽА-Я/+& ]{4,24}|\w{1,12}\+) (?=["'„“«]?[A-ZÀ-ÞĀ-ȚА-Я](?![A-ZА-Я]))|(?:[▶⚡]|\ud83c.|\ud83d.)\ufe0f? ?)/
 const CLOSING_BRACKETS = '])）】］'
 const UP_TO_MARK = /[^:;|｜：.,!–—―-]*/y
 export const DASHES = '-–—―'
@@ -57,6 +61,10 @@ function inBrackets(title: string, [written, words]: RegExpExecArray, isAtStart:
   return { place: 'brackets', isAtStart, mark: '', words, written, rest }
 }
 
+function unmarked(title: string, written: string): Affix {
+  return { place: 'before', isAtStart: true, mark: '', words: written.trimEnd(), written, rest: title.slice(written.length) }
+}
+
 /** Most titles have none. */
 export function affixesOf(title: string): Affix[] {
   const affixes: Affix[] = []
@@ -68,6 +76,8 @@ export function affixesOf(title: string): Affix[] {
   const marks = marksOf(title)
   const firstMark = marks.find((at) => at <= LONGEST_AFFIX && title[at] !== ',')
   if (firstMark) affixes.push(before(title, firstMark))
+  const start = UNMARKED_START.exec(title)
+  if (start) affixes.push(unmarked(title, start[0]))
   // A signature may hold marks of its own, as in "| Ann Sample, chief critic".
   for (const at of marks.reverse()) if (title.length - at <= LONGEST_AFFIX) affixes.push(after(title, at))
   return affixes

@@ -11,8 +11,10 @@ export type LabelKind =
 export type LabelPlace =
   /** "[Video] …" or "… (video)" */
   | 'brackets'
-  /** "Video: …", "VIDEO. …", "Video | …" or "Video – …" */
+  /** "Video: …", "VIDEO. …", "Video | …", "Video – …" or "VIDEO …" */
   | 'before'
+  /** Before the title, but only in capitals: "DOSSIER. …" */
+  | 'capitals'
   /** "… – video", "… | Video" or "…: video" */
   | 'after'
   /** "…. Here's what to know" */
@@ -42,15 +44,19 @@ export const LABEL_TABLE: LabelRow[] = [
       suscriptores, assinantes, ultim'ora, ultima ora, esclusiva, esclusivo, abbonati, Eilmeldung, Eil, exklusiv, exclusief, pilne, tylko u nas
       exclusiv, exkluzivně, exkluzívne, aktualizováno, exkluzív, rendkívüli, ekskluzivno, just nu, lige nu, siste nytt, juuri nyt, son dakika
       έκτακτο, αποκλειστικό, срочно, эксклюзив, терміново, ексклюзив, извънредно, ексклузивно, عاجل, فوری, ब्रेकिंग, terkini, eksklusif, ด่วน
-      速報, 独自, 快讯, 快訊, 独家, 獨家, 속보, 단독, 종합`
+      速報, 独自, 快讯, 快訊, 独家, 獨家, 속보, 단독, 종합, מבזק, בלעדי, פרסום ראשון, حصري, بریکنگ نیوز, ब्रेकिंग न्यूज़, ব্রেকিং, ताजा अपडेट, шұғыл, විශේෂ පුවතක්
+      habari mpya, tin nóng, e fundit, ekskluzive, ultimă oră, breaking news alert, subscriber only, subscriber exclusive, exclu, nur für Abonnenten
+      exclusivo suscriptores, exclusivo para suscriptores, solo para suscriptores, exclusivo para assinantes, dla prenumeratorów, 有料記事, 会員限定`
   },
-  { kind: 'notice', places: ['brackets', 'withOutlet'], labels: '+, plus, premium, abo, subscribers, members' },
+  { kind: 'notice', places: ['brackets', 'capitals', 'withOutlet'], labels: '+, plus, premium, abo, subscribers, members' },
+  { kind: 'notice', places: ['brackets', 'before'], labels: '€, £, $, 🔒, 🔐, 🔴, 🚨, ⚡' },
+  { kind: 'notice', places: ['capitals'], labels: 'info, flash, alerte, enquête, document, dossier' },
   { kind: 'notice', places: ['withOutlet'], labels: 'info, information, enquête, document, investigation' },
   {
     kind: 'video',
     places: ANYWHERE,
     labels: `video, videos, watch, watch video, video clips, en vidéo, wideo, videó, videolu, βίντεο, видео, відео, فيديو, بالفيديو, ویدیو, वीडियो, ভিডিও
-      คลิป, 動画, 视频, 影片, 영상`
+      וידאו, צפו, ویڈیو, ویدئو, भिडियो, වීඩියෝ, бейне, ვიდეო, myndskeið, myndband, filmat, คลิป, 動画, 视频, 影片, 영상`
   },
   {
     kind: 'live',
@@ -58,8 +64,10 @@ export const LABEL_TABLE: LabelRow[] = [
     labels: `live, live blog, live update, live updates, live news, live stream, live coverage, live ticker, watch live, listen live, as it happened
       business live, politics live, direct, en direct, directo, en directo, en vivo, minuto a minuto, ao vivo, em direto, diretta, in diretta, Newsblog
       na żywo, relacja na żywo, live text, živě, naživo, élő, uživo, v živo, direktrapport, direkte, canlı, прямая трансляция, наживо, на живо
-      مباشر, بث مباشر, लाइव, trực tiếp, ライブ, 直播`
+      مباشر, بث مباشر, लाइव, trực tiếp, ライブ, 直播, שידור חי, עדכונים שוטפים, پخش زنده, لائیو, লাইভ, সরাসরি, लाइभ, සජීවී, тікелей эфир, уживо, во живо
+      ถ่ายทอดสด, 생중계, mubashara, siaran langsung, suora lähetys, otseblogi, tiešraide, tiesiogiai, í beinni, live video`
   },
+  { kind: 'video', places: ['before'], labels: '▶, 🎥, 📹' },
   { kind: 'live', places: IN_TITLE, labels: 'updates, latest, the latest, latest updates, latest news' },
   {
     kind: 'format',
@@ -68,9 +76,11 @@ export const LABEL_TABLE: LabelRow[] = [
       interview, newsletter, newsletters, infographic, quiz, en images, en photos, diaporama, témoignage, témoignages, entretien, reportage, récit
       décryptage, infographie, replay, foto, fotos, en imágenes, en fotos, fotogalería, entrevista, infografía, intervista, fotogallery, Bildergalerie
       Fotostrecke, in beeld, zdjęcia, wywiad, galerie foto, interviu, fotogalerie, rozhovor, fotók, interjú, intervju, foto galeri, φωτογραφίες
-      фото, интервью, інтерв'ю, инфографика, صور, بالصور, تصاویر, ảnh, 写真, 图集, 圖輯, 포토, 사진, 인터뷰`
+      фото, интервью, інтерв'ю, инфографика, صور, بالصور, تصاویر, ảnh, 写真, 图集, 圖輯, 포토, 사진, 인터뷰, תמונות, ראיון, פודקאסט, عکس, پادکست, بودكاست
+      إنفوغراف, انٹرویو, तस्वीरें, इंटरव्यू, ছবিতে, সাক্ষাৎকার, तस्बिरमा, फोटो फिचर, अन्तर्वार्ता, ඡායාරූප, сұхбат, подкаст, picha, mahojiano, infografis, wawancara
+      kuvat, haastattelu, bildspel, myndir, intervistë, foto video, video foto, grand entretien, grand format, in charts, in maps, reportaje`
   },
-  { kind: 'format', places: ['brackets', 'before'], labels: 'gallery, pictured, transcript, carte, cartes, portrait' },
+  { kind: 'format', places: ['brackets', 'before'], labels: 'gallery, pictured, transcript, carte, cartes, portrait, 📷, 📸, 🎧' },
   { kind: 'format', places: ['section'], labels: 'gallery, galleries, picture, galeria, galerie' },
   {
     kind: 'format',
@@ -87,7 +97,8 @@ export const LABEL_TABLE: LabelRow[] = [
       cartoons, satire, fact check, tribune, chronique, édito, analyse, análisis, columna, opinião, análise, opinione, editoriale, Kommentar, Meinung
       Kolumne, Gastbeitrag, Leitartikel, opinie, opinia, felieton, komentarz, analiza, komentář, komentar, vélemény, kolumna, kolumni, pääkirjoitus
       ledare, krönika, kronikk, debatt, arvamus, nuomonė, viedoklis, yorum, analiz, άποψη, γνώμη, мнение, колонка, коментар, رأي, تحليل, opini, 社説, 社论, 社論
-      评论, 評論, 사설, 칼럼, 기고`
+      评论, 評論, 사설, 칼럼, 기고, דעה, פרשנות, מאמר מערכת, یادداشت, سرمقاله, اداریہ, کالم, تجزیہ, संपादकीय, ओपिनियन, মতামত, সম্পাদকীয়, सम्पादकीय
+      කතුවැකිය, пікір, думка, maoni, tahariri, tajuk rencana, góc nhìn, บทบรรณาธิการ, leiðari, skoðun, editorjal`
   },
   {
     kind: 'opinion',
@@ -112,7 +123,8 @@ export const LABEL_TABLE: LabelRow[] = [
       užsakomasis straipsnis, partnerio turinys, reklāmraksts, sisuturundus, kostuð kynning, e sponsorizuar, на правах рекламы, партнёрский материал
       спонсорский материал, на правах реклами, партнерський матеріал, платена публикация, спонзорирано, χορηγούμενο, sponsorlu, sponsorlu içerik
       محتوى مدفوع, مادة إعلانية, محتوى إعلاني, رپورتاژ آگهی, प्रायोजित, স্পনসরড, konten bersponsor, kandungan tajaan, bài tài trợ, nội dung được tài trợ
-      記事広告, 赞助内容, 贊助內容, 廣編, 廣編特輯`
+      記事広告, 赞助内容, 贊助內容, 廣編, 廣編特輯, תוכן שיווקי, תוכן ממומן, תוכן מקודם, ממומן, سپانسرڈ, प्रायोजित सामग्री, අනුග්‍රහය ලත්
+      серіктес материалы, жарнама құқығында, imedhaminiwa, บทความโฆษณา, 애드버토리얼, promotional feature, reader offer, Leserangebot, Partnerinhalt`
   },
   {
     // These mean "an advert". A section of that name may hold news about advertising.
@@ -120,7 +132,7 @@ export const LABEL_TABLE: LabelRow[] = [
     places: IN_TITLE,
     labels: `advertisement, advert, publicidad, publicidade, advertentie, annons, annonse, mainos, auglýsing, reklama, reklaam, reklam, reklamë, inzerce
       inzercia, hirdetés, publicitate, oglas, реклама, διαφήμιση, რეკლამა, آگهی, اشتہار, विज्ञापन, বিজ্ঞাপন, iklan, quảng cáo, โฆษณา, ကြော်ငြာ, ማስታወቂያ
-      広告, 广告, 廣告, 광고`
+      広告, 广告, 廣告, 광고, פרסומת, жарнама, වෙළඳ දැන්වීම`
   },
   // At the end of a headline, this is a report to the police.
   { kind: 'advert', places: ['brackets', 'before', 'withOutlet', 'section'], labels: 'Anzeige' },
@@ -132,7 +144,7 @@ export const LABEL_TABLE: LabelRow[] = [
     // What a publisher sells under its own name.
     kind: 'advert',
     places: ['withOutlet'],
-    labels: `offer, offers, reader offer, deals, shop, store, promotion, partner, Angebot, Angebote, Aktion, Gewinnspiel, offre, offres, boutique
+    labels: `offer, offers, deals, shop, store, promotion, partner, Angebot, Angebote, Aktion, Gewinnspiel, offre, offres, boutique
       oferta, ofertas, promoción, promoção, offerta, offerte, aanbieding, promocja, erbjudande, tilbud`
   }
 ]

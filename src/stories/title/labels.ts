@@ -1,12 +1,12 @@
 import { fold } from '../text/folding'
 import { LABEL_TABLE, type LabelKind, type LabelPlace } from './labelTable'
 
-const JOINERS = /[ _'’ʼ-]+/g
+const JOINERS = /[_'’ʼ\ufe0f-]/g
 
 let rowsByKey: Map<string, typeof LABEL_TABLE> | undefined
 
 /** A label or a name without its case, accents, spaces and hyphens, which publishers write in every way. */
-export const keyOf = (words: string): string => fold(words).replace(JOINERS, '')
+export const keyOf = (words: string): string => fold(words).replaceAll(' ', '').replace(JOINERS, '')
 
 function listLabels(): Map<string, typeof LABEL_TABLE> {
   const known = new Map<string, typeof LABEL_TABLE>()

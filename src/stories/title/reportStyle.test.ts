@@ -2,7 +2,7 @@ import { reportStyleOf } from './reportStyle'
 import { parseTitle } from './title'
 
 const NEWS = 'Ferry strike halts island crossings'
-const parsed = (title) => parseTitle(title, { name: 'Tribune', publisher: 'tribune' })
+const parsed = (title) => parseTitle(title, { name: 'Tribune', publisher: 'tribune', url: 'https://tribune.example/rss' })
 
 test.each([
   [NEWS, '/news/1', 1],

@@ -1,7 +1,7 @@
 import { parseTitle } from './title'
 
 const NEWS = 'Ferry strike halts island crossings'
-const GAZETTE = { name: 'The Harbour Gazette', publisher: 'gazette' }
+const GAZETTE = { name: 'The Harbour Gazette', publisher: 'gazette', url: 'https://feeds.gazette.example/rss' }
 
 test.each([
   [`Watch: ${NEWS}`, ['video']],
@@ -13,6 +13,19 @@ test.each([
   [`INFO GAZETTE. ${NEWS}`, ['notice']],
   [`(G+) ${NEWS}`, ['notice']],
   [`Gazette+ | ${NEWS}`, ['notice']],
+  [`Gazette+ ${NEWS}`, ['notice']],
+  [`HG Plus: ${NEWS}`, ['notice']],
+  [`PREMIUM | ${NEWS}`, ['notice']],
+  [`ENQUÊTE. ${NEWS}`, ['notice']],
+  [`🔒 ${NEWS}`, ['notice']],
+  [`${NEWS} (€)`, ['notice']],
+  [`🔴 En direct : ${NEWS}`, ['live', 'notice']],
+  [`▶️ ${NEWS}`, ['video']],
+  [`VIDEO ${NEWS}`, ['video']],
+  [`LIVE TEXT ${NEWS}`, ['live']],
+  [`FOTO/VIDEO: ${NEWS}`, ['format']],
+  [`צפו: ${NEWS}`, ['video']],
+  [`${NEWS} (වීඩියෝ)`, ['video']],
   [`[Premium] ${NEWS}`, ['notice']],
   [`+++ Eilmeldung +++ ${NEWS}`, ['notice']],
   [`【速報】${NEWS}`, ['notice']],
@@ -45,6 +58,10 @@ test.each([
   `RATP. ${NEWS}`,
   `Stream+: ${NEWS}`,
   `Premium: ${NEWS}`,
+  `Enquête : ${NEWS}`,
+  `NATO ${NEWS}`,
+  'VIDEO shows the ferry leaving the harbour',
+  'VIDEO SHOWS THE FERRY LEAVING THE HARBOUR',
   'Cup final tonight: Marlow Town - Valdoria United',
   'Live music returns to the harbour after ten years',
   'Where they live: the last keepers of the lighthouse',
@@ -57,12 +74,19 @@ test.each([`Opinion: ${NEWS}`, `${NEWS} | Letters`, `${NEWS} [OPINIA]`])('%j sho
   expect(parseTitle(`${text} - Gazette`, GAZETTE)).toMatchObject({ text, subject: NEWS, labels: ['opinion'] })
 })
 
-test.each([`${NEWS} - Valdoria Wire`, `${NEWS} (1/2)（例通信） - 例ニュース`, `【港の話】${NEWS}`])(
+test.each([`${NEWS} - Valdoria Wire`, `${NEWS} (1/2)（例通信） - 例ニュース`, `${NEWS}（例テレビ（RTV））`, `【港の話】${NEWS}`])(
   '%j has an aside that is not compared',
   (text) => {
     expect(parseTitle(text, GAZETTE)).toMatchObject({ text, subject: NEWS })
   }
 )
+
+test.each([
+  ['World news | The Gazette', 'The Gazette', NEWS],
+  ['The Gazette - Marlow Town', 'Marlow Town', `${NEWS} - Marlow Town`]
+])('in an added feed called %j, a title that ends in %j reads %j', (name, tail, text) => {
+  expect(parseTitle(`${NEWS} - ${tail}`, { ...GAZETTE, name, publisher: 'custom-1' }).text).toBe(text)
+})
 
 test('a live page that names its subject keeps it', () => {
   const text = `Harbour dispute live: ${NEWS}`

@@ -1,7 +1,7 @@
 import { affixesOf, DASHES, type Affix } from './affixes'
 import { keyOf, kindOfLabel } from './labels'
-import type { LabelKind } from './labelTable'
-import { besideOutlet, isPartOfName, type Outlet } from './outlet'
+import type { LabelKind, LabelPlace } from './labelTable'
+import { besideOutlet, namesOutlet, type Outlet } from './outlet'
 
 export interface Title {
   /** What a bubble shows: the title without its outlet and labels. "Opinion" and the like stay, since the reader needs them. */
@@ -14,9 +14,9 @@ export interface Title {
 }
 
 const BARS = '|｜'
-const SEVERAL_LABELS = /[,/&]/
+const BETWEEN_LABELS = /[,/&+](?!$)/
 /** As in "(G+)", which marks what is for subscribers. */
-const INITIALS_PLUS = /^[a-z]{1,3}\+$/
+const INITIALS_PLUS = /^[a-z]{1,3}(?:\+|plus)$/
 /** "Where they live: …" is no live page. */
 const BEFORE_A_VERB = new Set(['to', 'we', 'they', 'you', 'go', 'goes', 'night'])
 /** Less than this is not a headline, so what would be cut is not a label. */
@@ -24,22 +24,33 @@ const SHORTEST = 20
 const MOST_WORDS_IN_ASIDE = 5
 const MOST_AFFIXES = 6
 
-function kindInBrackets(key: string): LabelKind | undefined {
-  if (INITIALS_PLUS.test(key)) return 'notice'
-  const kinds = key.split(SEVERAL_LABELS).map((part) => kindOfLabel(part, 'brackets'))
+/** "Photos/Video" counts as its first label. */
+function kindOfLabels(key: string, place: LabelPlace): LabelKind | undefined {
+  if (!BETWEEN_LABELS.test(key)) return kindOfLabel(key, place)
+  const kinds = key.split(BETWEEN_LABELS).map((part) => kindOfLabel(part, place))
   return kinds.every(Boolean) ? kinds[0] : undefined
 }
 
+function kindOfAffix({ place, words }: Affix, key: string, feed: Outlet): LabelKind | undefined {
+  if (place === 'brackets' && INITIALS_PLUS.test(key)) return 'notice'
+  const isInCapitals = place === 'before' && words === words.toUpperCase()
+  const listed = kindOfLabels(key, place) ?? (isInCapitals ? kindOfLabel(key, 'capitals') : undefined)
+  return (
+    listed ??
+    besideOutlet(key, feed)
+      .map((beside) => kindOfLabel(beside, 'withOutlet'))
+      .find(Boolean)
+  )
+}
+
 /** After a bar comes an outlet, a desk or a columnist. After a dash may come a speaker or a team, so only the feed's own name signs. */
-function meaningOf({ place, isAtStart, mark, words, rest }: Affix, feed: Outlet): LabelKind | 'signature' | undefined {
+function meaningOf(affix: Affix, feed: Outlet): LabelKind | 'signature' | undefined {
+  const { place, isAtStart, mark, words, rest } = affix
   const key = keyOf(words)
   if (place === 'lastClause') return kindOfLabel(key, place)
-  const besides = besideOutlet(key, feed)
-  if (!isAtStart && besides.some(isPartOfName)) return 'signature'
-  const listed = place === 'brackets' ? kindInBrackets(key) : kindOfLabel(key, place)
-  const kind = listed ?? besides.map((beside) => kindOfLabel(beside, 'withOutlet')).find(Boolean)
+  if (!isAtStart && namesOutlet(key, feed)) return 'signature'
   const followsBar = place === 'after' && BARS.includes(mark) && words.length < rest.length
-  return kind ?? (followsBar ? 'signature' : undefined)
+  return kindOfAffix(affix, key, feed) ?? (followsBar ? 'signature' : undefined)
 }
 
 /** "Harbour strike live: …" is a live page. Its label is not cut, since it also names the subject. */
