@@ -22,9 +22,10 @@ test.each([
 test.each([
   ['en', 'Russell Francesco Francis Frances polished Indiana indie suede chili Holland Russo Germaine Turkeys Chinatown Dutchess Swissair'],
   ['fr', 'Russell Hollande Francesca Guerrero libéral Colombier'],
-  ['it', 'Francesco Francesca Donnarumma Vittorio Vincenzo'],
-  ['de', 'Russell Brandenburg Regensburg Franziska'],
-  ['es', 'Francisco Bolsonaro Nevada Espanyol']
+  ['it', 'Francesco Francesca Donnarumma Vittorio Vincenzo Alemanno'],
+  ['de', 'Russell Brandenburg Regensburg Franziska Schwedt hungrig Irakli Belgin'],
+  ['ru', 'Франциск Россини Ливанов Германика'],
+  ['es', 'Francisco Bolsonaro Nevada Espanyol Marroquín turquesa']
 ])('in %s, names and other words are not taken for listed ones', (language, words) => {
   expect(words.split(' ').filter((word) => meaningOf(language, word))).toEqual([])
 })
