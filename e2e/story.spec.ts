@@ -148,6 +148,21 @@ test('a story saved in Global is saved in Country too, whose headline is another
   await expect(page.getByText('Tap Save on any story to keep it here.')).toBeVisible()
 })
 
+test('a story saved yesterday offers Save for today’s report', async ({ page, reader, network }) => {
+  network.publish('courier', FERRY)
+  network.publish('herald')
+  await reader.install([feed('courier'), feed('herald')])
+  await reader.save(FERRY)
+  await reader.pass(20 * HOUR)
+  await reader.settle()
+  network.publish('herald', `${FERRY} again`)
+  await reader.timedRefresh()
+  await reader.save(`${FERRY} again`)
+  await expect(reader.bubbles).toHaveCount(1)
+  await reader.openTab('Saved')
+  await expect(page.getByTestId('saved')).toContainText(['herald', 'courier'])
+})
+
 test('earlier coverage is listed apart, under the article’s whole title', async ({ reader, network }) => {
   network.publish('courier', { title: `Watch: ${FERRY}`, age: MINUTE })
   network.publish('herald', { title: FERRY, age: 20 * HOUR })

@@ -38,9 +38,12 @@ export function useArticleBookmark(row: SourcedArticle, category: Category): Boo
   return useBookmark({ ...copyOf(row, category), articleOnly: true }, ({ articleId }) => articleId === row.article.id)
 }
 
-/** Saves the headline's article. That differs from scope to scope and from hour to hour, so a save under another headline counts too. */
-export function useStoryBookmark({ story, lead, summary, articles }: StoryDetails): Bookmark {
-  const ids = new Set(articles.map(({ article }) => article.id))
+/**
+ * Saves the headline's article. That differs from scope to scope and from hour to hour, so a save under another headline counts too,
+ * until it has become earlier coverage.
+ */
+export function useStoryBookmark({ story, lead, summary, current }: StoryDetails): Bookmark {
+  const ids = new Set(current.map(({ article }) => article.id))
   return useBookmark(
     { ...copyOf(lead, story.category), summary: summary?.text ?? '', summarySourceName: summarySourceName(summary, lead) },
     ({ articleId, articleOnly }) => (articleOnly ? articleId === lead.article.id : ids.has(articleId))

@@ -13,6 +13,8 @@ export interface StoryDetails {
   coverage: Coverage
   /** Oldest first. */
   articles: SourcedArticle[]
+  /** Without the earlier coverage. */
+  current: SourcedArticle[]
 }
 
 /** A story that the scope in use lacks, as one opened by a link may be, is shown as Global has it. Null if its sources are all off. */
@@ -23,5 +25,12 @@ export function detailsOf(cluster: Cluster, chosen: ScopeView, ranker: Ranker): 
   const articles = ranker.articlesOf(cluster)
   const lead = articles.find(({ article }) => article.id === story.leadArticleId)!
   const scoped = ranker.articlesInScope(cluster, view)!
-  return { story, lead, summary: summaryOf(lead, scoped.current, ranker.titles), coverage: coverageOf(scoped, ranker.language), articles }
+  return {
+    story,
+    lead,
+    summary: summaryOf(lead, scoped.current, ranker.titles),
+    coverage: coverageOf(scoped, ranker.language),
+    articles,
+    current: scoped.current
+  }
 }
