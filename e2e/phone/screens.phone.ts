@@ -20,6 +20,11 @@ const button = (name) => screen.getByRole('button', { name })
 const rows = () => within(layer()).queryAllByRole('link')
 const expectClosed = () => expect([screen.queryByTestId('story', HIDDEN_TOO), reader.path()]).toEqual([null, '/'])
 
+function expectScreensHidden() {
+  const { props } = screen.getByTestId('screens', HIDDEN_TOO)
+  expect(props).toMatchObject({ accessibilityElementsHidden: true, importantForAccessibility: 'no-hide-descendants' })
+}
+
 async function openStory() {
   await reader.tapBubble(FERRY)
   await wait()
@@ -69,8 +74,7 @@ test('a screen reader starts on the sheet’s headline, and cannot reach the boa
   await reader.press('button', new RegExp(`^${FERRY}`))
   expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), 'focus')
   expect(layer().props.accessibilityViewIsModal).toBe(true)
-  const behind = screen.getByTestId('under-story', HIDDEN_TOO)
-  expect(behind.props).toMatchObject({ accessibilityElementsHidden: true, importantForAccessibility: 'no-hide-descendants' })
+  expectScreensHidden()
   expect(screen.queryByTestId('board-area')).toBeNull()
   await reader.press('button', 'Close')
   expect(screen.getByTestId('board-area')).toBeOnTheScreen()
@@ -111,11 +115,18 @@ test('a notice and the Offline banner are announced', async () => {
   expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(expect.stringMatching(/^Offline/))
 })
 
+test('a screen reader cannot reach the page behind a dialog', async () => {
+  await reader.openTab('Settings')
+  await reader.press('button', /^Refresh interval/)
+  expectScreensHidden()
+  await reader.press('button', 'Cancel')
+  expect(button(/^Refresh interval/)).toBeOnTheScreen()
+})
+
 test.each([
   ['Sources', 'link', /^Sources/],
   ['the country picker', 'button', /^Home country/]
 ])('%s ends above the keyboard', async (_name, role, label) => {
-  await reader.openTab('Settings')
   await reader.press(role, label)
   const page = () => screen.getAllByTestId('page').at(-1)
   const [show, hide] = Platform.OS === 'android' ? ['keyboardDidShow', 'keyboardDidHide'] : ['keyboardWillShow', 'keyboardWillHide']

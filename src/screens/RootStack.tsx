@@ -1,32 +1,16 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import type { ReactElement } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { PaperProvider } from 'react-native-paper'
 
 import { DoubleTapGuard } from '@/src/components/common/DoubleTapGuard'
+import { HiddenWhenCovered } from '@/src/components/common/HiddenWhenCovered'
 import { useAppLifecycle } from '@/src/hooks/useAppLifecycle'
 import { useAppStart } from '@/src/hooks/useAppStart'
-import { useApp } from '@/src/store/instance'
 import { AppThemeContext, useSystemThemes } from '@/src/theme'
 
 import { StoryScreen } from './Story'
-
-/** Keeps VoiceOver and TalkBack from reading what lies under the sheet. */
-function HiddenUnderStory({ children }: { children: ReactNode }): ReactElement {
-  const covered = useApp((state) => state.openStoryId !== null)
-  return (
-    <View
-      testID="under-story"
-      collapsable={false}
-      accessibilityElementsHidden={covered}
-      importantForAccessibility={covered ? 'no-hide-descendants' : 'auto'}
-      style={styles.fill}>
-      {children}
-    </View>
-  )
-}
 
 export function RootStack(): ReactElement {
   useAppStart()
@@ -41,9 +25,9 @@ export function RootStack(): ReactElement {
           <PaperProvider theme={theme}>
             <ThemeProvider value={{ ...base, colors: { ...base.colors, background: theme.colors.background } }}>
               <StatusBar />
-              <HiddenUnderStory>
+              <HiddenWhenCovered>
                 <Stack screenOptions={{ headerShown: false }} />
-              </HiddenUnderStory>
+              </HiddenWhenCovered>
               <StoryScreen />
             </ThemeProvider>
           </PaperProvider>
@@ -52,7 +36,3 @@ export function RootStack(): ReactElement {
     </GestureHandlerRootView>
   )
 }
-
-const styles = StyleSheet.create({
-  fill: { flex: 1 }
-})

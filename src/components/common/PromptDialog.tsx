@@ -5,6 +5,8 @@ import { Button, Modal, Portal, Text } from 'react-native-paper'
 import { t } from '@/src/locales/translate'
 import { READING_WIDTH, TOUCH_SIZE, useAppTheme } from '@/src/theme'
 
+import { useCoverScreens } from './HiddenWhenCovered'
+
 interface Props {
   title: string
   /** Beside Cancel. The dialog closes after it. */
@@ -16,6 +18,7 @@ interface Props {
 /** Material's dialog on Paper's Modal, since Paper's Dialog labels its backdrop in English only. */
 export function PromptDialog({ title, action, onClose, children }: Props): ReactElement {
   const { colors } = useAppTheme()
+  useCoverScreens()
 
   function act(): void {
     action?.onPress()
