@@ -1,4 +1,5 @@
 import type { Article, News } from '@/src/types'
+import { addTo } from './lists'
 import { byTimeThenLink } from './order'
 
 export const NO_NEWS: News = { articles: new Map(), clusters: new Map(), expired: new Map() }
@@ -18,7 +19,7 @@ export function withArticles(news: News, gone: Iterable<string>, written: Iterab
   for (const article of written) {
     leave(article.id)
     articles.set(article.id, article)
-    if (!joining.get(article.clusterId)?.push(article)) joining.set(article.clusterId, [article])
+    addTo(joining, article.clusterId, article)
   }
 
   const clusters = new Map(news.clusters)

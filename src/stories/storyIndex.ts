@@ -48,7 +48,7 @@ export function createStoryIndex(stored: News, retention: number = RETENTION): S
     const articles = new Map(news.articles)
     gone.forEach((id) => articles.delete(id))
     written.forEach((article, id) => articles.set(id, article))
-    return yield* clusterer.update({ articles, changed, feeds: feedsWithArticles(feeds, articles), now })
+    return yield* clusterer.update({ articles, changed, clustersBefore: news.clusters, feeds: feedsWithArticles(feeds, articles), now })
   }
 
   return {

@@ -1,5 +1,6 @@
 import type { Article } from '@/src/types'
 import type { Work } from '@/src/work'
+import { addTo } from '../lists'
 
 /** The articles that grouping has put together. Each still has its old cluster id, or none if it is new. */
 export interface Regrouped {
@@ -12,19 +13,23 @@ export interface Regrouped {
 interface Share {
   oldId: string
   of: Regrouped
-  size: number
+  publisherCount: number
+  articleCount: number
 }
 
 const CLUSTERS_PER_STEP = 200
 
-/** Sized by publishers, as the bubble was, and then by articles. */
+const largestFirst = (a: Share, b: Share): number => b.publisherCount - a.publisherCount || b.articleCount - a.articleCount
+
 function sharesOf(regrouped: Regrouped, publisherOf: (article: Article) => string): Share[] {
-  const byOldId = new Map<string, string[]>()
-  for (const article of regrouped.articles) {
-    if (article.clusterId && !byOldId.get(article.clusterId)?.push(publisherOf(article)))
-      byOldId.set(article.clusterId, [publisherOf(article)])
-  }
-  return [...byOldId].map(([oldId, publishers]) => ({ oldId, of: regrouped, size: new Set(publishers).size + publishers.length / 1e6 }))
+  const publishersByOldId = new Map<string, string[]>()
+  for (const article of regrouped.articles) if (article.clusterId) addTo(publishersByOldId, article.clusterId, publisherOf(article))
+  return Array.from(publishersByOldId, ([oldId, publishers]) => ({
+    oldId,
+    of: regrouped,
+    publisherCount: new Set(publishers).size,
+    articleCount: publishers.length
+  }))
 }
 
 /**
@@ -40,7 +45,7 @@ export function* passOnIds(clusters: Regrouped[], all: Article[], publisherOf: (
 
   const ids = new Map<Regrouped, string>()
   const successorIds = new Map<string, string>()
-  for (const { oldId, of } of shares.sort((a, b) => b.size - a.size)) {
+  for (const { oldId, of } of shares.sort(largestFirst)) {
     if (successorIds.has(oldId)) continue
     if (!ids.has(of)) ids.set(of, oldId)
     successorIds.set(oldId, ids.get(of)!)

@@ -1,4 +1,5 @@
 import type { Work } from '@/src/work'
+import { addTo } from '../lists'
 import { isInJoinWindow, survivorOf } from './groups'
 import type { Group, Term } from './indexTypes'
 import { mayJoin, type StepContext } from './matches'
@@ -46,9 +47,7 @@ function isFixedPhrase(name: Term, word: Term, pieces: Group[]): boolean {
 function piecesAround(name: Term): Group[][] {
   const byWord = new Map<Term, Group[]>()
   for (const group of [...name.grownGroups, ...name.loneGroups]) {
-    for (const word of group.keyTerms.filter((term) => term.kind === 'word' && !isName(term))) {
-      if (!byWord.get(word)?.push(group)) byWord.set(word, [group])
-    }
+    for (const word of group.keyTerms.filter((term) => term.kind === 'word' && !isName(term))) addTo(byWord, word, group)
   }
   const least = Math.max(LEAST_PIECES, LEAST_SHARE_OF_NAME * groupCountOf(name))
   return [...byWord]

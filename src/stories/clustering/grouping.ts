@@ -1,10 +1,10 @@
-import type { Article, FeedsById } from '@/src/types'
+import type { Article, Feed, FeedsById } from '@/src/types'
 import type { Work } from '@/src/work'
+import { addTo } from '../lists'
 import { byTimeThenLink } from '../order'
-import { parseTitle } from '../title/title'
 import { gatherGroups } from './gathering'
 import { groupIn, Groups, survivorOf } from './groups'
-import type { Group, IndexedArticle } from './indexTypes'
+import type { Group, IndexedArticle, Language } from './indexTypes'
 import { Lexicons } from './lexicons'
 import { linkGroups } from './linking'
 import { mergeGroups } from './merging'
@@ -20,14 +20,15 @@ export class Grouping {
   private readonly titles = new TitleIndex()
   private readonly lexicons = new Lexicons();
 
-  /** `feeds` are those that have articles. */
-  *add(articles: Article[], feeds: FeedsById): Work<void> {
+  /** `feeds` are those that have articles. An article that goes by its title alone is left out of all steps but the first. */
+  *add(articles: Article[], feeds: FeedsById, goesByTitleAlone: (article: Article) => boolean): Work<void> {
     this.lexicons.setFeeds(feeds)
     const grown = new Set<Group>()
     const inOrder = [...articles].sort(byTimeThenLink)
     for (let index = 0; index < inOrder.length; index++) {
       if (index % ARTICLES_PER_STEP === 0) yield
-      grown.add(this.placeByTitle(inOrder[index], feeds))
+      const article = inOrder[index]
+      grown.add(this.place(article, feeds.get(article.sourceId), goesByTitleAlone(article)))
     }
     yield* this.groups.recount()
 
@@ -37,25 +38,28 @@ export class Grouping {
     yield* linkGroups(new Set([...changed, ...gathered].map(survivorOf)), context)
   }
 
-  /** The articles of each story, as they were when they were added. */
-  clusters(): Article[][] {
-    const byCluster = new Map<Group[], Article[]>()
-    this.latestById.forEach(({ article, group }) => byCluster.get(group.cluster)?.push(article) ?? byCluster.set(group.cluster, [article]))
+  /** The ids of each cluster's articles. */
+  clusters(): string[][] {
+    const byCluster = new Map<Group[], string[]>()
+    this.latestById.forEach(({ group }, id) => addTo(byCluster, group.cluster, id))
     return [...byCluster.values()]
   }
 
-  private placeByTitle(article: Article, feeds: FeedsById): Group {
-    const feed = feeds.get(article.sourceId)
+  private place(article: Article, feed: Feed | undefined, byTitleAlone: boolean): Group {
     const lexicon = feed?.language ? this.lexicons.of(feed.language) : this.lexicons.guessFor(article)
-    const { language } = lexicon
-    const { words, vector } = lexicon.add(article, feed ? parseTitle(article.title, feed).subject : article.title)
-    const match = this.titles.groupFor(words, article.publishedAt)
-    const group =
-      match?.language === language ? match : ((match && groupIn(language, match.cluster)) ?? this.groups.open(language, match?.cluster))
+    const { words, vector } = byTitleAlone ? lexicon.addTitle(article) : lexicon.add(article, feed)
+    const group = this.groupBeside(this.titles.groupFor(words, article.publishedAt), lexicon.language)
     const indexed = { article, publisher: feed?.publisher ?? article.sourceId, words, vector, group }
     this.groups.add(indexed)
     this.titles.add(indexed)
     this.latestById.set(article.id, indexed)
     return group
+  }
+
+  /** A title can match one in another language. The article then joins that cluster, in a group of its own language. */
+  private groupBeside(match: Group | undefined, language: Language): Group {
+    if (!match) return this.groups.open(language)
+    if (match.language === language) return match
+    return groupIn(language, match.cluster) ?? this.groups.open(language, match.cluster)
   }
 }

@@ -1,9 +1,11 @@
-import type { Article } from '@/src/types'
+import type { Article, Feed } from '@/src/types'
 import { HIRAGANA } from '../text/characters'
 import { everydayWordsOf, fillerOf } from '../text/filler'
 import { isCountry, Stemmer } from '../text/stem'
 import { AS_NAME, AS_OPENING, WordReader } from '../text/wordReader'
+import { parseTitle } from '../title/title'
 import type { Language, Term, TermKind, TermVector } from './indexTypes'
+import { NO_TERMS } from './termIndex'
 
 export interface ArticleTokens {
   /** The ids of the title's content words, each once. */
@@ -37,18 +39,23 @@ export class Lexicon {
     this.everydayStems = new Set(everydayWordsOf(code).map((word) => this.stemmer.stemOf(word)))
   }
 
-  /** `subject` is the title without its labels and its outlet. */
-  add({ title, summary }: Article, subject: string): ArticleTokens {
-    const { reader } = this
+  /** Only what the first step of grouping needs. */
+  addTitle({ title }: Article): ArticleTokens {
     this.language.articleCount++
+    this.reader.read(title)
+    return { words: this.reader.distinctWords(this.reader.ids), vector: NO_TERMS }
+  }
 
-    reader.read(title)
-    const words = reader.distinctWords(reader.ids)
+  add(article: Article, feed: Feed | undefined): ArticleTokens {
+    const { reader } = this
+    const { title, summary } = article
+    const { words } = this.addTitle(article)
     let capitals = 0
     for (let index = 0; index < reader.count; index++) if (reader.forms[index] >= AS_OPENING) capitals++
     const isTitleCase = capitals > TITLE_CASE_SHARE * reader.count
 
     const terms: Term[] = []
+    const subject = feed ? parseTitle(title, feed).subject : title
     if (subject !== title) reader.read(subject)
     this.countTerms(terms, isTitleCase)
     const titleTermCount = terms.length
