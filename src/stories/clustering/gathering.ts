@@ -8,13 +8,12 @@ import { isName } from './profiles'
 const LEAST_PIECES = 4
 const LEAST_PUBLISHERS = 5
 /** The pieces must be this share of all groups that have the name, and of all that have the word, or the two meet by chance. */
-const LEAST_SHARE_OF_NAME = 0.33
-const LEAST_SHARE_OF_WORD = 0.25
+const LEAST_SHARE_OF_TERM = 0.25
 /** Coverage is spread out if this share of its pieces are lone articles, and no piece has more than that share of its publishers. */
 const LEAST_LONE_SHARE = 0.5
 const MOST_PUBLISHER_SHARE = 0.6
 /** A piece with more publishers is an event of its own. */
-const MOST_PUBLISHERS_OF_PIECE = 3
+const MOST_PUBLISHERS_OF_PIECE = 5
 const PHRASE_SHARE = 0.6
 
 const groupCountOf = ({ loneGroups, grownGroups }: Term): number => loneGroups.length + grownGroups.length
@@ -49,9 +48,9 @@ function piecesAround(name: Term): Group[][] {
   for (const group of [...name.grownGroups, ...name.loneGroups]) {
     for (const word of group.keyTerms.filter((term) => term.kind === 'word' && !isName(term))) addTo(byWord, word, group)
   }
-  const least = Math.max(LEAST_PIECES, LEAST_SHARE_OF_NAME * groupCountOf(name))
+  const leastWith = (word: Term): number => Math.max(LEAST_PIECES, LEAST_SHARE_OF_TERM * Math.max(groupCountOf(name), groupCountOf(word)))
   return [...byWord]
-    .filter(([word, pieces]) => pieces.length >= Math.max(least, LEAST_SHARE_OF_WORD * groupCountOf(word)))
+    .filter(([word, pieces]) => pieces.length >= leastWith(word))
     .filter(([word, pieces]) => isSpreadOut(pieces) && !isFixedPhrase(name, word, pieces))
     .map(([, pieces]) => pieces)
 }
@@ -65,7 +64,7 @@ export function* gatherGroups(changed: Set<Group>, context: StepContext): Work<S
   for (const name of new Set([...changed].flatMap(({ keyTerms }) => keyTerms.filter(isNameOfMany)))) {
     yield
     for (const pieces of piecesAround(name)) {
-      const [kept, ...others] = new Set(pieces.map(survivorOf))
+      const [kept, ...others] = [...new Set(pieces.map(survivorOf))].sort((a, b) => b.articles.length - a.articles.length)
       for (const other of others.filter((piece) => publisherCountOf([piece]) <= MOST_PUBLISHERS_OF_PIECE)) {
         if (isInJoinWindow(kept, other.earliestAt, other.latestAt) && mayJoin(kept, other, context)) context.groups.merge(kept, other)
       }
