@@ -1,3 +1,4 @@
+import { DOUBLE_TAP_MS } from '@/src/navigation/doubleTap'
 import { feed, MINUTE, urlOf } from '@/src/store/testing/feedFixtures'
 
 import { version } from '../package.json'
@@ -47,6 +48,7 @@ test.describe('with one source', () => {
       await reader.addFeed(typed)
       await expect(page.getByRole('alert')).toContainText(message)
       await expect(page.getByRole('textbox')).toHaveValue(typed)
+      await page.waitForTimeout(DOUBLE_TAP_MS)
     }
     await reader.addFeed('  Blog.Example/rss ')
     await expect(page.getByRole('switch', { name: 'The blog' })).toContainText(/blog.example\/rss.*Europe · France.*OK/)
