@@ -25,6 +25,8 @@ export type FeedsById = ReadonlyMap<string, Feed>
 
 export interface Source extends Feed, FeedStatus {
   builtIn: boolean
+  /** Only built-in feeds have it. */
+  publisherCountry?: string
   enabled: boolean
   /** A default feed that is off because it stopped working. */
   replaced: boolean

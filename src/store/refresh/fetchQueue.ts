@@ -73,8 +73,8 @@ export class FetchQueue {
     return reachedHost({ feed: source, outcome: await this.parts.limit.inTurn(() => this.read(source)) })
   }
 
-  private read({ url, validators, country }: Source): Promise<FeedOutcome> {
-    return this.parts.readFeed(url, { signal: this.controller.signal, validators, country })
+  private read({ url, validators, country, publisherCountry }: Source): Promise<FeedOutcome> {
+    return this.parts.readFeed(url, { signal: this.controller.signal, validators, country: publisherCountry ?? country })
   }
 
   private waiting(): Source[] {

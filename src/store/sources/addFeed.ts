@@ -52,12 +52,13 @@ export function createFeedAdder(
     if (listed) return { result: 'listed', sourceId: listed.id }
     if (isFull(store.getState().sources)) return { result: 'limit' }
 
-    const [urlHash, outcome] = await Promise.all([hash(url).catch(() => null), readFeed(url)])
+    const { country } = store.getState().preferences
+    const [urlHash, outcome] = await Promise.all([hash(url).catch(() => null), readFeed(url, { country })])
     if (outcome.result === 'failed') return failure(outcome.fault)
     if (outcome.result === 'unchanged' || outcome.feed.items.length === 0) return { result: 'no-items' }
     if (urlHash === null) return { result: 'unsaved' }
 
-    const feed = customFeed(url, urlHash, outcome.feed, store.getState().preferences.country)
+    const feed = customFeed(url, urlHash, outcome.feed, country)
     // The id follows from the address, so a feed that was deleted would otherwise get its old articles back.
     await forgetFeed(feed.id)
     // The reader may have switched other sources on meanwhile.

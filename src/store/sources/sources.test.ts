@@ -115,6 +115,19 @@ test('a feed whose address changes keeps its switch, articles and last success, 
   expect(phone.titles()).toEqual([headline(1), headline(2)].sort())
 })
 
+test('an ambiguous time zone is that of a world desk’s publisher, and of the home country for a feed being added', async () => {
+  const desk = feed('desk', { region: 'global', country: null, publisherCountry: 'CN' })
+  const phone = await createTestApp([desk], { deviceCountry: 'IL' }).start()
+  const rssDated = (number, date) =>
+    `<rss><channel><item><title>${headline(number)}</title><link>${urlOf(number)}</link><pubDate>${date}</pubDate></item></channel></rss>`
+  phone.answer('desk', rssDated(1, 'Tue, 12 May 2026 19:00:00 CST'))
+  phone.answer('blog', rssDated(2, 'Tue, 12 May 2026 13:00:00 IST'))
+  await phone.refresh()
+  await until(phone.app.sources.add(urlOf('blog')))
+  const times = [...phone.state().news.articles.values()].map(({ publishedAt }) => new Date(publishedAt).toISOString())
+  expect(times).toEqual(['2026-05-12T11:00:00.000Z', '2026-05-12T11:00:00.000Z'])
+})
+
 test('the 51st source is refused, whether switched on or added', async () => {
   const phone = await travellingPhone({ french: 48 })
   await phone.app.sources.setEnabled('pe0', true)
