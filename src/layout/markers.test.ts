@@ -28,6 +28,18 @@ test('a marker steps aside for a headline, and does not come back while its plac
   expect(markers([lead], {}, 0)[0].left).toBe((PHONE.width - MARKER_SIZE.width) / 2)
 })
 
+test('a marker rather lies over a headline that the edge cuts than over a whole one', () => {
+  const [whole, cut] = [
+    { id: 'whole', x: 95, y: 515, radius: 95 },
+    { id: 'cut', x: 290, y: 570, radius: 100 }
+  ]
+  expect(markers([...at(2000), whole, cut], {}, 0)[0].left).toBeGreaterThan(190)
+})
+
+test('a narrow screen has room for two markers at one edge', () => {
+  expect(markersFor(at(2000, 1500), new Map([['s1', 'added']]), 0, { width: 320, height: 400 }, [])).toHaveLength(2)
+})
+
 test('on any board the lead has its marker, and markers are on the screen and apart', () => {
   const property = fc.property(anyStories, anyViewport, fc.nat(1500), (stories, viewport, scrollY) => {
     const circles = arrange(stories, undefined, viewport).circles.reverse()

@@ -2,7 +2,7 @@ import type { Circle } from '@/src/types'
 import type { Viewport } from './geometry'
 import { edgeOf, headlineReach, type Edge } from './sight'
 
-/** Why a story is worth a marker: a pull `added` it, it has `risen` into the top ten, or a pull `updated` it. The first that applies at an edge wins. */
+/** Why a story is worth a marker, the strongest reason first: a pull added it, it has risen into the top ten, or a pull updated it. */
 const REASONS = ['added', 'risen', 'updated'] as const
 export type Reason = (typeof REASONS)[number]
 
@@ -28,6 +28,8 @@ export const MARKER_DEPTH = 34
 const SLOTS = [0.5, 1, 0, 0.75, 0.25]
 /** A marker moves only to a place that hides less than this share of what it hides now, so it does not hop about with the drift. */
 const WORTH_MOVING = 0.5
+/** A headline that the edge already cuts cannot be read anyway, so hiding it counts for this much. */
+const CUT_HEADLINE_WEIGHT = 0.02
 /** Half the width of a headline, as a share of its bubble's radius. */
 const HEADLINE_HALF_WIDTH = 0.9
 
@@ -42,6 +44,13 @@ function hiddenArea(left: number, top: number, circles: Circle[]): number {
   }, 0)
 }
 
+/** On a narrow screen the middle is left out, since a marker there would leave no room for a second. */
+function slotsOf({ width }: Viewport): number[] {
+  const room = width - MARKER_SIZE.width
+  const leavesRoom = (left: number): boolean => Math.max(left, room - left) >= Math.min(MARKER_SIZE.width, room)
+  return SLOTS.map((share) => Math.round(share * room)).filter(leavesRoom)
+}
+
 function markersAt(edge: Edge, circles: Circle[], reasons: ReadonlyMap<string, Reason>, scrollY: number, viewport: Viewport): Unplaced[] {
   const [lead] = circles
   const beyond = circles.filter((circle) => edgeOf(circle, scrollY, viewport) === edge)
@@ -54,7 +63,10 @@ function markersAt(edge: Edge, circles: Circle[], reasons: ReadonlyMap<string, R
   return markers
 }
 
-/** At each edge, one marker for the lead and one for the stories that have `reasons`. Circles are best first. `shown` are the markers until now. */
+/**
+ * At each edge, one marker for the lead and one for the stories that have `reasons`.
+ * Circles are best first, and `shown` are the markers until now.
+ */
 export function markersFor(
   circles: Circle[],
   reasons: ReadonlyMap<string, Reason>,
@@ -62,14 +74,17 @@ export function markersFor(
   viewport: Viewport,
   shown: Marker[]
 ): Marker[] {
-  const slots = SLOTS.map((share) => Math.round(share * (viewport.width - MARKER_SIZE.width)))
+  const slots = slotsOf(viewport)
+  const inSight = circles.filter((circle) => edgeOf(circle, scrollY, viewport) === null)
   const placed: Marker[] = []
 
   function place(marker: Unplaced): void {
     const { kind, edge } = marker
     const shownLeft = shown.find((one) => one.kind === kind && one.edge === edge)?.left
     const canvasTop = scrollY + (edge === 'above' ? 0 : viewport.height - MARKER_DEPTH)
-    const costOf = (left: number): number => (1 + hiddenArea(left, canvasTop, circles)) * (left === shownLeft ? WORTH_MOVING : 1)
+    const harmAt = (left: number): number =>
+      hiddenArea(left, canvasTop, inSight) + CUT_HEADLINE_WEIGHT * hiddenArea(left, canvasTop, circles)
+    const costOf = (left: number): number => (1 + harmAt(left)) * (left === shownLeft ? WORTH_MOVING : 1)
     const isFree = (left: number): boolean => placed.every((one) => one.edge !== edge || Math.abs(one.left - left) >= MARKER_SIZE.width)
     const [left] = slots.filter(isFree).sort((a, b) => costOf(a) - costOf(b))
     if (left !== undefined) placed.push({ ...marker, left, top: edge === 'above' ? 0 : viewport.height - MARKER_SIZE.height })

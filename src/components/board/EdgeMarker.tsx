@@ -57,8 +57,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 3,
-    paddingLeft: 7,
-    paddingRight: 10,
+    paddingLeft: 6,
+    paddingRight: 9,
     borderRadius: 14,
     boxShadow: '0 1px 3px #0004'
   },

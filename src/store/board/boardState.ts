@@ -34,6 +34,6 @@ export const NO_BOARD: BoardState = { board: null, markers: [], pullNotice: null
 
 /** What a pull ends with. */
 export type PullNotice =
-  | { kind: 'nothingAsked' | 'offline' | 'pullFailed' }
+  | { kind: 'nothingAsked' | 'offline' }
   | { kind: 'unanswered'; answered: number; total: number }
   | { kind: 'pulled'; added: number; updated: number }

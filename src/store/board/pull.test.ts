@@ -117,6 +117,17 @@ describe('markers', () => {
     expect(markersOf(phone)).toEqual([])
   })
 
+  test('call an old story that a pull brings back onto the board updated, not new', async () => {
+    const phone = await longBoard()
+    const old = { title: headline(1), age: 11 * HOUR }
+    phone.publish('a', old, ...Array.from({ length: 10 }, (_, index) => ({ title: headline(200 + index), age: 10 * HOUR })))
+    await phone.refresh()
+    expect(phone.headlines()).not.toContain(old.title)
+    phone.publish('c', { ...old, age: 9 * HOUR })
+    expect(await noticeOfPull(phone)).toEqual({ kind: 'pulled', added: 0, updated: 1 })
+    expect(markersOf(phone)).toEqual(['1 updated below'])
+  })
+
   test('do not lead to a minor story that a timed refresh has added', async () => {
     const phone = await longBoard()
     phone.publish('c', { title: headline(1), age: 5 * HOUR })
