@@ -80,6 +80,19 @@ test('a view comes back where it had drifted and scrolled to, though time has pa
   expect(phone.state().board).toMatchObject({ layout: drifted, scroll: { y: 700 } })
 })
 
+test('a short absence and an opened story do not lay a drifted board out again', async () => {
+  const phone = await fullBoard()
+  const {
+    layout,
+    stories: [{ id }]
+  } = phone.state().board
+  letDrift(phone)
+  for (const visible of [false, true]) phone.app.board.setVisible(visible)
+  for (const open of [id, null]) phone.app.board.setOpenStory(open)
+  await wait()
+  expect(phone.state().board.layout).toBe(layout)
+})
+
 test('a restart shows the view in use as it was, before the articles are read and before any request', async () => {
   const phone = await fullBoard()
   await phone.app.preferences.set({ category: 'World' })

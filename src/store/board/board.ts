@@ -3,7 +3,7 @@ import type { Reason } from '@/src/layout/markers'
 import type { Ranker } from '@/src/stories/ranking/ranking'
 import type { Circle, Time, ViewLayout } from '@/src/types'
 
-import type { AppStore, Services } from '../state'
+import type { AppStore, Board, Services } from '../state'
 import { createBoardUpdater } from './boardUpdater'
 import { isPullNoticeStale } from './pull'
 import { createRankerCache } from './rankerCache'
@@ -43,6 +43,9 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
   const updater = createBoardUpdater(store, visit, { run, now, ranker })
   let restTimer: ReturnType<typeof setTimeout> | undefined
 
+  const dependsOnTimeAway = (board: Board | null): boolean =>
+    board !== null && (board.view.liveOnly || !visit.catchUpOf(board.viewKey).isOver)
+
   store.subscribe((state, before) => isPullNoticeStale(state, before) && store.setState({ pullNotice: null }))
 
   return {
@@ -60,7 +63,9 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
     setVisible(visible) {
       if (!visible) return visit.hide()
       visit.show()
-      updater.update()
+      // An update redraws every bubble that has drifted, which a return from another tab does not need.
+      if (dependsOnTimeAway(store.getState().board)) updater.update()
+      else visit.updateMarkers()
     },
     setTouching(touching, wasPull = false) {
       if (!touching && !wasPull) visit.noteTouch()

@@ -127,6 +127,15 @@ describe('markers', () => {
     expect(await noticeOfPull(phone)).toEqual({ kind: 'pulled', added: 0, updated: 1 })
   })
 
+  test('lead to what a refresh has brought behind another tab', async () => {
+    const phone = await longBoard()
+    phone.app.board.setVisible(false)
+    phone.publish('c', { title: headline(129), age: 3 * HOUR })
+    await phone.refresh()
+    phone.app.board.setVisible(true)
+    expect(markersOf(phone)).toEqual(['1 risen below'])
+  })
+
   test('do not lead to a minor story that a timed refresh has added', async () => {
     const phone = await longBoard()
     phone.publish('c', { title: headline(1), age: 5 * HOUR })
