@@ -9,6 +9,7 @@ const PLAIN = /[\^-~ -%'-;=-\\\xa1-\u2027\u202a-\uffff]/.source
 const PLAIN_RUN = new RegExp(`${PLAIN}{1,340}`, 'y')
 const NOT_ALL_PLAIN = anythingBut(`${PLAIN}*`)
 const SPACES = /\s+/y
+const LINE_END = /[\n\r]/
 const BARE_LESS: Entity = { length: 1, text: '<' }
 const AMPERSAND = 38
 const LESS = 60
@@ -139,6 +140,7 @@ export class ParagraphReader implements Paragraph {
         piece = entity.text
         if (isBlank(piece.charCodeAt(0))) {
           spaced ||= isSpace(piece.charCodeAt(0))
+          if (piece === '\n') this.takeLineEnd(written)
           continue
         }
       } else if (code === CLOSING_BRACKET) {
@@ -148,7 +150,7 @@ export class ParagraphReader implements Paragraph {
         if (!isSpace(code)) continue
         spaced = true
         if (end < size && isSpace(content.charCodeAt(end))) end = endOfMatch(SPACES, content, at)
-        if (written > 0 && content.slice(at, end).includes('\n')) this.takeLineEnd(written)
+        if (LINE_END.test(content.slice(at, end))) this.takeLineEnd(written)
       } else {
         piece = wordsAt(content, at)
         end = at + piece.length
@@ -171,7 +173,7 @@ export class ParagraphReader implements Paragraph {
 
   private takeLineEnd(place: number): void {
     this.firstBreak ||= place
-    this.lineEnds.push(place)
+    if (place > 0 && !this.lineEnds.includes(place)) this.lineEnds.push(place)
   }
 
   /** Notes the tag that starts at `start` in the content and falls at `place` in the text. True if it ends the paragraph. */

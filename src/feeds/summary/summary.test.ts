@@ -146,7 +146,7 @@ describe('a caption', () => {
       (credit) => `<img src="a.jpg"><p>The old ferry leaves the harbour at dawn${credit}</p><p>${STORY}</p>`
     ),
     `<img src="a.jpg">Watch the first crossing\nThe ferry at dawn\nAnn Sample/Isle TV\n${STORY}`,
-    `The ferry at dawn\nAnn Sample/Isle TV\n${STORY}`,
+    ...['\n', '\r', '&#10;', '&#13;\n&#10;'].map((lineEnd) => ['The ferry at dawn', 'Ann Sample/Isle TV', STORY].join(lineEnd)),
     `<p>${STORY}</p><img src="a.jpg"><p>The ferry at dawn</p><p>Ann Sample/Isle TV</p>`,
     `<img src="a.jpg">Ann Sample/Isle TV\n${STORY}`,
     `<img src="a.jpg"><p>Ann Sample/Isle TV</p><p>${STORY}</p>`,
