@@ -1,5 +1,6 @@
 import type { FeedItem } from '@/src/types'
 import { parseDate } from './dates/dates'
+import type { Locale } from './dates/zones'
 import { ParagraphReader } from './html/paragraphs'
 import { plainText } from './html/plainText'
 import { canonicalLink, resolveLink } from './links/links'
@@ -37,96 +38,100 @@ function firstOf<Value>(children: Child[] | null, read: (child: Child) => Value 
   return null
 }
 
-/** Reads the values of one feed's elements. */
-export class FieldReader {
-  language: string | null = null
-  feedTitle = ''
-  private readonly paragraphs = new ParagraphReader()
+/** What is known of a feed so far. */
+export interface FeedFacts extends Locale {
+  title: string
+  /** Where its relative links start. */
+  base: string
+}
 
-  /** `base` is where the feed's relative links start. */
-  constructor(
-    private readonly text: string,
-    public base: string,
-    readonly country: string | null
-  ) {}
-
+interface FieldReader {
   /** Null for an item without a title or a web link. */
-  item(fields: Fields, itemTag: TagSpan): FeedItem | null {
-    const written = this.title(fields.title)
+  readItem(fields: Fields, itemTag: TagSpan): FeedItem | null
+  readTitle(children: Child[] | null): string
+}
+
+/** Reads the values of one feed's elements. */
+export function createFieldReader(text: string, feed: FeedFacts): FieldReader {
+  const paragraphs = new ParagraphReader()
+
+  function readItem(fields: Fields, itemTag: TagSpan): FeedItem | null {
+    const written = readTitle(fields.title)
     const link =
-      firstOf(fields.link, (child) => this.link(child, itemTag, false)) ??
-      firstOf(fields.link, (child) => this.link(child, itemTag, true)) ??
-      firstOf(fields.id, (child) => this.id(child)) ??
-      canonicalLink(attributesOf(this.text, itemTag)?.get('rdf:about') ?? '')
+      firstOf(fields.link, (child) => readLink(child, itemTag, false)) ??
+      firstOf(fields.link, (child) => readLink(child, itemTag, true)) ??
+      firstOf(fields.id, (child) => readId(child)) ??
+      canonicalLink(attributesOf(text, itemTag)?.get('rdf:about') ?? '')
     if (!written || !link) return null
     const source = fields.source?.[0]
-    const outlet = source ? this.title(source.inner ? source.inner.title : [source]) : ''
+    const outlet = source ? readTitle(source.inner ? source.inner.title : [source]) : ''
     const title = withoutOutlet(written, outlet)
-    const headline = { title, link, outlet, feedTitle: this.feedTitle }
+    const headline = { title, link, outlet, feedTitle: feed.title }
     return {
       title,
       link,
-      summary: this.summary(fields.summary, headline) ?? this.mediaSummary(fields, headline, false) ?? '',
-      publishedAt: firstOf(fields.date, (child) => parseDate(bareValue(this.contentOf(child)), this)),
-      categories: fields.category ? this.categories(fields.category) : []
+      summary: firstSummary(fields.summary, headline) ?? mediaSummary(fields, headline, false) ?? '',
+      publishedAt: firstOf(fields.date, (child) => parseDate(bareValue(contentOf(child)), feed)),
+      categories: fields.category ? categories(fields.category) : []
     }
   }
 
-  title(children: Child[] | null): string {
+  function readTitle(children: Child[] | null): string {
     const read = (child: Child): string => {
-      const isLiteral = attributesOf(this.text, child)?.get('type') === 'text'
-      return plainText(this.contentOf(child), MAX_TITLE_LENGTH, isLiteral, this.paragraphs)
+      const isLiteral = attributesOf(text, child)?.get('type') === 'text'
+      return plainText(contentOf(child), MAX_TITLE_LENGTH, isLiteral, paragraphs)
     }
     return firstOf(children, read) ?? ''
   }
 
-  private link(child: Child, itemTag: TagSpan, anyType: boolean): string | null {
-    const attributes = attributesOf(this.text, child)
+  function readLink(child: Child, itemTag: TagSpan, anyType: boolean): string | null {
+    const attributes = attributesOf(text, child)
     if (attributes && !leadsToArticle(attributes, anyType)) return null
-    const written = attributes?.get('href') ?? bareValue(this.contentOf(child))
-    return canonicalLink(written) ?? this.relativeLink(written, attributes, itemTag)
+    const written = attributes?.get('href') ?? bareValue(contentOf(child))
+    return canonicalLink(written) ?? relativeLink(written, attributes, itemTag)
   }
 
-  private relativeLink(written: string, attributes: Attributes | null, itemTag: TagSpan): string | null {
+  function relativeLink(written: string, attributes: Attributes | null, itemTag: TagSpan): string | null {
     // A placeholder such as "#" or "no link" must not pass for a relative link.
     if (!/^[^\s#]\S*$/.test(written)) return null
-    return canonicalLink(resolveLink(written, baseWithin(attributes, baseWithin(attributesOf(this.text, itemTag), this.base))))
+    return canonicalLink(resolveLink(written, baseWithin(attributes, baseWithin(attributesOf(text, itemTag), feed.base))))
   }
 
   /** An id is often the article's address, but never a relative one. */
-  private id(child: Child): string | null {
-    const isAddress = attributesOf(this.text, child)?.get('ispermalink')?.toLowerCase() !== 'false'
-    return isAddress ? canonicalLink(bareValue(this.contentOf(child))) : null
+  function readId(child: Child): string | null {
+    const isAddress = attributesOf(text, child)?.get('ispermalink')?.toLowerCase() !== 'false'
+    return isAddress ? canonicalLink(bareValue(contentOf(child))) : null
   }
 
-  private summary(children: Child[] | null, headline: Headline): string | null {
-    return firstOf(children, (child) => readSummary(this.contentOf(child), headline, this.paragraphs))
+  function firstSummary(children: Child[] | null, headline: Headline): string | null {
+    return firstOf(children, (child) => readSummary(contentOf(child), headline, paragraphs))
   }
 
   /** A `media:description` is a caption if it is inside a picture, or beside a credit outside a video or audio recording. */
-  private mediaSummary(fields: Fields, headline: Headline, inRecording: boolean): string | null {
+  function mediaSummary(fields: Fields, headline: Headline, inRecording: boolean): string | null {
     const isCaption = fields.mediaCredit && !inRecording
-    const own = isCaption ? null : this.summary(fields.mediaDescription, headline)
-    return own ?? firstOf(fields.media, (child) => this.summaryWithin(child, headline))
+    const own = isCaption ? null : firstSummary(fields.mediaDescription, headline)
+    return own ?? firstOf(fields.media, (child) => summaryWithin(child, headline))
   }
 
-  private summaryWithin(media: Child, headline: Headline): string | null {
+  function summaryWithin(media: Child, headline: Headline): string | null {
     if (!media.inner) return null
-    const attributes = attributesOf(this.text, media)
+    const attributes = attributesOf(text, media)
     const isRecording = /^(?:video|audio)/.test(attributes?.get('medium') ?? attributes?.get('type') ?? '')
     const isGroup = !attributes?.get('url')
-    return isRecording || isGroup ? this.mediaSummary(media.inner, headline, isRecording) : null
+    return isRecording || isGroup ? mediaSummary(media.inner, headline, isRecording) : null
   }
 
-  private categories(children: Child[]): string[] {
-    const read = (content: string): string => plainText(content, MAX_CATEGORY_LENGTH, false, this.paragraphs)
-    return children.map((child) => read(this.contentOf(child)) || read(attributesOf(this.text, child)?.get('term') ?? '')).filter(Boolean)
+  function categories(children: Child[]): string[] {
+    const read = (content: string): string => plainText(content, MAX_CATEGORY_LENGTH, false, paragraphs)
+    return children.map((child) => read(contentOf(child)) || read(attributesOf(text, child)?.get('term') ?? '')).filter(Boolean)
   }
 
   /** Without the CDATA marks around it, so that the rest can pass as plain text. */
-  private contentOf({ tagEnd, contentEnd }: Child): string {
-    const { text } = this
+  function contentOf({ tagEnd, contentEnd }: Child): string {
     const isWrapped = text[contentEnd - 2] === ']' && text[contentEnd - 1] === '>' && text.startsWith(CDATA_START, tagEnd)
     return isWrapped ? text.slice(tagEnd + CDATA_START.length, contentEnd - CDATA_END.length) : text.slice(tagEnd, contentEnd)
   }
+
+  return { readItem, readTitle }
 }

@@ -1,9 +1,9 @@
 import type { FeedItem } from '@/src/types'
 import type { Work } from '@/src/work'
+import { baseWithin, createFieldReader, languageOf, type FeedFacts } from './fields'
 import { attributesOf, type TagSpan } from './xml/attributes'
-import { Children } from './xml/children'
-import { baseWithin, FieldReader, languageOf } from './fields'
-import { TagScanner } from './xml/tags'
+import { createChildren } from './xml/children'
+import { createTagScanner, type TagScanner } from './xml/tags'
 import { bareValue } from './xml/values'
 
 export interface ParsedFeed {
@@ -33,100 +33,71 @@ function findRoot(text: string, tag: TagScanner): string | null {
 }
 
 /** Takes the tags that follow the root, and sorts them into the feed's own children and each item's. */
-class FeedBuilder {
-  private readonly items: FeedItem[] = []
-  private readonly header = new Children()
-  private readonly item = new Children()
-  private readonly fields: FieldReader
-  private readonly rootName: string
-  /** The header, or the children of the item that is open. */
-  private children: Children
-  private itemTag: TagSpan | null = null
-  private isWhole = false
-  private containers = 0
-  private itemCount = 0
+function* readFeed(text: string, tag: TagScanner, kind: ParsedFeed['kind'], feed: FeedFacts): Work<ParsedFeed | null> {
+  const { readItem, readTitle } = createFieldReader(text, feed)
+  const rootName = tag.name
+  const header = createChildren()
+  const children = createChildren()
+  const items: FeedItem[] = []
+  let itemTag: TagSpan | null = null
+  let itemCount = 0
+  let containers = 0
+  let isWhole = false
 
-  constructor(
-    private readonly text: string,
-    private readonly tag: TagScanner,
-    feedUrl: string,
-    country: string | null
-  ) {
-    this.fields = new FieldReader(text, feedUrl, country)
-    this.children = this.header
-    this.rootName = tag.name
-    this.takeContainerTag()
+  function endItem(): void {
+    if (!itemTag) return header.stopAt(tag)
+    children.stopAt(tag)
+    const item = readItem(children.take(), itemTag)
+    if (item) items.push(item)
+    itemTag = null
+  }
+
+  function takeItemTag(): void {
+    endItem()
+    if (tag.kind !== 'open') return
+    if (itemCount++ === 0) feed.title = readTitle(header.soFar().title)
+    itemTag = { nameEnd: tag.nameEnd, tagEnd: tag.tagEnd }
+  }
+
+  function takeContainerTag(): void {
+    endItem()
+    if (tag.name === rootName) isWhole = tag.kind !== 'open'
+    // A feed has one root and one channel. Heeding more would let a document pile up prefixes without end.
+    if (tag.kind === 'close' || containers++ >= ROOT_AND_CHANNEL) return
+    const attributes = attributesOf(text, tag)
+    if (!attributes) return
+    tag.learnPrefixes(attributes)
+    feed.base = baseWithin(attributes, feed.base)
+    feed.language ??= languageOf(attributes.get('xml:lang') ?? '')
+  }
+
+  function takeTag(): void {
+    const field = tag.meaning?.field
+    // Inside an item, a leaf named "item" or "channel" is one of the publisher's own fields.
+    if (itemTag && tag.kind === 'leaf') children.add(tag)
+    else if (field === 'item') takeItemTag()
+    else if (field === 'channel' || tag.name === rootName) takeContainerTag()
+    else if (itemTag) children.add(tag)
+    else if (field === 'language') feed.language = languageOf(bareValue(text.slice(tag.tagEnd, tag.contentEnd))) ?? feed.language
+    else header.add(tag)
   }
 
   /** False at the end of the document. */
-  step(): boolean {
-    const { tag } = this
-    const lastItem = this.itemCount + ITEMS_PER_STEP
-    for (let count = 0; count < TAGS_PER_STEP; count++) {
+  function step(): boolean {
+    const lastItem = itemCount + ITEMS_PER_STEP
+    for (let count = 0; count < TAGS_PER_STEP && itemCount < lastItem; count++) {
       if (!tag.next()) return false
-      const { kind } = tag
-      // Inside an item, a leaf named "item" or "channel" is one of the publisher's own fields.
-      if (kind === 'leaf' && this.itemTag) this.children.add(tag)
-      else if (kind !== 'other') {
-        this.takeTag()
-        if (this.itemCount >= lastItem) break
-      }
+      if (tag.kind !== 'other') takeTag()
     }
     return true
   }
 
-  /** An item that the document ends in the middle of is left out, since its link may be cut short. */
-  result(kind: ParsedFeed['kind']): ParsedFeed | null {
-    const { items, isWhole } = this
-    const isEmptyFeed = isWhole && (this.containers >= ROOT_AND_CHANNEL || kind === 'atom')
-    return items.length > 0 || isEmptyFeed ? { kind, title: this.readTitle(), language: this.fields.language, items, isWhole } : null
-  }
-
-  private readTitle(): string {
-    return this.fields.title(this.header.soFar().title)
-  }
-
-  private takeTag(): void {
-    const { meaning, name } = this.tag
-    const field = meaning?.field
-    if (field === 'item') this.takeItemTag()
-    else if (field === 'channel' || name === this.rootName) this.takeContainerTag()
-    else if (field === 'language' && !this.itemTag) this.takeLanguage()
-    else this.children.add(this.tag)
-  }
-
-  private takeContainerTag(): void {
-    const { tag } = this
-    this.endItem()
-    if (tag.name === this.rootName) this.isWhole = tag.kind !== 'open'
-    // A feed has one root and one channel. Heeding more would let a document pile up prefixes without end.
-    if (tag.kind === 'close' || this.containers++ >= ROOT_AND_CHANNEL) return
-    const attributes = attributesOf(this.text, tag)
-    if (!attributes) return
-    tag.learnPrefixes(attributes)
-    this.fields.base = baseWithin(attributes, this.fields.base)
-    this.fields.language ??= languageOf(attributes.get('xml:lang') ?? '')
-  }
-
-  private takeLanguage(): void {
-    this.fields.language = languageOf(bareValue(this.text.slice(this.tag.tagEnd, this.tag.contentEnd))) ?? this.fields.language
-  }
-
-  private takeItemTag(): void {
-    this.endItem()
-    if (this.tag.kind !== 'open') return
-    if (this.itemCount++ === 0) this.fields.feedTitle = this.readTitle()
-    this.children = this.item
-    this.itemTag = { nameEnd: this.tag.nameEnd, tagEnd: this.tag.tagEnd }
-  }
-
-  private endItem(): void {
-    this.children.stopAt(this.tag)
-    const item = this.itemTag && this.fields.item(this.children.take(), this.itemTag)
-    if (item) this.items.push(item)
-    this.children = this.header
-    this.itemTag = null
-  }
+  takeContainerTag()
+  while (step()) yield
+  // An item that the document ends in the middle of is left out, since its link may be cut short.
+  const isEmptyFeed = isWhole && (containers >= ROOT_AND_CHANNEL || kind === 'atom')
+  if (items.length === 0 && !isEmptyFeed) return null
+  return { kind, title: readTitle(header.soFar().title), language: feed.language, items, isWhole }
 }
 
 /**
@@ -134,10 +105,8 @@ class FeedBuilder {
  * The feed's `country` settles which time zone an abbreviation such as IST means.
  */
 export function* parseFeed(text: string, feedUrl: string, country: string | null = null): Work<ParsedFeed | null> {
-  const tag = new TagScanner(text)
+  const tag = createTagScanner(text)
   const root = findRoot(text, tag)
   if (!root) return null
-  const builder = new FeedBuilder(text, tag, feedUrl, country)
-  while (builder.step()) yield
-  return builder.result(root === 'feed' ? 'atom' : 'rss')
+  return yield* readFeed(text, tag, root === 'feed' ? 'atom' : 'rss', { title: '', base: feedUrl, language: null, country })
 }

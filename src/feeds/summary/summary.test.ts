@@ -212,3 +212,5 @@ test.each([
 ])('blocks are sentences: %s', (html, summary) => {
   expect(summaryOf(html)).toBe(summary)
 })
+
+test('a Chinese indent is trimmed', () => expect(summaryOf('\u3000\u3000港口重新开放。')).toBe('港口重新开放。'))

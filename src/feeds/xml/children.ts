@@ -16,6 +16,16 @@ export interface Child extends TagSpan {
 /** Each field's children, the preferred one first. */
 export type Fields = Record<Field, Child[] | null>
 
+export interface Children {
+  add(tag: TagScanner): void
+  /** Ends an element that was left open, if this is the tag after it. */
+  stopAt(tag: TagScanner): void
+  /** Elements that are still open count as never closed. */
+  soFar(): Fields
+  /** Returns the children so far, and starts anew. */
+  take(): Fields
+}
+
 interface OpenElement {
   name: string
   /** Null if it is unknown. */
@@ -34,64 +44,63 @@ const noFields = (): Fields => ({
  * Collects the known children of an item or a channel. What an element holds moves into it when it closes, so a picture's
  * title never passes for the item's. An element that is never closed ends at the next tag and hides nothing.
  */
-export class Children {
+export function createChildren(): Children {
+  const open: OpenElement[] = []
   /** Those of the innermost open element. */
-  private fields = noFields()
-  private readonly open: OpenElement[] = []
-  private unended: Child | null = null
+  let fields = noFields()
+  let unended: Child | null = null
 
-  add(tag: TagScanner): void {
+  function add(tag: TagScanner): void {
     const { name, kind, meaning } = tag
-    if (this.unended) this.stopAt(tag)
-    if (kind === 'close') return this.close(name, tag.start)
+    if (unended) stopAt(tag)
+    if (kind === 'close') return close(name, tag.start)
     const child = meaning ? { inner: null, meaning, nameEnd: tag.nameEnd, tagEnd: tag.tagEnd, contentEnd: tag.contentEnd } : null
-    if (child) this.keep(child)
+    if (child) keep(child)
     if (kind === 'leaf') return
-    this.unended = child
-    if (this.open.length === MAX_DEPTH) return
-    this.open.push({ name, child, outer: this.fields })
-    this.fields = noFields()
+    unended = child
+    if (open.length === MAX_DEPTH) return
+    open.push({ name, child, outer: fields })
+    fields = noFields()
   }
 
-  /** Ends an element that was left open, if this is the tag after it. */
-  stopAt(tag: TagScanner): void {
-    if (this.unended) this.unended.contentEnd = tag.start
-    this.unended = null
+  function stopAt(tag: TagScanner): void {
+    if (unended) unended.contentEnd = tag.start
+    unended = null
   }
 
-  /** Elements that are still open count as never closed. */
-  soFar(): Fields {
-    while (this.open.length > 0) this.dropUnclosed()
-    return this.fields
-  }
-
-  /** Returns the children so far, and starts anew. */
-  take(): Fields {
-    const fields = this.soFar()
-    this.fields = noFields()
+  function soFar(): Fields {
+    while (open.length > 0) dropUnclosed()
     return fields
   }
 
-  private keep(child: Child): void {
+  function take(): Fields {
+    const taken = soFar()
+    fields = noFields()
+    return taken
+  }
+
+  function keep(child: Child): void {
     const { field, rank } = child.meaning
-    const alike = this.fields[field]
-    if (!alike) this.fields[field] = [child]
+    const alike = fields[field]
+    if (!alike) fields[field] = [child]
     else if (alike.length < MAX_ALIKE) alike.splice(alike.findLastIndex(({ meaning }) => meaning.rank <= rank) + 1, 0, child)
   }
 
-  private close(name: string, contentEnd: number): void {
-    const depth = this.open.findLastIndex((element) => element.name === name)
+  function close(name: string, contentEnd: number): void {
+    const depth = open.findLastIndex((element) => element.name === name)
     if (depth < 0) return
-    while (this.open.length > depth + 1) this.dropUnclosed()
-    const { child, outer } = this.open.pop()!
-    if (child) Object.assign(child, { contentEnd, inner: this.fields })
-    this.fields = outer
+    while (open.length > depth + 1) dropUnclosed()
+    const { child, outer } = open.pop()!
+    if (child) Object.assign(child, { contentEnd, inner: fields })
+    fields = outer
   }
 
   /** Gives the innermost open element's children to the element that holds it. */
-  private dropUnclosed(): void {
-    const inner = Object.values(this.fields).flatMap((alike) => alike ?? [])
-    this.fields = this.open.pop()!.outer
-    for (const child of inner) this.keep(child)
+  function dropUnclosed(): void {
+    const inner = Object.values(fields).flatMap((alike) => alike ?? [])
+    fields = open.pop()!.outer
+    for (const child of inner) keep(child)
   }
+
+  return { add, stopAt, soFar, take }
 }
