@@ -1,7 +1,3 @@
-/** Labels that outlets put on any story, in the catalogue's main languages. */
-const LABELS = `live liveblog update updates updated breaking latest watch video videos photos exclusive opinion analysis explainer news
-  direct directo diretta vivo liveticker eilmeldung wideo foto fotos exclusif exclusiv exclusiva`
-
 /** What the library's short English list leaves out. */
 const ENGLISH_FILLER = `not no its say says will why when new just so she down off amid against first one two year years day week time report
   reports reportedly gets may dont cant wont does back again during without following people told according
@@ -31,7 +27,7 @@ const DATE_WORDS: Record<string, string | undefined> = {
 
 /** Words that count in a title's overlap, but are no evidence that two stories are one. */
 export function fillerOf(language: string): string[] {
-  return `${LABELS} ${language === 'en' ? ENGLISH_FILLER : ''} ${DATE_WORDS[language] ?? ''}`.trim().split(/\s+/)
+  return `${language === 'en' ? ENGLISH_FILLER : ''} ${DATE_WORDS[language] ?? ''}`.trim().split(/\s+/)
 }
 
 /** Words that would look rare, and so telling, among a few hundred headlines. */
