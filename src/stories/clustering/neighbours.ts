@@ -6,7 +6,7 @@ const MOST_VISITS = 15
 const MOST_VISITS_OF_GROWN_GROUP = 120
 /** Nearness is about the cosine of two groups' key terms, times a typical squared weight. This is well under what a merge takes. */
 const LEAST_NEARNESS = 2.5
-const SPARE_NEIGHBOURS = 2
+const SPARE_NEIGHBOURS = 3
 
 /** For each group in that language, the weight of the key terms that it shares with this one. */
 function overlapsOf(group: Group, language: Language): Map<Group, number> {
