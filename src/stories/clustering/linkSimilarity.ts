@@ -3,7 +3,7 @@ import type { Profile } from './profiles'
 
 /** In shared title terms, of which a country or a weak word counts for half. */
 const LEAST_EVIDENCE = 2.5
-const EVIDENCE_POWER = 0.25
+const EVIDENCE_POWER = 0.35
 
 /** Whether the group is about a country that the other does not mention. */
 function hasOtherCountry({ keyTerms }: Group, { vector: { terms } }: Group): boolean {

@@ -5,7 +5,7 @@ import { linkSimilarity } from './linkSimilarity'
 import { bestFirst, Matcher, mayJoin, type Match, type StepContext } from './matches'
 
 /** Fitted with the values in linkSimilarity.ts. */
-const LEAST_LINK_SIMILARITY = 0.3
+const LEAST_LINK_SIMILARITY = 0.35
 
 const ARTICLES_PER_STEP = 10
 
