@@ -5,7 +5,7 @@ import { NO_NEWS } from '@/src/stories/news'
 import { createStoryIndex } from '@/src/stories/storyIndex'
 import type { Feed, Time } from '@/src/types'
 import { finish } from '@/src/work'
-import type { InspectCommand } from './main'
+import type { InspectCommand } from './command'
 
 interface Headline {
   title: string

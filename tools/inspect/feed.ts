@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs'
 import { decodeFeed } from '@/src/feeds/http/decode'
 import { parseFeed } from '@/src/feeds/parser'
 import { finish } from '@/src/work'
-import type { InspectCommand } from './main'
+import type { InspectCommand } from './command'
 
 const FEED_URL = 'https://feeds.example/news/feed.xml'
 

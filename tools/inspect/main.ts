@@ -1,5 +1,4 @@
-/** Each command lives in the file of its name and returns the values to print, one per line. */
-export type InspectCommand = (args: string[]) => Iterable<unknown> | AsyncIterable<unknown>
+import type { InspectCommand } from './command'
 
 const USAGE = `Usage: npm run -s inspect -- COMMAND
   feed FILE…

@@ -2,7 +2,7 @@ import { parseArgs } from 'node:util'
 import { CATALOGUE } from '@/src/feeds/catalogue/catalogue'
 import { COUNTRIES, mainLanguageOf, regionOf } from '@/src/feeds/catalogue/countries'
 import { defaultSources } from '@/src/feeds/catalogue/defaults'
-import type { InspectCommand } from './main'
+import type { InspectCommand } from './command'
 
 export const run: InspectCommand = (args) => {
   const { values } = parseArgs({ args, options: { country: { type: 'string', default: '' } } })
