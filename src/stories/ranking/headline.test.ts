@@ -94,3 +94,11 @@ test('a source in the phone’s language has the headline', () => {
   ]
   expect(['fr', 'pl'].map((language) => headlinesOver(timeline, language)[2])).toEqual(['Le barrage de Kessel cède', REPORTS[0]])
 })
+
+test('with no source in the phone’s language, an English one has the headline', () => {
+  const timeline = [
+    [0, 'Le barrage de Kessel cède', { language: 'fr' }],
+    [0.1, REPORTS[0]]
+  ]
+  expect(headlinesOver(timeline, 'pl')[1]).toBe(REPORTS[0])
+})

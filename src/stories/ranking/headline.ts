@@ -30,6 +30,12 @@ interface Candidate {
   form: number
 }
 
+/** Those in the phone's language, or else in English, which is also the language that the interface falls back on. */
+function inBestLanguage(articles: SourcedArticle[], phoneLanguage: string): SourcedArticle[] {
+  const best = [phoneLanguage, 'en'].find((language) => articles.some(({ feed }) => feed.language === language))
+  return best ? articles.filter(({ feed }) => feed.language === best) : articles
+}
+
 function toCandidates(articles: SourcedArticle[], titles: TitleReader): Candidate[] {
   const latestAt = articles[articles.length - 1].article.publishedAt
   const countByPublisher = new Map<string, number>()
@@ -57,8 +63,7 @@ function toCandidates(articles: SourcedArticle[], titles: TitleReader): Candidat
  * echo another report clearly more. The result depends on the articles alone, so it is the same after a restart. Expects oldest first.
  */
 export function chooseLead(all: SourcedArticle[], language: string, titles: TitleReader): SourcedArticle {
-  const inLanguage = all.filter(({ feed }) => feed.language === language)
-  const articles = inLanguage.length > 0 ? inLanguage : all
+  const articles = inBestLanguage(all, language)
   if (articles.length === 1) return articles[0]
 
   const candidates = toCandidates(articles, titles)
