@@ -8,7 +8,7 @@ const PLATFORM = ['react', 'react-*', 'expo', 'expo-*', '@expo/*', '@react-nativ
 
 const zones = [
   { target: ['src', 'app'], from: ['tools', 'e2e'] },
-  { target: LAYERS.slice(0, LAYERS.indexOf('hooks')).map((layer) => `src/${layer}`), from: ['src/theme.ts'] },
+  { target: LAYERS.slice(0, LAYERS.indexOf('hooks')).map((layer) => `src/${layer}`), from: ['src/theme'] },
   ...LAYERS.slice(0, -1).map((layer, index) => ({ target: `src/${layer}`, from: LAYERS.slice(index + 1).map((later) => `src/${later}`) }))
 ]
 

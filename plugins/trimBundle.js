@@ -5,7 +5,7 @@ const ROOT = dirname(require.resolve('../package.json'))
 const GLYPH_MAP = 'vendor/react-native-vector-icons/glyphmaps/MaterialCommunityIcons.json'
 const USED_GLYPHS_FILE = join(ROOT, 'node_modules/.used-glyphs.json')
 /** Where an icon can be named. */
-const ICON_USERS = ['src/components', 'src/navigation', 'src/screens', 'src/theme.ts', 'node_modules/react-native-paper/src/components']
+const ICON_USERS = ['src/components', 'src/navigation', 'src/screens', 'src/theme', 'node_modules/react-native-paper/src/components']
 
 const UNUSED = [
   // The router's native tabs, with a 1 MB icon font.

@@ -7,7 +7,7 @@ import { REFRESH_MS } from '@/src/hooks/board/useDrawnBubbles'
 import type { Shift, Shifts } from '@/src/layout/drift/motion'
 import { describeStory } from '@/src/locales/translate'
 import { openStory } from '@/src/navigation/actions'
-import { toneNameOf } from '@/src/palette'
+import { toneNameOf } from '@/src/theme/palette'
 import type { AppTheme } from '@/src/theme'
 
 import { activationProps } from './activation'

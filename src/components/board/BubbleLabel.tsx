@@ -8,7 +8,7 @@ import { fitLabel } from '@/src/layout/label/label'
 import { fitTopLine, TAG_PADDING, TOP_LINE_GAP } from '@/src/layout/label/topLine'
 import { badgeWordings } from '@/src/locales/badgeText'
 import { t } from '@/src/locales/translate'
-import type { BubbleTone } from '@/src/palette'
+import type { BubbleTone } from '@/src/theme/palette'
 import { BUBBLE_FONT, CATEGORY_ICONS } from '@/src/theme'
 
 interface Props extends Pick<DrawnBubble, 'story' | 'ageMinutes'> {

@@ -1,4 +1,4 @@
-import type { Category, Mark } from './types'
+import type { Category, Mark } from '@/src/types'
 
 /** The source of the Material 3 scheme where the phone offers no dynamic colours. */
 export const FALLBACK_SOURCE_COLOUR = '#00696E'

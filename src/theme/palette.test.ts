@@ -2,7 +2,7 @@ import { createThemeFromSourceColor } from '@pchmn/expo-material3-theme/build/ut
 
 import { CATEGORY_HUES, FALLBACK_SOURCE_COLOUR, freshnessOf, tonesOf, worldHueOf } from './palette'
 import { SCHEMES } from './schemes'
-import { contrast } from './testing/contrast'
+import { contrast } from '@/src/testing/contrast'
 
 /** Ours, and wallpapers from round the colour wheel for dynamic colour. */
 const SOURCES = [FALLBACK_SOURCE_COLOUR, '#FF0000', '#FF9900', '#FFFF00', '#00FF00', '#0000FF', '#FF00FF', '#808080']

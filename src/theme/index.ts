@@ -4,7 +4,7 @@ import { useTheme, type MD3Theme } from 'react-native-paper'
 
 import { CATEGORY_HUES, tonesOf, worldHueOf, type Hue } from './palette'
 import { SCHEMES } from './schemes'
-import type { Category } from './types'
+import type { Category } from '@/src/types'
 
 export interface AppTheme {
   colors: MD3Theme['colors']
