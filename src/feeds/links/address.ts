@@ -21,10 +21,10 @@ export function cleanAddress(typed: string): CleanedAddress {
   return { url: `https://${parts.host}${parts.path}${parts.query}` }
 }
 
-function identityOf(url: string): string {
+/** The scheme, "www.", a final slash, tracking parameters and a fragment do not make another feed. */
+export function feedIdentity(url: string): string {
   const parts = splitLink(canonicalLink(url) ?? url)
   return parts ? parts.host.replace(/^www\./, '') + parts.path.replace(/\/$/, '') + parts.query : url
 }
 
-/** The scheme, "www.", a final slash, tracking parameters and a fragment do not make another feed. */
-export const isSameFeed = (urlA: string, urlB: string): boolean => identityOf(urlA) === identityOf(urlB)
+export const isSameFeed = (urlA: string, urlB: string): boolean => feedIdentity(urlA) === feedIdentity(urlB)

@@ -7,7 +7,6 @@ import { hostOf } from '@/src/feeds/links/site'
 import type { ParsedFeed } from '@/src/feeds/parser'
 import type { Feed, FeedFault } from '@/src/types'
 
-import { scopeStatus } from '../refresh/scopeStatus'
 import type { AppStore, Services } from '../state'
 import { isFull } from './sourceList'
 import type { AddFeedResult } from './sourcesState'
@@ -36,8 +35,7 @@ export function createFeedAdder(
   list: (feed: Feed) => Promise<boolean>
 ): (typedAddress: string) => Promise<AddFeedResult> {
   function failure(fault: FeedFault): AddFeedResult {
-    const isOffline = scopeStatus(store.getState()).problem === 'offline'
-    return fault.reason === 'unreachable' && isOffline ? { result: 'offline' } : { result: 'failed', fault }
+    return fault.reason === 'unreachable' && store.getState().offline ? { result: 'offline' } : { result: 'failed', fault }
   }
 
   /** Judged by what was taken in and not by the items' dates, since the phone's clock may be wrong. */

@@ -1,6 +1,7 @@
 import { followAddressChanges } from '@/src/feeds/catalogue/addressChanges'
 import { deadFeedIds } from '@/src/feeds/catalogue/health'
 import { NEVER_FETCHED } from '@/src/feeds/http/status'
+import { feedIdentity } from '@/src/feeds/links/address'
 import type { CatalogueEntry, Feed, Home, Source, SourceChoices } from '@/src/types'
 
 import type { AppState, AppStore, Services } from '../state'
@@ -33,12 +34,18 @@ function shortName(name: string): string {
   return characters.length > LONGEST_NAME ? `${characters.slice(0, LONGEST_NAME).join('').trimEnd()}…` : name
 }
 
+/** The defaults that the reader has neither switched, nor added by hand before the catalogue had them. */
+function untouchedDefaults({ defaults }: BuiltIn, { custom, switches }: SourceChoices): CatalogueEntry[] {
+  const added = new Set(custom.map(({ url }) => feedIdentity(url)))
+  return defaults.filter(({ id, url }) => !(id in switches) && !added.has(feedIdentity(url)))
+}
+
 /** The reader's own choices come first. Defaults take the room that is left, which a change of country can make too small. */
-function enabledIds({ catalogue, defaults }: BuiltIn, { custom, switches, freedPlaces = 0 }: SourceChoices): Set<string> {
-  const chosen = [...custom.filter(({ id }) => switches[id] !== false), ...catalogue.filter(({ id }) => switches[id])]
-  const untouched = defaults.filter(({ id }) => !(id in switches))
+function enabledIds(builtIn: BuiltIn, choices: SourceChoices): Set<string> {
+  const { custom, switches, freedPlaces = 0 } = choices
+  const chosen = [...custom.filter(({ id }) => switches[id] !== false), ...builtIn.catalogue.filter(({ id }) => switches[id])]
   const places = Math.min(MAX_ENABLED_SOURCES, Math.max(chosen.length, MAX_ENABLED_SOURCES - freedPlaces))
-  return new Set([...chosen, ...untouched].slice(0, places).map(({ id }) => id))
+  return new Set([...chosen, ...untouchedDefaults(builtIn, choices)].slice(0, places).map(({ id }) => id))
 }
 
 function listSources(builtIn: BuiltIn, { choices, statuses }: AppState): Source[] {
@@ -106,7 +113,7 @@ export function createSourceList(store: AppStore, services: Services): SourceLis
       const state = store.getState()
       const builtIn = builtInOf(state)
       const on = enabledIds(builtIn, state.choices)
-      return builtIn.defaults.some(({ id }) => !on.has(id) && !(id in state.choices.switches))
+      return untouchedDefaults(builtIn, state.choices).some(({ id }) => !on.has(id))
     }
   }
 }

@@ -115,6 +115,17 @@ test('a feed whose address changes keeps its switch, articles and last success, 
   expect(phone.titles()).toEqual([headline(1), headline(2)].sort())
 })
 
+test.each([true, false])('a feed that the reader added (on: %s) stands in for a later default at the same address', async (isOn) => {
+  const catalogue = [feed('world')]
+  const phone = await createTestApp(catalogue).start()
+  phone.publish('own', headline(1))
+  const { sourceId } = await until(phone.app.sources.add(urlOf('own')))
+  await phone.app.sources.setEnabled(sourceId, isOn)
+  catalogue.push(feed('own', { url: `${urlOf('own')}/` }))
+  await phone.start()
+  expect([phone.source(sourceId).enabled, phone.source('own').enabled]).toEqual([isOn, false])
+})
+
 test('an ambiguous time zone is that of a world desk’s publisher, and of the home country for a feed being added', async () => {
   const desk = feed('desk', { region: 'global', country: null, publisherCountry: 'CN' })
   const phone = await createTestApp([desk], { deviceCountry: 'IL' }).start()
