@@ -19,6 +19,8 @@ export interface FeedStatus {
   failingSince: Time | null
   /** The last success or counted failure. */
   lastTriedAt: Time | null
+  /** The last failure that showed on its row, counted or not. Release 1.1 did not store it. */
+  lastFailedAt: Time | null
   retryAt: Time | null
   /** Null if the articles held may not be those of the feed's last answer. */
   validators: Validators | null
@@ -26,7 +28,7 @@ export interface FeedStatus {
   responseMs: number | null
   /** When it last published, as far as is known. */
   newestItemAt: Time | null
-  /** The host that most of its items link to. */
+  /** The host that most of its items link to, with their first folder if they share one. */
   site: string | null
 }
 

@@ -21,4 +21,7 @@ export function deadFeedIds(statuses: Record<string, FeedStatus>): string[] {
   return othersWork ? ids.filter((id) => isDead(statuses[id])) : []
 }
 
-export const isDueAnotherTry = ({ lastTriedAt }: FeedStatus, now: Time): boolean => Math.abs(now - (lastTriedAt ?? 0)) >= RETRY_INTERVAL
+export function isDueAnotherTry({ lastStatus, lastFetchedAt, lastFailedAt }: FeedStatus, now: Time): boolean {
+  const lastAskedAt = lastStatus === 'error' ? lastFailedAt : lastFetchedAt
+  return Math.abs(now - (lastAskedAt ?? 0)) >= RETRY_INTERVAL
+}

@@ -18,10 +18,12 @@ export class RequestLimit {
   }
 
   adjustTo(outcome: FeedOutcome): void {
-    const atOnce = this.inTurn.concurrency
+    const { concurrency: atOnce, activeCount: underWay } = this.inTurn
+    // A download that was quick with the link to itself says nothing of how six would fare.
+    const hasRoomForMore = outcome.result === 'read' && outcome.responseMs < QUICK_ANSWER_MS && underWay >= atOnce
     this.hasDownloaded ||= outcome.result === 'read'
     if (wasTooSlow(outcome) || outcome.bodyMs > SLOW_BODY_MS) this.set(Math.floor(atOnce / 2))
-    else if (outcome.result === 'read' && outcome.responseMs < QUICK_ANSWER_MS) this.set(atOnce + 1)
+    else if (hasRoomForMore) this.set(atOnce + 1)
     else if (outcome.result === 'failed' && outcome.timedOut === 'headers' && !this.hasDownloaded) this.adjustToSilence()
   }
 

@@ -30,7 +30,12 @@ test('a failure records its fault and keeps the last success', () => {
 })
 
 test('"not modified" is a success that clears the failures and keeps the validators', () => {
-  expect(after(READ, failed(429, HOUR), UNCHANGED)).toEqual({ ...after(READ), lastFetchedAt: NOW + 2, lastTriedAt: NOW + 2 })
+  expect(after(READ, failed(429, HOUR), UNCHANGED)).toEqual({
+    ...after(READ),
+    lastFetchedAt: NOW + 2,
+    lastTriedAt: NOW + 2,
+    lastFailedAt: NOW + 1
+  })
 })
 
 test('a feed keeps failing from three counted failures in a row', () => {

@@ -15,6 +15,7 @@ export const NEVER_FETCHED: FeedStatus = {
   consecutiveFailures: 0,
   failingSince: null,
   lastTriedAt: null,
+  lastFailedAt: null,
   retryAt: null,
   validators: null,
   responseMs: null,
@@ -42,7 +43,7 @@ export function statusAfterFailure(
   now: Time
 ): FeedStatus {
   const retryAt = retryAfterMs === null ? null : now + Math.min(retryAfterMs, LONGEST_WAIT_MS)
-  const shown: FeedStatus = { ...status, lastStatus: 'error', lastError: fault, retryAt }
+  const shown: FeedStatus = { ...status, lastStatus: 'error', lastError: fault, lastFailedAt: now, retryAt }
   if (!counted) return shown
   return { ...shown, consecutiveFailures: status.consecutiveFailures + 1, failingSince: status.failingSince ?? now, lastTriedAt: now }
 }

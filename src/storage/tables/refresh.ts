@@ -20,6 +20,7 @@ export const STATUSES = plainTable<FeedStatus>(
     retryAt: nullable(number()),
     failingSince: orNull(number()),
     lastTriedAt: orNull(number()),
+    lastFailedAt: orNull(number()),
     validators: orNull(record(string(), string())),
     responseMs: orNull(number()),
     newestItemAt: orNull(number()),

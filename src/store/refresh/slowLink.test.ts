@@ -13,7 +13,18 @@ async function phoneAt(kilobitsPerSecond, sizeOf = () => FEED_BYTES, feeds = IDS
   publishRound(1)
   phone.client.bytesPerSecond = kilobitsPerSecond * 125
   const feedsRead = () => phone.state().sources.filter(({ lastFetchedAt }) => lastFetchedAt !== null).length
-  return Object.assign(phone, { publishRound, feedsRead })
+  /** A minute from a cold start, three hours after the last. Every feed has changed, and those in `answers` answer so. */
+  async function visit(number, answers = {}) {
+    jest.setSystemTime(START + number * 3 * HOUR)
+    publishRound(number)
+    for (const [id, answer] of Object.entries(answers)) phone.answer(id, answer)
+    await phone.start()
+    phone.setForeground(true)
+    await wait(MINUTE)
+    phone.setForeground(false)
+    await wait()
+  }
+  return Object.assign(phone, { publishRound, feedsRead, visit })
 }
 
 test.each([
@@ -62,25 +73,37 @@ test('a refresh that outlasts the interval still reaches every feed, though all 
 
 test('visits of a minute read the feeds in turn', async () => {
   const phone = await phoneAt(100)
-  for (let visit = 1; visit <= 5; visit++) {
-    jest.setSystemTime(START + visit * 3 * HOUR)
-    phone.publishRound(visit)
-    await phone.start()
-    phone.setForeground(true)
-    await wait(MINUTE)
-    phone.setForeground(false)
-  }
-  await wait()
+  for (let visit = 1; visit <= 5; visit++) await phone.visit(visit)
   expect(phone.feedsRead()).toBe(45)
 })
 
-test('the scope in use is read first', async () => {
+const allDown = (ids) => Object.fromEntries(ids.map((id) => [id, { status: 503 }]))
+
+test('visits of a minute get back to feeds that once failed, though others stay dead', async () => {
+  const phone = await phoneAt(Infinity)
+  await phone.visit(1, allDown(IDS.slice(0, 20)))
+  phone.client.bytesPerSecond = 100 * 125
+  for (let visit = 2; visit <= 8; visit++) await phone.visit(visit, { f0: 'hang', f1: { status: 404 } })
+  expect(phone.errors()).toEqual(['f0', 'f1'])
+})
+
+test.each([220, 250, 280])('at %d kbit/s, where a feed is quick alone, at most six downloads are wasted', async (speed) => {
+  const phone = await phoneAt(speed)
+  await phone.refresh()
+  expect(phone.feedsRead()).toBe(45)
+  expect(phone.client.downloads.length).toBeLessThanOrEqual(45 + 6)
+})
+
+test.each([
+  ['', []],
+  [', also after its feeds have failed', IDS.slice(40)]
+])('the scope in use is read first%s', async (_, failedIds) => {
   const feeds = IDS.map((id, index) => feed(id, index < 40 ? {} : { region: 'europe', country: 'FR' }))
   const phone = await phoneAt(100, undefined, feeds)
   await phone.app.preferences.set({ scope: 'country' })
-  phone.setForeground(true)
-  await wait(45_000)
-  expect(phone.headlines()).toHaveLength(5)
+  await phone.visit(1, allDown(failedIds))
+  await phone.visit(2)
+  expect(phone.status()).toMatchObject({ answered: 5, total: 5 })
 })
 
 test('a feed too large for the link shows its error, is not asked over and over, and is not counted against', async () => {

@@ -51,6 +51,19 @@ test.each([
   expect([phone.source(VICTIM.id), phone.onCount()]).toMatchObject([{ enabled: true, replaced: false }, count])
 })
 
+test('a feed that release 1.1 replaced, perhaps for a bad network, is asked at the first refresh', async () => {
+  const phone = await reader()
+  await phone.visit(3, { [VICTIM.id]: 'unreachable' })
+  const { contents } = phone.disk
+  // Release 1.1 stored the same statuses without this field.
+  for (const key of Object.keys(contents)) contents[key] = contents[key].replace(/"lastFailedAt":\w+,/g, '')
+  phone.client.answers[VICTIM.url] = rssOf('back', [headline(99)], Date.now())
+  await phone.start()
+  expect(phone.source(VICTIM.id).replaced).toBe(true)
+  await phone.refresh()
+  expect(phone.source(VICTIM.id).enabled).toBe(true)
+})
+
 test('a feed switched on by hand is left on', async () => {
   const phone = await reader()
   await phone.app.sources.setEnabled(VICTIM.id, true)
