@@ -32,14 +32,20 @@ export function StoryScreen(): ReactElement | null {
   const close = (): void => sheet.current?.close()
   const leaveRoute = useStoryRoute(inSight ? id : null, close)
 
+  function finishClosing(): void {
+    setInSight(false)
+    setHasArrived(false)
+    setOpenStory(null)
+    leaveRoute()
+  }
+
   function follow(position: SheetPosition): void {
-    setInSight(position !== 'down')
-    if (position === 'up') startTransition(() => setHasArrived(true))
-    if (position === 'down') {
-      setHasArrived(false)
-      setOpenStory(null)
-      leaveRoute()
-    }
+    if (position === 'down') return finishClosing()
+    // A browser slides on React's thread, and a transition leaves it time for that.
+    startTransition(() => {
+      setInSight(true)
+      if (position === 'up') setHasArrived(true)
+    })
   }
 
   if (!loaded && id === null) return null

@@ -37,7 +37,7 @@ export function StorySheet({ ref, size, onMove, overlay, children }: Props): Rea
   const animatedIndex = useSharedValue(INDEX.down)
   const scrim = useAnimatedStyle(() => ({ opacity: SCRIM_OPACITY * Math.min(1, animatedIndex.get() + 1) }))
   const inUse = size !== null
-  const openIndex = size === 'tall' || fontScale > LARGEST_FONT_IN_SHORT_SHEET ? INDEX.tall : INDEX.short
+  const openIndex = size === 'short' && fontScale <= LARGEST_FONT_IN_SHORT_SHEET ? INDEX.short : INDEX.tall
   const close = (): void => ref.current?.close()
 
   /** A swipe down closes a tall sheet, which would otherwise stop at the short one's height. */
