@@ -73,12 +73,13 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
     },
     setOpenStory(openStoryId) {
       store.setState({ openStoryId })
+      // The Opened mark is drawn at the close, since drawing it at the tap would hold back the sheet.
+      if (openStoryId === null) return updater.updateMarks()
       const { board } = store.getState()
       const story = board?.stories.find(({ id }) => id === openStoryId)
       if (!board || !story) return
       visit.noteTouch()
       visit.noteOpened(story, board.newsAt)
-      updater.updateMarks()
     },
     scrolled(scrollY) {
       if (!store.getState().board) return
