@@ -16,7 +16,7 @@ export interface ArticleTokens {
 /** With more capitals than this, a title gives every word one. */
 const TITLE_CASE_SHARE = 0.8
 /** Beside 1 for a term in the title. */
-const SUMMARY_STRENGTH = 0.75
+const SUMMARY_STRENGTH = 0.85
 
 /** A day of the month or a recent year, which unrelated titles share. */
 const DATE_NUMBER = /^(?:[1-9]|[12]\d|3[01]|20\d\d)(?!\d)/

@@ -1,14 +1,18 @@
 import type { Work } from '@/src/work'
 import { survivorOf } from './groups'
-import type { Group } from './indexTypes'
+import type { Group, Language } from './indexTypes'
 import { bestFirst, Matcher, mayJoin, type Match, type StepContext } from './matches'
 import { similarity } from './similarity'
 
 // Fitted with the values in similarity.ts.
-const LEAST_SIMILARITY = 0.23
+const LEAST_SIMILARITY = 0.259
+const GROUP_SHARE_POWER = 0.08
 const RUNNER_UP_SHARE = 0.05
 
 const ARTICLES_PER_STEP = 20
+
+/** Lower where many articles have already found a group, since the rest are then likelier to have one too. */
+const barIn = ({ groupCount, articleCount }: Language): number => LEAST_SIMILARITY * (groupCount / articleCount) ** GROUP_SHARE_POWER
 
 /** Each group's best match, if it clears the bar. A good runner-up is the sign of a crowded topic, and raises it. */
 function* proposalsOf(grown: Set<Group>): Work<Match[]> {
@@ -25,9 +29,10 @@ function* proposalsOf(grown: Set<Group>): Work<Match[]> {
     const matches = matcher.matchesOf(group, group.language)
     const [best, runnerUp] = matches
     if (!best) continue
-    if (best.similarity >= LEAST_SIMILARITY + RUNNER_UP_SHARE * (runnerUp?.similarity ?? 0)) proposals.push(best)
+    const bar = barIn(group.language)
+    if (best.similarity >= bar + RUNNER_UP_SHARE * (runnerUp?.similarity ?? 0)) proposals.push(best)
     // A group that has grown may now be the best match of one that has not.
-    if (grown.has(group)) for (const match of matches) if (match.similarity >= LEAST_SIMILARITY) seekers.add(match.other)
+    if (grown.has(group)) for (const match of matches) if (match.similarity >= bar) seekers.add(match.other)
   }
   yield
   return proposals.sort(bestFirst)

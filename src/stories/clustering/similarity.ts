@@ -6,10 +6,10 @@ import { isName, type Profile } from './profiles'
 const SUMMARY_SCALE = 0.7
 /** Slices overlap, so one shared word shows up as several. */
 const SLICE_SCALE = 0.7
-const NAME_CONFLICT_COST = 0.55
-const NO_SHARED_NAME_SCALE = 0.8
+const NAME_CONFLICT_COST = 0.3
+const COST_WITH_NO_SHARED_NAME = 3
 const SMALLER_SIZE_POWER = -0.19
-const TIME_CONSTANT_HOURS = 30
+const TIME_CONSTANT_HOURS = 42
 const LEAST_SHARED_TERMS = 2
 
 /** Whether the first term that two lone articles share is followed by the same one in both, as in "Supreme Court". */
@@ -65,6 +65,6 @@ export function similarity(longer: Profile, shorter: Profile): number {
   const norm = Math.sqrt(longer.size * shorter.size)
   // High when each group has names that the other lacks, as the same kind of event in two towns has.
   const conflict = Math.sqrt(Math.max(0, (longer.nameSize - ownNames) * (shorter.nameSize - otherNames))) / norm
-  const nameAgreement = (1 - NAME_CONFLICT_COST * conflict) * (conflict > 0 && ownNames === 0 ? NO_SHARED_NAME_SCALE : 1)
+  const nameAgreement = 1 - conflict * (ownNames > 0 ? NAME_CONFLICT_COST : COST_WITH_NO_SHARED_NAME)
   return (shared / norm) * nameAgreement * plausibility(group, other)
 }

@@ -6,7 +6,7 @@ const WEAK_TERM_SCALE = 0.5
 /** Under 1, so that one much repeated word does not decide alone. */
 const REPETITION_POWER = 0.85
 /** A key term is used at least this share as much as the group's most used one. */
-const KEY_TERM_SHARE = 0.3
+const KEY_TERM_SHARE = 0.2
 
 export const NO_TERMS: TermVector = { terms: [], titleTermCount: 0, strengths: [] }
 
