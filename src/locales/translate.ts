@@ -4,25 +4,15 @@ import { I18n, type TranslateOptions } from 'i18n-js'
 import type { Home, MarkedStory, Scope, Story } from '@/src/types'
 
 import { countryName } from './countryNames'
-import enBoard from './en/board.json'
-import enRefresh from './en/refresh.json'
-import enScreens from './en/screens.json'
-import enSources from './en/sources.json'
-import frBoard from './fr/board.json'
-import frRefresh from './fr/refresh.json'
-import frScreens from './fr/screens.json'
-import frSources from './fr/sources.json'
+import en from './en.json'
+import fr from './fr.json'
 
 export const LANGUAGE: 'en' | 'fr' =
   getLocales()
     .map(({ languageCode }) => languageCode)
     .find((code) => code === 'en' || code === 'fr') ?? 'en'
 
-const phrases = new I18n({}, { locale: LANGUAGE })
-phrases.store({ en: enBoard, fr: frBoard satisfies typeof enBoard })
-phrases.store({ en: enRefresh, fr: frRefresh satisfies typeof enRefresh })
-phrases.store({ en: enScreens, fr: frScreens satisfies typeof enScreens })
-phrases.store({ en: enSources, fr: frSources satisfies typeof enSources })
+const phrases = new I18n({ en, fr: fr satisfies typeof en }, { locale: LANGUAGE })
 
 /** Never pass feed text as a value: a headline that holds "%{…}" would be filled in. */
 export const t = (key: string, values?: TranslateOptions): string => phrases.t(key, values)
