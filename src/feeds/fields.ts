@@ -1,4 +1,4 @@
-import type { FeedItem } from '@/src/types'
+import type { FeedItem, Time } from '@/src/types'
 import { parseDate } from './dates/dates'
 import type { Locale } from './dates/zones'
 import { ParagraphReader } from './html/paragraphs'
@@ -60,7 +60,7 @@ export function createFieldReader(text: string, feed: FeedFacts): FieldReader {
     const link =
       firstOf(fields.link, (child) => readLink(child, itemTag, false)) ??
       firstOf(fields.link, (child) => readLink(child, itemTag, true)) ??
-      firstOf(fields.id, (child) => readId(child)) ??
+      firstOf(fields.id, readId) ??
       canonicalLink(attributesOf(text, itemTag)?.get('rdf:about') ?? '')
     if (!written || !link) return null
     const source = fields.source?.[0]
@@ -71,17 +71,18 @@ export function createFieldReader(text: string, feed: FeedFacts): FieldReader {
       title,
       link,
       summary: firstSummary(fields.summary, headline) ?? mediaSummary(fields, headline, false) ?? '',
-      publishedAt: firstOf(fields.date, (child) => parseDate(bareValue(contentOf(child)), feed)),
+      publishedAt: firstOf(fields.date, readDate),
       categories: fields.category ? categories(fields.category) : []
     }
   }
 
   function readTitle(children: Child[] | null): string {
-    const read = (child: Child): string => {
-      const isLiteral = attributesOf(text, child)?.get('type') === 'text'
-      return plainText(contentOf(child), MAX_TITLE_LENGTH, isLiteral, paragraphs)
-    }
-    return firstOf(children, read) ?? ''
+    return firstOf(children, titleOf) ?? ''
+  }
+
+  function titleOf(child: Child): string {
+    const isLiteral = attributesOf(text, child)?.get('type') === 'text'
+    return plainText(contentOf(child), MAX_TITLE_LENGTH, isLiteral, paragraphs)
   }
 
   function readLink(child: Child, itemTag: TagSpan, anyType: boolean): string | null {
@@ -101,6 +102,10 @@ export function createFieldReader(text: string, feed: FeedFacts): FieldReader {
   function readId(child: Child): string | null {
     const isAddress = attributesOf(text, child)?.get('ispermalink')?.toLowerCase() !== 'false'
     return isAddress ? canonicalLink(bareValue(contentOf(child))) : null
+  }
+
+  function readDate(child: Child): Time | null {
+    return parseDate(bareValue(contentOf(child)), feed)
   }
 
   function firstSummary(children: Child[] | null, headline: Headline): string | null {

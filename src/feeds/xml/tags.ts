@@ -53,43 +53,44 @@ export function createTagScanner(text: string): TagScanner {
   }
 
   function next(): boolean {
-    if (nextLess + 1 >= size) return false
-    tag.start = nextLess
-    tag.kind = readTag(nextLess)
+    const start = nextLess
+    if (start + 1 >= size) return false
+    if (nextGreater < start) nextGreater = placeOf('>', start)
+    const first = text[start + 1]
+    const nameStart = first === '/' ? start + 2 : start + 1
+    const endsSoon = nextGreater < size && nextGreater - nameStart <= LONGEST_NAME
+    const meaning = endsSoon && vocabulary.get(text.slice(nameStart, nextGreater))
+    tag.start = start
+    tag.kind = meaning ? readBareTag(first, nameStart, meaning) : readTag(first, nameStart)
     return true
   }
 
-  function readTag(start: number): TagScanner['kind'] {
-    const first = text[start + 1]
+  /** Most tags are a known name and nothing else, and need not be taken apart. */
+  function readBareTag(first: string, nameStart: number, meaning: Meaning): TagScanner['kind'] {
+    tag.name = meaning.name
+    tag.meaning = meaning
+    tag.nameEnd = nextGreater
+    tag.tagEnd = tag.contentEnd = nextGreater + 1
+    nextLess = placeOf('<', nextGreater + 1)
+    if (first === '/') return 'close'
+    return takeClosingTag(first, nextGreater - nameStart) ? 'leaf' : 'open'
+  }
+
+  function readTag(first: string, nameStart: number): TagScanner['kind'] {
     if (first === '!') {
       passSection()
       return 'other'
     }
-    if (nextGreater < start) nextGreater = placeOf('>', start)
-    const closes = first === '/'
-    const nameEnd = readName(closes ? start + 2 : start + 1)
-    const isBare = nameEnd === nextGreater
-    nextLess = placeOf('<', isBare ? nameEnd + 1 : nameEnd)
-    const last = isBare ? nameEnd : endOfAttributes(nameEnd)
+    const nameEnd = endOfMatch(NAME, text, nameStart)
+    nextLess = placeOf('<', nameEnd)
+    const last = nameEnd === nextGreater ? nameEnd : endOfAttributes(nameEnd)
     if (last >= nextLess) return 'other'
+    tag.name = text.slice(nameStart, nameEnd).toLowerCase()
+    tag.meaning = vocabulary.get(tag.name)
     tag.nameEnd = nameEnd
     tag.tagEnd = tag.contentEnd = last + 1
-    if (closes) return 'close'
-    const closesItself = !isBare && text[last - 1] === '/'
-    return closesItself || takeClosingTag(first, nameEnd - start - 1) ? 'leaf' : 'open'
-  }
-
-  /** Returns where the name ends. Most tags are a known name and nothing else, so that is tried first. */
-  function readName(start: number): number {
-    if (nextGreater - start <= LONGEST_NAME && lookUp(start, nextGreater)) return nextGreater
-    const end = endOfMatch(NAME, text, start)
-    lookUp(start, end)
-    return end
-  }
-
-  function lookUp(start: number, end: number): Meaning | undefined {
-    tag.name = text.slice(start, end).toLowerCase()
-    return (tag.meaning = vocabulary.get(tag.name))
+    if (first === '/') return 'close'
+    return text[last - 1] === '/' || takeClosingTag(first, nameEnd - nameStart) ? 'leaf' : 'open'
   }
 
   /** Moves past a CDATA section, a comment or a declaration. */

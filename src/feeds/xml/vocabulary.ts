@@ -1,15 +1,15 @@
 import type { Attributes } from './attributes'
 
-const PUBLISHED = ['pubdate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date', 'date', 'dcterms:created']
+const PUBLISHED = ['pubDate', 'published', 'atom:published', 'issued', 'dcterms:issued', 'dc:date', 'date', 'dcterms:created']
 const UPDATED = ['updated', 'atom:updated', 'modified', 'dcterms:modified']
 
-/** The elements that are read, in lower case and under their usual prefixes. Each list but the categories' is in order of preference. */
+/** The elements that are read, as usually spelt and under their usual prefixes. Each list but the categories' is in order of preference. */
 const NAMES = {
   channel: ['channel'],
   item: ['item', 'entry', 'atom:entry'],
   language: ['language', 'dc:language'],
   title: ['title', 'atom:title', 'dc:title'],
-  link: ['feedburner:origlink', 'link', 'atom:link'],
+  link: ['feedburner:origLink', 'link', 'atom:link'],
   id: ['guid', 'id', 'atom:id'],
   summary: ['description', 'summary', 'atom:summary', 'dc:description', 'content:encoded', 'content', 'atom:content'],
   media: ['media:group', 'media:content'],
@@ -34,23 +34,27 @@ const USUAL_PREFIXES: [RegExp, string][] = [
 export type Field = keyof typeof NAMES
 
 export interface Meaning {
+  /** In lower case. */
+  name: string
   field: Field
   /** 0 for the field's preferred element. */
   rank: number
 }
 
-/** By lower-case name. */
+/** By lower-case name, and by usual spelling. */
 export type Vocabulary = ReadonlyMap<string, Meaning>
 
-const KNOWN = Object.entries(NAMES).flatMap(([field, names]) =>
-  names.map((name, index) => ({
-    name,
-    prefix: name.slice(0, name.indexOf(':') + 1),
-    meaning: { field: field as Field, rank: field === 'category' ? 0 : index }
+const KNOWN = Object.entries(NAMES).flatMap(([field, spellings]) =>
+  spellings.map((spelling, index) => ({
+    spelling,
+    prefix: spelling.slice(0, spelling.indexOf(':') + 1),
+    meaning: { name: spelling.toLowerCase(), field: field as Field, rank: field === 'category' ? 0 : index }
   }))
 )
 
-export const USUAL_VOCABULARY: Vocabulary = new Map(KNOWN.map(({ name, meaning }) => [name, meaning]))
+export const USUAL_VOCABULARY: Vocabulary = new Map(
+  KNOWN.flatMap(({ spelling, meaning }) => [spelling, meaning.name].map((name) => [name, meaning] as const))
+)
 
 /** Adds the prefixes that an element's xmlns attributes declare. */
 export function withPrefixes(vocabulary: Vocabulary, attributes: Attributes): Vocabulary {
@@ -59,7 +63,10 @@ export function withPrefixes(vocabulary: Vocabulary, attributes: Attributes): Vo
     const usual = attribute.startsWith('xmlns:') ? USUAL_PREFIXES.find(([namespace]) => namespace.test(value))?.[1] : undefined
     const declared = `${attribute.slice('xmlns:'.length)}:`
     if (usual === undefined || usual === declared) return
-    for (const { name, prefix, meaning } of KNOWN) if (prefix === usual) added.push([declared + name.slice(usual.length), meaning])
+    for (const { meaning } of KNOWN.filter(({ prefix }) => prefix === usual)) {
+      const name = declared + meaning.name.slice(usual.length)
+      added.push([name, { ...meaning, name }])
+    }
   })
   return added.length ? new Map([...vocabulary, ...added]) : vocabulary
 }
