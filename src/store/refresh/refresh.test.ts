@@ -10,7 +10,7 @@ const COMET = 'Comet lights up southern skies'
 const BRIDGE = 'Old bridge reopens after repairs'
 const timesAsked = ({ client }, id) => client.requests.filter((url) => url === urlOf(id)).length
 
-test('acceptance 2: a story with five sources is bigger than a story with one', async () => {
+test('a story with five sources is bigger than a story with one', async () => {
   const ids = ['a', 'b', 'c', 'd', 'e']
   const phone = await createTestApp([...ids, 'lone'].map((id) => feed(id))).start()
   for (const id of ids) phone.publish(id, FERRY)
@@ -22,7 +22,7 @@ test('acceptance 2: a story with five sources is bigger than a story with one', 
   ])
 })
 
-describe('acceptance 11: a failing feed', () => {
+describe('a failing feed', () => {
   test.each([
     [{ status: 500 }, { reason: 'http', status: 500 }],
     ['hang', { reason: 'unreachable' }],

@@ -230,7 +230,7 @@ describe('adding a feed', () => {
     [{ result: 'not-https' }, 'http://blog.example/rss', ''],
     [{ result: 'empty' }, '  ', ''],
     [{ result: 'listed', sourceId: 'pe3' }, ' PE3.example/rss?utm_source=mail', '']
-  ])('acceptance 10: is refused as %j for %j answering %j', async (refusal, typed, answer) => {
+  ])('is refused as %j for %j answering %j', async (refusal, typed, answer) => {
     const phone = await travellingPhone()
     phone.answer('blog', answer)
     expect(await add(phone, typed)).toMatchObject(refusal)

@@ -4,7 +4,7 @@ import { isSameTitle, type TitleReader } from '../text/titleWords'
 
 const DECAY_HOURS = 6
 const FRESH_ARTICLE_POINTS = 0.5
-/** In a small press the formula would let any one fresh item outrank the day's news. */
+/** In a small press the plain score would let any one fresh item outrank the day's news. */
 const LONE_STORY_SHARE = 1 / 3
 /** An undated item that a feed already had may be a standing page, so it is taken to be as old as the usual gap between two visits. */
 const UNKNOWN_AGE = 6 * millisecondsInHour
