@@ -20,13 +20,19 @@ async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 }
 }
 
-/** The second tap is stamped 350 ms after the first, but comes once the first has had its whole effect, however slow the machine. */
-async function doubleTapAt({ page, reader }, { x, y }) {
+/** Returns a way to send touches that are stamped `ms` from now. */
+async function timedTouches(page) {
   const devtools = await page.context().newCDPSession(page)
   const start = Date.now()
-  for (const time of [start, start + GAP_MS]) {
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x, y }], timestamp: time / 1000 })
-    await devtools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [], timestamp: (time + 50) / 1000 })
+  return (type, ms, ...touchPoints) => devtools.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (start + ms) / 1000 })
+}
+
+/** The second tap is stamped 350 ms after the first, but comes once the first has had its whole effect, however slow the machine. */
+async function doubleTapAt({ page, reader }, { x, y }) {
+  const touch = await timedTouches(page)
+  for (const ms of [0, GAP_MS]) {
+    await touch('touchStart', ms, { x, y })
+    await touch('touchEnd', ms + 50)
     await reader.settle()
   }
 }
@@ -82,6 +88,19 @@ test.describe('on the board', () => {
     await expect(button(page, 'Unsave')).toBeVisible()
     await doubleTap({ page, reader }, reader.sheet.getByRole('link').first())
     expect(articlesOpened(page)).toBe(1)
+  })
+
+  test('a tap right after the swipe that closed the sheet opens its bubble', async ({ page, reader }) => {
+    await reader.openStory(reader.bubble(FERRY))
+    const { x, y } = (await reader.circles()).find((circle) => circle.y > 380 && circle.y < 600)
+    const touch = await timedTouches(page)
+    await touch('touchStart', 0, { x, y })
+    for (let step = 1; step <= 6; step++) await touch('touchMove', 20 * step, { x, y: y + 40 * step })
+    await touch('touchEnd', 130)
+    await expect(reader.sheet).toHaveCount(0)
+    await touch('touchStart', GAP_MS, { x, y })
+    await touch('touchEnd', GAP_MS + 50)
+    await expect(reader.sheet.getByRole('heading')).toBeInViewport()
   })
 
   test('Clear filters opens no bubble', async ({ page, reader }) => {

@@ -69,10 +69,12 @@ export async function launch(itemsByUrl) {
   fireEvent(screen.getByTestId('bottom-navigation-bar'), 'layout', layout(80))
 
   const gesture = (testId, callback, ...args) => act(() => onUiRuntime(getByGestureTestId(testId).handlers[callback])(...args))
-  /** Shows the guard a finger that comes down, always on the same spot. False if the guard keeps it from the views inside. */
+  /** Shows the guard a finger that comes down and lifts, always on the same spot. False if the guard keeps it from the views inside. */
   function touch() {
     const event = { nativeEvent: { pageX: 195, pageY: 400, timestamp: Date.now() }, stopPropagation: jest.fn() }
-    screen.getByTestId('double-tap-guard').props.onStartShouldSetResponderCapture(event)
+    const guard = screen.getByTestId('double-tap-guard').props
+    guard.onStartShouldSetResponderCapture(event)
+    guard.onTouchEnd(event)
     return event.stopPropagation.mock.calls.length === 0
   }
   const reader = {
