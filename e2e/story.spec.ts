@@ -64,6 +64,18 @@ test.describe('on a full board', () => {
     await expect(page.getByText(/^Updated 3\ds ago$/)).toBeVisible()
   })
 
+  test('a story opened by a link is marked Opened, and Back closes the next one', async ({ page, reader }) => {
+    const [, linked] = await reader.circles()
+    await page.goto(new URL(`/story/${linked.id}`, page.url()).href)
+    await reader.closeStory()
+    await expect(page.locator(`[id="${linked.id}"]`)).toHaveAccessibleName(/Opened$/)
+    await reader.openStory(reader.bubble(FERRY))
+    await expect(page).toHaveURL(/\/story\//)
+    await page.goBack()
+    await expect(reader.sheet).toHaveCount(0)
+    await expect(reader.bubbles).toHaveCount(40)
+  })
+
   test('the keyboard opens a story', async ({ reader }) => {
     await reader.bubble(FERRY).press('Enter')
     await expect(reader.sheet.getByRole('heading')).toHaveText(FERRY)

@@ -1,4 +1,4 @@
-import { useGlobalSearchParams } from 'expo-router'
+import { usePathname } from 'expo-router'
 import { useEffect, useEffectEvent } from 'react'
 
 import { goBack, setOpenStory, showStoryRoute } from '@/src/navigation/actions'
@@ -8,7 +8,8 @@ import { goBack, setOpenStory, showStoryRoute } from '@/src/navigation/actions'
  * Returns the way to take that step away once the sheet is down.
  */
 export function useStoryRoute(idInSight: string | null, onBack: () => void): () => void {
-  const routeId = useGlobalSearchParams<{ storyId?: string }>().storyId
+  // From the path, since the router keeps the parameters of the link that started the app after its route has gone.
+  const routeId = usePathname().match(/^\/story\/(.+)/)?.[1]
 
   const followRoute = useEffectEvent(() => (routeId ? setOpenStory(routeId) : onBack()))
   useEffect(() => followRoute(), [routeId])

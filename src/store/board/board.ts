@@ -72,14 +72,12 @@ export function createBoard(store: AppStore, { storage, run, language }: Service
       store.setState({ touching })
     },
     setOpenStory(openStoryId) {
+      // Also at the close, since a link can open a story before there is a board.
+      visit.noteOpened(openStoryId ?? store.getState().openStoryId)
       store.setState({ openStoryId })
       // The Opened mark is drawn at the close, since drawing it at the tap would hold back the sheet.
-      if (openStoryId === null) return updater.updateMarks()
-      const { board } = store.getState()
-      const story = board?.stories.find(({ id }) => id === openStoryId)
-      if (!board || !story) return
-      visit.noteTouch()
-      visit.noteOpened(story, board.newsAt)
+      if (openStoryId === null) updater.updateMarks()
+      else visit.noteTouch()
     },
     scrolled(scrollY) {
       if (!store.getState().board) return

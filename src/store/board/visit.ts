@@ -1,6 +1,6 @@
 import type { Viewport } from '@/src/layout/geometry'
 import type { Storage } from '@/src/storage/storage'
-import { NO_MARKS, type Marks, type Story, type Time, type ViewState } from '@/src/types'
+import { NO_MARKS, type Marks, type Time, type ViewState } from '@/src/types'
 
 import type { AppStore } from '../state'
 import { isLongAgo } from './absence'
@@ -63,8 +63,11 @@ export class Visit {
     this.catchUp?.noteTouch()
   }
 
-  noteOpened(story: Story, newsAt: Time): void {
-    this.marks = withOpened(this.marks, story, newsAt)
+  noteOpened(storyId: string | null): void {
+    const { board } = this.store.getState()
+    const story = board?.stories.find(({ id }) => id === storyId)
+    if (!board || !story) return
+    this.marks = withOpened(this.marks, story, board.newsAt)
     void this.storage.marks.write(this.marks)
   }
 
