@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet'
-import type { ReactElement } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { Divider } from 'react-native-paper'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -25,6 +25,8 @@ export function StoryContent({ id, allRows, onClose }: Props): ReactElement | nu
   const { bottom } = useSafeAreaInsets()
   const view = useApp((state) => state.board?.view)
   const rankedFrom = useApp((state) => state.board?.rankedFrom)
+  // The headline does not wait for the rows.
+  const rowCount = useDeferredValue(allRows ? Infinity : FIRST_ROWS, 0)
   if (!view || !rankedFrom) return null
 
   const cluster = rankedFrom.news.clusters.get(id)
@@ -35,7 +37,7 @@ export function StoryContent({ id, allRows, onClose }: Props): ReactElement | nu
         <>
           <StoryHead details={details} onClose={onClose} />
           <Divider />
-          <CoverageList coverage={details.coverage} category={details.story.category} limit={allRows ? Infinity : FIRST_ROWS} />
+          <CoverageList coverage={details.coverage} category={details.story.category} limit={rowCount} />
         </>
       ) : (
         <EmptyState icon="timer-sand-complete" message={t('story.gone')} steps={[{ label: t('story.toBoard'), onPress: onClose }]} />
