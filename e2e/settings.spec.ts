@@ -16,6 +16,8 @@ test.describe('with one source', () => {
     await reader.openTab('Settings')
     await page.getByRole('button', { name: 'Home country' }).tap()
     await page.getByPlaceholder('Search').fill('jap')
+    // Typing takes a reader time. Japan is where the last tap was, so a tap at once would be half of a double tap.
+    await page.waitForTimeout(DOUBLE_TAP_MS)
     await reader.choose('Japan')
     await page.getByRole('button', { name: 'Region Asia' }).tap()
     await reader.choose('Oceania')

@@ -1,4 +1,4 @@
-import { claimTap, endTouch, startTouch } from './doubleTap'
+import { allowSecondTap, claimTap, endTouch, startTouch } from './doubleTap'
 
 let time = 0
 const touch = (afterMs, x = 100) => startTouch({ x, y: 100, time: (time += afterMs) })
@@ -37,4 +37,11 @@ test.each([
   touch(5000)
   finish()
   expect(tap(300)).toBe(mayPress)
+})
+
+test('a tap that chooses a filter may be followed at once', () => {
+  touch(5000)
+  allowSecondTap()
+  endTouch({ x: 100, y: 100 })
+  expect([tap(200), tap(200)]).toEqual([true, false])
 })

@@ -43,3 +43,8 @@ export function claimTap(): boolean {
   lastTap = current
   return true
 }
+
+/** For a tap that chooses a filter and leaves it under the finger. A second tap on a scope is the way to its picker. */
+export function allowSecondTap(): void {
+  current = lastTap = NO_TOUCH
+}

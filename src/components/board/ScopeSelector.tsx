@@ -5,6 +5,7 @@ import { useShallow } from 'zustand/react/shallow'
 
 import { placeName, t } from '@/src/locales/translate'
 import { openPlacePicker } from '@/src/navigation/actions'
+import { allowSecondTap } from '@/src/navigation/doubleTap'
 import { app, useApp } from '@/src/store/instance'
 import { HEADER_FONT_SCALE, TOUCH_SIZE, useAppTheme } from '@/src/theme'
 import { SCOPES, type Scope } from '@/src/types'
@@ -15,8 +16,10 @@ export function ScopeSelector(): ReactElement {
   const view = useApp(useShallow(({ preferences: { scope, region, country } }) => ({ scope, region, country })))
 
   function press(scope: Scope): void {
-    if (scope !== view.scope) void app.preferences.set({ scope })
-    else if (scope !== 'global') openPlacePicker(scope)
+    if (scope !== view.scope) {
+      allowSecondTap()
+      void app.preferences.set({ scope })
+    } else if (scope !== 'global') openPlacePicker(scope)
   }
 
   return (

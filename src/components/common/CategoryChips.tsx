@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react'
 import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native'
 
 import { t } from '@/src/locales/translate'
+import { allowSecondTap } from '@/src/navigation/doubleTap'
 import { CATEGORY_ICONS, useAppTheme } from '@/src/theme'
 import { CATEGORIES, type CategoryFilter } from '@/src/types'
 
@@ -20,17 +21,18 @@ export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
   const inSight = useRef({ x: 0, width: 0 })
   const frames = useRef(new Map<CategoryFilter, LayoutRectangle>())
 
-  /** A chip that the screen's edge cuts or hides goes to the middle. One that is whole stays under the finger. */
-  function reveal(category: CategoryFilter): void {
+  /** A chip that the screen's edge cuts or hides goes to the middle. One that is whole stays under the finger. True if it moves. */
+  function reveal(category: CategoryFilter): boolean {
     const chip = frames.current.get(category)
     const { x, width } = inSight.current
-    if (!chip || width === 0) return
+    if (!chip || width === 0) return false
     const isWhole = chip.x >= x && chip.x + chip.width <= x + width
     if (!isWhole) row.current?.scrollTo({ x: Math.max(0, chip.x + (chip.width - width) / 2) })
+    return !isWhole
   }
 
   // Clear filters chooses a chip too.
-  useEffect(() => reveal(chosen), [chosen])
+  useEffect(() => void reveal(chosen), [chosen])
 
   function measureRow({ width }: LayoutRectangle): void {
     inSight.current.width = width
@@ -43,7 +45,8 @@ export function CategoryChips({ chosen, onChoose }: Props): ReactElement {
   }
 
   function choose(category: CategoryFilter): void {
-    reveal(category)
+    const moves = reveal(category)
+    if (!moves) allowSecondTap()
     onChoose(category)
   }
 
