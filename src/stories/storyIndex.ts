@@ -48,6 +48,7 @@ export function createStoryIndex(stored: News, retention: number = RETENTION): S
     const articles = new Map(news.articles)
     gone.forEach((id) => articles.delete(id))
     written.forEach((article, id) => articles.set(id, article))
+    yield
     return yield* clusterer.update({ articles, changed, clustersBefore: news.clusters, feeds: feedsWithArticles(feeds, articles), now })
   }
 
@@ -60,6 +61,7 @@ export function createStoryIndex(stored: News, retention: number = RETENTION): S
       if (gone.size + written.size === 0) return (news = expired === news.expired ? news : { ...news, expired })
 
       for (const article of yield* cluster(intake, update)) written.set(article.id, article)
+      yield
       for (const id of gone) ids?.delete(news.articles.get(id)!.link)
       for (const { link, id } of written.values()) ids?.set(link, id)
       return (news = { ...withArticles(news, gone, written.values()), expired })

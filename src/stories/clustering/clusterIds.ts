@@ -22,8 +22,11 @@ const CLUSTERS_PER_STEP = 200
 const largestFirst = (a: Share, b: Share): number => b.publisherCount - a.publisherCount || b.articleCount - a.articleCount
 
 function sharesOf(regrouped: Regrouped, publisherOf: (article: Article) => string): Share[] {
+  const held = regrouped.articles.filter(({ clusterId }) => clusterId)
+  // Most clusters are one article, and counting those would be most of a small refresh's work.
+  if (held.length <= 1) return held.map(({ clusterId }) => ({ oldId: clusterId, of: regrouped, publisherCount: 1, articleCount: 1 }))
   const publishersByOldId = new Map<string, string[]>()
-  for (const article of regrouped.articles) if (article.clusterId) addTo(publishersByOldId, article.clusterId, publisherOf(article))
+  for (const article of held) addTo(publishersByOldId, article.clusterId, publisherOf(article))
   return Array.from(publishersByOldId, ([oldId, publishers]) => ({
     oldId,
     of: regrouped,
@@ -40,7 +43,7 @@ export function* passOnIds(clusters: Regrouped[], all: Article[], publisherOf: (
   const shares: Share[] = []
   for (let index = 0; index < clusters.length; index++) {
     if (index % CLUSTERS_PER_STEP === 0) yield
-    shares.push(...sharesOf(clusters[index], publisherOf))
+    sharesOf(clusters[index], publisherOf).forEach((share) => shares.push(share))
   }
 
   const ids = new Map<Regrouped, string>()
@@ -62,8 +65,6 @@ export function* passOnIds(clusters: Regrouped[], all: Article[], publisherOf: (
   }
   yield
 
-  return all.flatMap((article) => {
-    const clusterId = idsByArticle.get(article.id) ?? successorIds.get(article.clusterId) ?? article.clusterId
-    return clusterId === article.clusterId ? [] : { ...article, clusterId }
-  })
+  const newIdOf = ({ id, clusterId }: Article): string => idsByArticle.get(id) ?? successorIds.get(clusterId) ?? clusterId
+  return all.filter((article) => newIdOf(article) !== article.clusterId).map((article) => ({ ...article, clusterId: newIdOf(article) }))
 }

@@ -36,11 +36,8 @@ export class Clusterer {
     const { grouping, madeAt } = kept ?? { grouping: new Grouping(), madeAt: now }
     yield* grouping.add(kept ? [...changed] : all.filter(isOfLastDay), feeds, isOldAndAlone)
 
-    const clusters = grouping
-      .clusters()
-      .map((ids) => ids.flatMap((id) => articles.get(id) ?? []))
-      // A cluster's oldest articles leave the window first, and without them the rest would seem to fall apart.
-      .map((members) => ({ articles: members, maySplitOff: members.some(isRecent) }))
+    // A cluster's oldest articles leave the window first, and without them the rest would seem to fall apart.
+    const clusters = grouping.clustersOf(articles).map((members) => ({ articles: members, maySplitOff: members.some(isRecent) }))
     const moved = yield* passOnIds(clusters, all, ({ sourceId }) => feeds.get(sourceId)?.publisher ?? sourceId)
     this.last = { grouping, madeAt }
     return moved

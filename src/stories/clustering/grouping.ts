@@ -1,4 +1,4 @@
-import type { Article, Feed, FeedsById } from '@/src/types'
+import type { Article, Feed, FeedsById, News } from '@/src/types'
 import type { Work } from '@/src/work'
 import { addTo } from '../lists'
 import { byTimeThenLink } from '../order'
@@ -38,10 +38,13 @@ export class Grouping {
     yield* linkGroups(new Set([...changed, ...gathered].map(survivorOf)), context)
   }
 
-  /** The ids of each cluster's articles. */
-  clusters(): string[][] {
-    const byCluster = new Map<Group[], string[]>()
-    this.latestById.forEach(({ group }, id) => addTo(byCluster, group.cluster, id))
+  /** Of the articles that are held, those that were added, by cluster. */
+  clustersOf(held: News['articles']): Article[][] {
+    const byCluster = new Map<Group[], Article[]>()
+    this.latestById.forEach(({ group }, id) => {
+      const article = held.get(id)
+      if (article) addTo(byCluster, group.cluster, article)
+    })
     return [...byCluster.values()]
   }
 

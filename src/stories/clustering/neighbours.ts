@@ -14,15 +14,17 @@ function overlapsOf(group: Group, language: Language): Map<Group, number> {
   const mostVisits = group.articles.length > 1 ? MOST_VISITS_OF_GROWN_GROUP : MOST_VISITS
   const visit = (others: Group[], value: number): void => {
     if (others.length > mostVisits) return
-    for (let at = 0; at < others.length; at++) overlaps.set(others[at], (overlaps.get(others[at]) ?? 0) + value)
+    for (let at = 0; at < others.length; at++) {
+      const other = others[at]
+      if (other !== group) overlaps.set(other, (overlaps.get(other) ?? 0) + value)
+    }
   }
   for (const own of group.keyTerms) {
-    const term = language.terms.get(own.stem)
+    const term = language === group.language ? own : language.terms.get(own.stem)
     if (!term) continue
     visit(term.loneGroups, own.weight * term.weight)
     visit(term.grownGroups, own.weight * term.weight)
   }
-  overlaps.delete(group)
   return overlaps
 }
 

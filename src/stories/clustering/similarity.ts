@@ -42,7 +42,7 @@ export function similarity(longer: Profile, shorter: Profile): number {
   const { terms, strengths, titleTermCount } = other.vector
   for (let at = 0; at < terms.length; at++) {
     const term = terms[at]
-    const place = places.get(term.stem)
+    const place = term.groupCount > 1 ? places.get(term.stem) : undefined
     if (place === undefined) continue
     const ownValue = own.strengths[place] * term.weight
     const otherValue = strengths[at] * term.weight

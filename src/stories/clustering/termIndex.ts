@@ -21,7 +21,9 @@ function changeGroupCounts({ terms }: TermVector, change: 1 | -1): void {
 }
 
 function keyTermsOf({ terms, strengths, titleTermCount }: TermVector): Term[] {
-  const least = KEY_TERM_SHARE * Math.max(...strengths.slice(0, titleTermCount))
+  let most = 0
+  for (let at = 0; at < titleTermCount; at++) if (strengths[at] > most) most = strengths[at]
+  const least = KEY_TERM_SHARE * most
   return terms.slice(0, titleTermCount).filter((_, at) => strengths[at] >= least)
 }
 

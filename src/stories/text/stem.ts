@@ -27,7 +27,8 @@ function soundStemOf(word: string, language: string): number {
 }
 
 const countryStemOf = (code: string): number => -(code.charCodeAt(0) * 256 + code.charCodeAt(1))
-export const isCountry = (stem: number): boolean => stem <= countryStemOf('AA') && stem >= countryStemOf('ZZ')
+const [FIRST_COUNTRY, LAST_COUNTRY] = ['AA', 'ZZ'].map(countryStemOf)
+export const isCountry = (stem: number): boolean => stem <= FIRST_COUNTRY && stem >= LAST_COUNTRY
 
 /** Gives the forms of a word one stem, which its cognates and listed translations in other languages have too. */
 export class Stemmer {
