@@ -1,13 +1,9 @@
 // The second half of a double tap lands on whatever the first has opened, uncovered or switched, so it must press nothing.
+import type { Point } from '@/src/layout/geometry'
 
 /** From one touch's start to the next one's. */
 export const DOUBLE_TAP_MS = 500
 const DOUBLE_TAP_PT = 30
-
-interface Point {
-  x: number
-  y: number
-}
 
 interface Touch extends Point {
   /** The event's own time, which a busy JavaScript thread does not stretch. */

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { millisecondsInHour } from 'date-fns/constants'
 import type { IdentifiedItem } from '@/src/stories/intake'
+import { addTo } from '@/src/stories/lists'
 import { NO_NEWS } from '@/src/stories/news'
 import { createStoryIndex } from '@/src/stories/storyIndex'
 import type { Feed, Time } from '@/src/types'
@@ -48,7 +49,7 @@ function inRefreshes(lines: Line[]): Line[][] {
   const hours = new Map<number, Line[]>()
   for (const line of lines.slice(half)) {
     const hour = Math.floor(line.item.publishedAt / millisecondsInHour)
-    if (!hours.get(hour)?.push(line)) hours.set(hour, [line])
+    addTo(hours, hour, line)
   }
   return [lines.slice(0, half), ...hours.values()]
 }

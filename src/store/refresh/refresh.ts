@@ -1,6 +1,7 @@
 import type { FeedOutcome, ReadFeed } from '@/src/feeds/http/reader'
 import { RequestLimit } from '@/src/feeds/http/requestLimit'
 import { keepsFailing } from '@/src/feeds/http/status'
+import { publisherCount } from '@/src/stories/ranking/score'
 import type { Feed, Source, Time } from '@/src/types'
 
 import { enabledSources } from '../sources/sourceList'
@@ -10,7 +11,7 @@ import { Cycle } from './cycle'
 import { FetchQueue } from './fetchQueue'
 import { clockOffsetBy, isDateInDoubt } from './hostClock'
 import { inRequestOrder } from './requestOrder'
-import { countPublishers, endsInDoubt, hasFailed, judgeFailures, looksOffline, reachedHost, type Attempt } from './verdicts'
+import { endsInDoubt, hasFailed, judgeFailures, looksOffline, reachedHost, type Attempt } from './verdicts'
 
 /** 'cycle' is the timed refresh. 'owed' asks only the sources that the last cycle or pull has not settled. */
 export type Trigger = 'cycle' | 'pull' | 'owed'
@@ -82,7 +83,8 @@ export function createRefresher(store: AppStore, now: () => Time, readFeed: Read
   /** Corrects the clock by the cycle's answers so far. False if results should wait for more of them. */
   function checkClock({ hostClocks }: Cycle): boolean {
     const { sources, clockOffset: before } = store.getState()
-    const clockOffset = clockOffsetBy(hostClocks, countPublishers(enabledSources(sources)), before)
+    const publishersOn = publisherCount(enabledSources(sources).map((feed) => ({ feed })))
+    const clockOffset = clockOffsetBy(hostClocks, publishersOn, before)
     store.setState({ clockOffset })
     return !isDateInDoubt(hostClocks, clockOffset)
   }

@@ -1,5 +1,6 @@
 import { wasTooSlow, type FeedOutcome } from '@/src/feeds/http/reader'
 import { MOST_AT_ONCE } from '@/src/feeds/http/requestLimit'
+import { publisherCount } from '@/src/stories/ranking/score'
 import type { Feed } from '@/src/types'
 
 export interface Attempt {
@@ -30,14 +31,12 @@ interface Circumstances {
 const LOGIN_STATUSES = [401, 403, 407, 511]
 
 export const hasFailed = (attempt: Attempt): attempt is Failure => attempt.outcome.result === 'failed'
-export const countPublishers = (feeds: Feed[]): number => new Set(feeds.map(({ publisher }) => publisher)).size
 
-const publishersOf = (attempts: Attempt[]): number => countPublishers(attempts.map(({ feed }) => feed))
 const gotNoReply = ({ outcome }: Attempt): boolean =>
   outcome.result === 'failed' && outcome.fault.reason === 'unreachable' && !wasTooSlow(outcome)
 
 /** As many publishers as can be asked at once. */
-export const isWave = (attempts: Attempt[]): boolean => publishersOf(attempts) >= MOST_AT_ONCE
+export const isWave = (attempts: Attempt[]): boolean => publisherCount(attempts) >= MOST_AT_ONCE
 
 /** False for whatever a dead network or a login page could have caused. */
 export function reachedHost({ outcome }: Attempt): boolean {
@@ -62,7 +61,7 @@ function runsOfFailures(attempts: Attempt[]): { earlier: Failure[][]; last: Fail
 
 /** One publisher's page in place of its feed says nothing of the network. */
 export function looksOffline(attempts: Attempt[]): boolean {
-  return !attempts.some(reachedHost) && (publishersOf(attempts) > 1 || attempts.some(gotNoReply))
+  return !attempts.some(reachedHost) && (publisherCount(attempts) > 1 || attempts.some(gotNoReply))
 }
 
 /** Whether the network may have been down when the last requests failed. */
@@ -80,7 +79,7 @@ function failuresInOutage(attempts: Attempt[], isNetworkUp: boolean): Set<Failur
 /** Takes a round's attempts in the order that they started. */
 export function judgeFailures(attempts: Attempt[], { isNetworkUp, mostHostsFail }: Circumstances): Verdict[] {
   const inOutage = failuresInOutage(attempts, isNetworkUp)
-  const isLonePublisher = publishersOf(attempts) === 1
+  const isLonePublisher = publisherCount(attempts) === 1
   return attempts.filter(hasFailed).map((failure) => {
     const isShared = mostHostsFail || inOutage.has(failure)
     const isCounted = isNetworkUp && !isShared && !wasTooSlow(failure.outcome)

@@ -27,7 +27,7 @@ export class Clusterer {
     const all = [...articles.values()]
     const isOfLastDay = (article: Article): boolean => now - article.publishedAt <= JOIN_WINDOW || changed.has(article)
     const isRecent = (article: Article): boolean => now - article.publishedAt <= STORY_WINDOW || changed.has(article)
-    // These are a third of a day's articles, and would count for nothing in a story that is still going on.
+    // These are many, and would count for nothing in a story that is still going on.
     const isOldAndAlone = (article: Article): boolean => !isRecent(article) && clustersBefore.get(article.clusterId)?.articles.length === 1
 
     const kept = this.last && Math.abs(now - this.last.madeAt) < REGROUP_AFTER ? this.last : undefined

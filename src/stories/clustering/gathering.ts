@@ -14,15 +14,16 @@ const LEAST_LONE_SHARE = 0.5
 const MOST_PUBLISHER_SHARE = 0.6
 /** A piece with more publishers is an event of its own. */
 const MOST_PUBLISHERS_OF_PIECE = 5
-const PHRASE_SHARE = 0.6
+const MOST_SHARE_SIDE_BY_SIDE = 0.6
 
-const groupCountOf = ({ loneGroups, grownGroups }: Term): number => loneGroups.length + grownGroups.length
+/** How many groups have it as a key term. */
+const keyUsesOf = ({ loneGroups, grownGroups }: Term): number => loneGroups.length + grownGroups.length
 
 const publisherCountOf = (groups: Group[]): number =>
   new Set(groups.flatMap(({ articles }) => articles.map(({ publisher }) => publisher))).size
 
 const isNameOfMany = (term: Term): boolean =>
-  (term.kind === 'word' || term.kind === 'country') && isName(term) && groupCountOf(term) >= LEAST_PIECES
+  (term.kind === 'word' || term.kind === 'country') && isName(term) && keyUsesOf(term) >= LEAST_PIECES
 
 function isSpreadOut(pieces: Group[]): boolean {
   const publishers = publisherCountOf(pieces)
@@ -39,7 +40,7 @@ function isFixedPhrase(name: Term, word: Term, pieces: Group[]): boolean {
     .flatMap(({ articles }) => articles.map(({ vector }) => vector.terms))
     .filter((terms) => terms.includes(name) && terms.includes(word))
     .map((terms) => Math.abs(terms.indexOf(name) - terms.indexOf(word)))
-  return distances.filter((distance) => distance === 1).length > PHRASE_SHARE * distances.length
+  return distances.filter((distance) => distance === 1).length > MOST_SHARE_SIDE_BY_SIDE * distances.length
 }
 
 /** For each word that keeps coming up with the name in spread-out coverage, the groups that have both. */
@@ -48,7 +49,7 @@ function piecesAround(name: Term): Group[][] {
   for (const group of [...name.grownGroups, ...name.loneGroups]) {
     for (const word of group.keyTerms.filter((term) => term.kind === 'word' && !isName(term))) addTo(byWord, word, group)
   }
-  const leastWith = (word: Term): number => Math.max(LEAST_PIECES, LEAST_SHARE_OF_TERM * Math.max(groupCountOf(name), groupCountOf(word)))
+  const leastWith = (word: Term): number => Math.max(LEAST_PIECES, LEAST_SHARE_OF_TERM * Math.max(keyUsesOf(name), keyUsesOf(word)))
   return [...byWord]
     .filter(([word, pieces]) => pieces.length >= leastWith(word))
     .filter(([word, pieces]) => isSpreadOut(pieces) && !isFixedPhrase(name, word, pieces))
